@@ -1,0 +1,2 @@
+import '@/libs/device/start-at-home';
+import 'expo-router/entry';
