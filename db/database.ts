@@ -1,0 +1,65 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlConnection, SqlValue } from '@/libs/device/contracts';
+import { Refusal } from '@/libs/rules/refusal';
+
+export type Tx = SqliteRemoteDatabase;
+type Access = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+
+/** Work runs in the order asked for. `write` commits all of its work or none. */
+export type Database = { read: Access; write: Access };
+
+/** `migrations` are SQL scripts in order. SQLite's `user_version` counts those applied. */
+export async function openDatabase(
+  connection: SqlConnection,
+  migrations: string[],
+): Promise<Database> {
+  async function inTransaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    await connection.execute('begin');
+    try {
+      const result = await work();
+      await connection.execute('commit');
+      return result;
+    } catch (error) {
+      // On a full disk SQLite has already rolled back, and says so with a second error.
+      await connection.execute('rollback').catch(() => undefined);
+      throw error;
+    }
+  }
+
+  const applied = Number((await connection.query('pragma user_version', []))[0]?.[0]);
+  if (applied > migrations.length) {
+    throw new Refusal(
+      'Your expenses were saved by a newer version of this app. Update the app to open them.',
+    );
+  }
+  await connection.execute('pragma secure_delete = on; pragma cache_size = -16000');
+  if (applied < migrations.length) {
+    // Off while migrating: rebuilding a table would otherwise cascade into its receipts.
+    await connection.execute('pragma foreign_keys = off');
+    await inTransaction(async () => {
+      for (const script of migrations.slice(applied)) await connection.execute(script);
+      await connection.execute(`pragma user_version = ${migrations.length}`);
+    });
+  }
+  await connection.execute('pragma foreign_keys = on');
+
+  const tx = drizzle(async (statement, parameters: SqlValue[], method) => {
+    const rows = await connection.query(statement, parameters);
+    // For `get`, Drizzle wants the one row, or undefined.
+    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+  });
+  // There is one connection, so work beside a transaction would be rolled back with it.
+  const mutex = new Mutex();
+  return {
+    read: (work) => mutex.runExclusive(() => work(tx)),
+    write: (work) => mutex.runExclusive(() => inTransaction(() => work(tx))),
+  };
+}
+
+/** For a row that the schema or an earlier step guarantees. */
+export function expectRow<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw new Error('A stored row is missing.');
+  return row;
+}

@@ -1,0 +1,149 @@
+import { sql, type SQL } from 'drizzle-orm';
+import {
+  check,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+  type SQLiteColumn,
+} from 'drizzle-orm/sqlite-core';
+
+import type { ExpenseForm } from '@/libs/rules/expense-form';
+import { MAX_AMOUNT_CENTS, MAX_RECEIPT_BYTES, MAX_RECEIPTS } from '@/libs/rules/limits';
+import type { ListName } from '@/libs/rules/lists';
+import { EXPENSE_TYPES, REPORT_STATUSES, SERVER_COPIES, UPLOAD_STATUSES } from '@/libs/rules/model';
+import type { Defaults, ExpenseClass, GlValues } from '@/libs/rules/model';
+
+const fromOneTo = (column: SQLiteColumn, limit: number): SQL =>
+  sql`${column} between 1 and ${sql.raw(String(limit))}`;
+
+export const accounts = sqliteTable(
+  'accounts',
+  {
+    id: integer('id').primaryKey({ autoIncrement: true }),
+    serverUrl: text('server_url').notNull(),
+    userId: text('user_id').notNull(),
+    username: text('username').notNull(),
+    signedInAt: integer('signed_in_at').notNull(),
+    currency: text('currency').notNull(),
+    currencySetByServer: integer('currency_set_by_server', { mode: 'boolean' }).notNull(),
+    defaults: text('defaults', { mode: 'json' }).$type<Defaults>().notNull(),
+  },
+  (table) => [uniqueIndex('accounts_identity').on(table.serverUrl, table.userId)],
+);
+
+export const reports = sqliteTable('reports', {
+  id: text('id').primaryKey(),
+  accountId: integer('account_id')
+    .notNull()
+    .unique()
+    .references(() => accounts.id),
+  tripDescription: text('trip_description').notNull().default(''),
+  /** What the server may have filed under this report's id. */
+  sentDescription: text('sent_description'),
+  createdAt: integer('created_at').notNull(),
+  status: text('status', { enum: REPORT_STATUSES }).notNull().default('draft'),
+  serverDocId: text('server_doc_id'),
+});
+
+export const expenses = sqliteTable(
+  'expenses',
+  {
+    id: text('id').primaryKey(),
+    reportId: text('report_id')
+      .notNull()
+      .references(() => reports.id, { onUpdate: 'cascade' }),
+    position: integer('position').notNull(),
+    type: text('type', { enum: EXPENSE_TYPES }).notNull(),
+    date: text('date').notNull(),
+    classId: text('class_id').notNull(),
+    className: text('class_name').notNull(),
+    amountCents: integer('amount_cents').notNull(),
+    currency: text('currency').notNull(),
+    quantity: text('quantity'),
+    rate: text('rate'),
+    note: text('note').notNull(),
+    cardId: text('card_id'),
+    customerId: text('customer_id'),
+    glValues: text('gl_values', { mode: 'json' }).$type<GlValues>().notNull(),
+    uploadStatus: text('upload_status', { enum: UPLOAD_STATUSES }).notNull().default('pending'),
+    uploadError: text('upload_error'),
+    serverCopy: text('server_copy', { enum: SERVER_COPIES }).notNull().default('none'),
+  },
+  (table) => [
+    uniqueIndex('expenses_order').on(table.reportId, table.position),
+    check('expenses_amount', fromOneTo(table.amountCents, MAX_AMOUNT_CENTS)),
+    check(
+      'expenses_uploaded_only_when_stored',
+      sql`${table.uploadStatus} <> 'uploaded' or ${table.serverCopy} = 'stored'`,
+    ),
+  ],
+);
+
+export const drafts = sqliteTable('drafts', {
+  /** A new expense has its id from the start, so that saving twice makes one expense. */
+  expenseId: text('expense_id').primaryKey(),
+  accountId: integer('account_id')
+    .notNull()
+    .unique()
+    .references(() => accounts.id),
+  form: text('form', { mode: 'json' }).$type<ExpenseForm>().notNull(),
+  openedForm: text('opened_form', { mode: 'json' }).$type<ExpenseForm>().notNull(),
+});
+
+// The type is left to Drizzle, which derives the row's shape from it.
+const receiptTable = (name: string, owner: () => SQLiteColumn) =>
+  sqliteTable(
+    name,
+    {
+      id: text('id').primaryKey(),
+      expenseId: text('expense_id').notNull().references(owner, { onDelete: 'cascade' }),
+      position: integer('position').notNull(),
+      fileName: text('file_name').notNull().unique(),
+      width: integer('width').notNull(),
+      height: integer('height').notNull(),
+      sizeBytes: integer('size_bytes').notNull(),
+      sendTried: integer('send_tried', { mode: 'boolean' }).notNull(),
+      remoteKey: text('remote_key'),
+    },
+    (table) => [
+      // Unique positions from 1 to 10 leave no room for an eleventh receipt.
+      uniqueIndex(`${name}_order`).on(table.expenseId, table.position),
+      check(`${name}_count`, fromOneTo(table.position, MAX_RECEIPTS)),
+      check(`${name}_size`, fromOneTo(table.sizeBytes, MAX_RECEIPT_BYTES)),
+    ],
+  );
+
+export const receipts = receiptTable('receipts', () => expenses.id);
+export const draftReceipts = receiptTable('draft_receipts', () => drafts.expenseId);
+
+export const listVersions = sqliteTable('list_versions', {
+  id: integer('id').primaryKey({ autoIncrement: true }),
+  accountId: integer('account_id')
+    .notNull()
+    .references(() => accounts.id),
+  list: text('list').$type<ListName>().notNull(),
+  digest: text('digest').notNull(),
+  /** Null while a version is being filled or removed. Readers never see such a version. */
+  refreshedAt: integer('refreshed_at'),
+});
+
+export const listValues = sqliteTable(
+  'list_values',
+  {
+    versionId: integer('version_id')
+      .notNull()
+      .references(() => listVersions.id),
+    position: integer('position').notNull(),
+    searchText: text('search_text').notNull(),
+    code: text('code').notNull(),
+    label: text('label').notNull(),
+    expenseClass: text('expense_class', { mode: 'json' }).$type<ExpenseClass>(),
+  },
+  (table) => [
+    // Holds the search text, so that a search reads this index alone, in the server's order.
+    primaryKey({ columns: [table.versionId, table.position, table.searchText] }),
+    uniqueIndex('list_values_code').on(table.versionId, table.code),
+  ],
+);

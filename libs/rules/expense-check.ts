@@ -1,0 +1,135 @@
+import { otherCurrencyMessage, parseCurrencyCode, stripCurrencyMark } from './currency';
+import type { BaseCurrency } from './currency';
+import { isDay } from './days';
+import { needsCard, needsCustomer, type ExpenseForm } from './expense-form';
+import { elementsInUse, pickGlValues } from './gl-values';
+import { MAX_AMOUNT_CENTS, MAX_DAYS, MAX_DISTANCE, MAX_NOTE_CHARACTERS } from './limits';
+import { kindOf, type Day, type ExpenseClass, type ExpenseFields } from './model';
+import { centsAtRate, formatCents, hundredthsToQuantity } from './money';
+import type { Checked } from './refusal';
+import { characterCount, groupThousands } from './text';
+import { parseHundredths } from './typed-number';
+
+export type FieldName =
+  | 'receipts'
+  | 'amount'
+  | 'currency'
+  | 'quantity'
+  | 'date'
+  | 'class'
+  | 'card'
+  | 'customer'
+  | 'note'
+  | `element:${string}`;
+export type FieldErrors = Partial<Record<FieldName, string>>;
+
+export type CheckContext = {
+  /** Undefined when the class is no longer listed. The server is the judge of that. */
+  expenseClass: ExpenseClass | undefined;
+  baseCurrency: BaseCurrency;
+  receiptCount: number;
+  today: Day;
+};
+
+export const RECEIPT_REQUIRED = 'This expense class requires a receipt. Add a photo.';
+const AMOUNT_LIMIT = formatCents(MAX_AMOUNT_CENTS);
+
+/** The one judge of an expense, for Save and for Upload. `fields` is null when there are errors. */
+export function checkExpense(
+  form: ExpenseForm,
+  context: CheckContext,
+): { fields: ExpenseFields | null; errors: FieldErrors } {
+  const { expenseClass, baseCurrency } = context;
+  const monetary = kindOf(form.type) === 'monetary';
+  const elements = elementsInUse(expenseClass, form.glValues);
+  const glValues = pickGlValues(elements, form.glValues);
+  const quantity = monetary ? null : checkQuantity(form);
+  const amount = monetary ? checkTypedAmount(form.amount, baseCurrency) : computeAmount(form);
+  const errors: FieldErrors = {};
+
+  if (expenseClass?.requiresReceipt && context.receiptCount === 0) {
+    errors.receipts = RECEIPT_REQUIRED;
+  }
+  if (quantity?.error) errors.quantity = quantity.error;
+  if (amount?.error) errors[monetary ? 'amount' : 'quantity'] = amount.error;
+  if (parseCurrencyCode(form.currency).value !== baseCurrency.code) {
+    if (monetary) errors.currency = otherCurrencyMessage(baseCurrency);
+    else errors.class = `This rate is not in ${baseCurrency.code}. Pick the class again.`;
+  }
+
+  if (!isDay(form.date)) errors.date = 'Enter the date.';
+  else if (form.date > form.dateSetOn && form.date > context.today) {
+    errors.date = 'The date cannot be in the future.';
+  }
+
+  if (form.classId === null) errors.class = 'Pick an expense class.';
+  else if (expenseClass && expenseClass.kind !== kindOf(form.type)) {
+    errors.class = 'This class no longer fits this type of expense. Pick another.';
+  } else if (!monetary && form.rate === null) {
+    errors.class = 'This class has no rate. Pick another, or ask your AP team.';
+  }
+
+  if (needsCard(form) && form.cardId === null) errors.card = 'Pick the card that paid.';
+  if (needsCustomer(form) && form.customerId === null) {
+    errors.customer = 'Pick the customer to bill.';
+  }
+  for (const element of elements) {
+    if (!Object.hasOwn(glValues, element)) {
+      errors[`element:${element}`] = `Pick a value for ${element}.`;
+    }
+  }
+  if (characterCount(form.note) > MAX_NOTE_CHARACTERS) {
+    errors.note = `The note can have at most ${MAX_NOTE_CHARACTERS} characters. It has ${characterCount(form.note)}.`;
+  }
+
+  if (Object.keys(errors).length > 0 || !amount?.value || form.classId === null) {
+    return { fields: null, errors };
+  }
+  const fields: ExpenseFields = {
+    type: form.type,
+    date: form.date,
+    classId: form.classId,
+    className: expenseClass?.name ?? form.className,
+    amountCents: amount.value,
+    currency: baseCurrency.code,
+    quantity: quantity?.value ?? null,
+    rate: monetary ? null : form.rate,
+    note: form.note,
+    cardId: needsCard(form) ? form.cardId : null,
+    customerId: needsCustomer(form) ? form.customerId : null,
+    glValues,
+  };
+  return { fields, errors };
+}
+
+/** Quantity × rate in cents, or null while either is missing. */
+export function computeAmount(form: ExpenseForm): Checked<number> | null {
+  const quantity = checkQuantity(form).value;
+  if (quantity === undefined || form.rate === null) return null;
+  const value = centsAtRate(quantity, form.rate);
+  const sum = `${quantity} × ${form.rate} is ${formatCents(value)}`;
+  if (value > MAX_AMOUNT_CENTS)
+    return { error: `${sum}, over the amount limit of ${AMOUNT_LIMIT}.` };
+  return value > 0 ? { value } : { error: `${sum}. The amount must be greater than 0.` };
+}
+
+function checkTypedAmount(typed: string, baseCurrency: BaseCurrency): Checked<number> {
+  if (typed.trim() === '') return { error: 'Enter the amount.' };
+  const bare = stripCurrencyMark(typed, baseCurrency);
+  if (bare.error !== undefined) return bare;
+  const cents = parseHundredths(bare.value);
+  return cents.value && cents.value > MAX_AMOUNT_CENTS
+    ? { error: `The amount can be at most ${AMOUNT_LIMIT}.` }
+    : cents;
+}
+
+function checkQuantity({ type, quantity }: ExpenseForm): Checked<string> {
+  const [name, limit] =
+    type === 'mileage' ? ['distance', MAX_DISTANCE] : ['number of days', MAX_DAYS];
+  if (quantity.trim() === '') return { error: `Enter the ${name}.` };
+  const hundredths = parseHundredths(quantity);
+  if (hundredths.error !== undefined) return hundredths;
+  return hundredths.value > limit * 100
+    ? { error: `The ${name} can be at most ${groupThousands(limit)}.` }
+    : { value: hundredthsToQuantity(hundredths.value) };
+}
