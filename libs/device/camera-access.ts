@@ -1,0 +1,25 @@
+import { Camera } from 'expo-camera';
+import { openSettings } from 'expo-linking';
+import { AppState } from 'react-native';
+
+import type { CameraAccess } from './contracts';
+
+export const HOW_TO_ALLOW_CAMERA =
+  'In your phone’s settings, find Expenses and allow Camera. If the switch is missing or greyed out, a restriction or your company’s device policy blocks it: ask your IT team.';
+
+/** Shows the system's prompt if it still may. */
+export async function requestCameraAccess(): Promise<CameraAccess> {
+  const { granted, canAskAgain } = await Camera.requestCameraPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'denied' : 'blocked';
+}
+
+/** Calls back when the user returns from the settings with access granted. */
+export function watchForCameraAccess(onGranted: () => void): () => void {
+  const subscription = AppState.addEventListener('change', async (state) => {
+    if (state === 'active' && (await Camera.getCameraPermissionsAsync()).granted) onGranted();
+  });
+  return () => subscription.remove();
+}
+
+export const openCameraSettings = (): void => void openSettings().catch(() => undefined);

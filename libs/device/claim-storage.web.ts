@@ -1,0 +1,18 @@
+import { Refusal } from '@/libs/rules/refusal';
+
+// Long enough for the page before a reload to let go.
+const LOCK_WAIT_MS = 3_000;
+
+/** Only one tab can hold the database. Also asks the browser to keep the app and its data. */
+export async function claimStorage(): Promise<void> {
+  if (!isSecureContext) throw new Refusal('In a browser, this app needs HTTPS or localhost.');
+  void navigator.storage.persist();
+  if (!__DEV__) void navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
+
+  return new Promise((resolve, reject) => {
+    const holdForever = (): Promise<never> => new Promise(() => resolve());
+    navigator.locks
+      .request('storage', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdForever)
+      .catch(() => reject(new Refusal('This app is open in another tab. Close that one first.')));
+  });
+}

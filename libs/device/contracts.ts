@@ -1,0 +1,47 @@
+// What the phone's modules, their browser twins and the tests' fakes all provide.
+
+export type SqlValue = string | number | null;
+
+export type SqlConnection = {
+  execute(script: string): Promise<void>;
+  query(statement: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
+};
+
+export type Size = { width: number; height: number };
+
+/** Upright pixels in memory. It holds a whole bitmap until released. */
+export type Picture = Size & {
+  /** Returns the URI of a temporary JPEG without metadata. */
+  saveJpeg(size: Size, quality: number): Promise<string>;
+  release(): void;
+};
+
+export type DisplayedFile = { uri: string; release(): void };
+
+/** Files are known by name alone, since the folder's path changes with app updates. */
+export type ReceiptFolder = {
+  /** Moves a temporary file in. The temporary one is gone afterwards, even on failure. */
+  adopt(temporaryUri: string, fileName: string): Promise<void>;
+  read(fileName: string): Promise<Uint8Array>;
+  /** Null when the file is missing. */
+  sizeOf(fileName: string): Promise<number | null>;
+  display(fileName: string): Promise<DisplayedFile>;
+  /** The file as a multipart part, which streams from disk. */
+  formPart(fileName: string): Promise<Blob>;
+  list(): Promise<string[]>;
+  remove(fileName: string): Promise<void>;
+};
+
+/** `denied` can be asked again; `blocked` only changes in the settings. */
+export type CameraAccess = 'granted' | 'denied' | 'blocked';
+
+export type CameraFault = 'missing' | 'failed';
+
+export type ReadyCamera = { hasTorch: boolean; takePicture(): Promise<Picture> };
+
+export type CameraPreviewProps = {
+  torch: boolean;
+  /** May be called more than once. */
+  onReady(camera: ReadyCamera): void;
+  onFault(fault: CameraFault): void;
+};

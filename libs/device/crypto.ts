@@ -1,0 +1,6 @@
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+
+export const newId = (): string => randomUUID();
+
+export const digestOf = (text: string): Promise<string> =>
+  digestStringAsync(CryptoDigestAlgorithm.SHA256, text);

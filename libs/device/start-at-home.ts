@@ -1,0 +1,2 @@
+// Phones do this in app/+native-intent.ts.
+export {};
