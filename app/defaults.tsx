@@ -1,0 +1,1 @@
+export { DefaultsScreen as default } from '@/components/defaults/defaults-screen';

@@ -1,0 +1,60 @@
+import Feather from '@expo/vector-icons/Feather';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { Provider } from 'jotai';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { Toaster } from 'sonner-native';
+
+import { Confirmation } from '@/components/ui/confirmation';
+import { useStartup } from '@/hooks/use-startup';
+
+import { Breakdown } from './breakdown';
+import { Navigator } from './navigator';
+
+// Clear of the Report screen's buttons.
+const TOAST_OFFSET = 96;
+const TOAST_FADE = { enter: FadeIn, exit: FadeOut };
+
+void SplashScreen.preventAutoHideAsync();
+
+export function AppRoot(): ReactElement {
+  return (
+    <Provider>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          <Started />
+          <Confirmation />
+          <Toaster
+            position="bottom-center"
+            offset={TOAST_OFFSET}
+            theme="system"
+            animation={TOAST_FADE}
+          />
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}
+
+function Started(): ReactElement | null {
+  const startup = useStartup();
+  useFonts(Feather.font);
+  const isSettled = startup.phase === 'ready' || startup.phase === 'failed';
+  useEffect(() => {
+    if (isSettled) SplashScreen.hide();
+  }, [isSettled]);
+
+  if (startup.phase === 'failed') return <Breakdown message={startup.message} />;
+  if (!isSettled) return null;
+  return (
+    <QueryClientProvider client={startup.queryClient}>
+      <Navigator />
+    </QueryClientProvider>
+  );
+}

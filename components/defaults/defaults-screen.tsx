@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListField } from '@/components/picker/list-field';
+import { Button } from '@/components/ui/button';
+import { Columns } from '@/components/ui/columns';
+import { FormSheet } from '@/components/ui/form-sheet';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { AS_TYPED, TextField } from '@/components/ui/text-field';
+import { useDefaultsEditor, useDefaultsSheet, type DefaultsSheet } from '@/hooks/use-defaults';
+import { useScreenSubject } from '@/hooks/use-leave';
+import { useFormContext } from '@/hooks/use-lists';
+import { allElements, withGlValue } from '@/libs/rules/gl-values';
+import { elementList, type ListName } from '@/libs/rules/lists';
+
+export function DefaultsScreen(): ReactElement {
+  const sheet = useScreenSubject(useDefaultsSheet());
+  return sheet ? <DefaultsForm sheet={sheet} /> : <Screen isSheet />;
+}
+
+function currencyHint({ account, isAnythingSent }: DefaultsSheet): string {
+  if (account.currencySetByServer) return 'Set by your company’s server.';
+  return isAnythingSent
+    ? 'Fixed for now, because part of this report has been sent.'
+    : 'Changing it relabels the amounts in this report. Nothing is converted.';
+}
+
+function DefaultsForm({ sheet }: { sheet: DefaultsSheet }): ReactElement {
+  const { change, ...editor } = useDefaultsEditor(sheet);
+  const { form, openedForm, account } = sheet;
+  const classes = useFormContext()?.classes ?? [];
+  // A default for an element that no class uses any more stays on show, so that it can be cleared.
+  const elements = new Set([...allElements(classes), ...Object.keys(openedForm.glValues)]);
+
+  const defaultField = (
+    label: string,
+    list: ListName,
+    code: string | null,
+    apply: (old: typeof form, code: string | null) => typeof form,
+  ): ReactElement => (
+    <ListField
+      key={list}
+      {...{ label, list, code }}
+      placeholder="None"
+      onPick={(value) => change((old) => apply(old, value.code))}
+      onClear={() => change((old) => apply(old, null))}
+    />
+  );
+
+  return (
+    <FormSheet
+      title="Defaults"
+      failure={editor.failure}
+      onCancel={editor.cancel}
+      onSave={editor.save}
+    >
+      <Text variant="callout" colour="quietInk">
+        New expenses start with these values. They are kept for your next report.
+      </Text>
+      <Columns>
+        {defaultField('Card', 'cards', form.cardId, (old, cardId) => ({ ...old, cardId }))}
+        {defaultField('Customer', 'customers', form.customerId, (old, customerId) => ({
+          ...old,
+          customerId,
+        }))}
+        {[...elements].map((element) =>
+          defaultField(element, elementList(element), form.glValues[element] ?? null, (old, code) =>
+            withGlValue(old, element, code),
+          ),
+        )}
+        <TextField
+          label="Currency"
+          {...AS_TYPED}
+          autoCapitalize="characters"
+          readOnly={account.currencySetByServer || sheet.isAnythingSent}
+          value={form.currency}
+          error={editor.currencyError}
+          hint={currencyHint(sheet)}
+          onChangeText={(currency) => change((old) => ({ ...old, currency }))}
+        />
+      </Columns>
+      <View style={styles.account}>
+        <Button label="Sign out" look="destructive" onPress={editor.signOut} />
+        <Text variant="detail" colour="quietInk" centred>
+          {`Signed in as ${account.username} at ${account.serverUrl}`}
+        </Text>
+      </View>
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({ account: { gap: 8, marginTop: 16 } });

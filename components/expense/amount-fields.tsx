@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+
+import { Columns } from '@/components/ui/columns';
+import { Field } from '@/components/ui/field';
+import { Text } from '@/components/ui/text';
+import { AS_TYPED, TextField } from '@/components/ui/text-field';
+import type { Editor } from '@/hooks/use-editor';
+import { computeAmount } from '@/libs/rules/expense-check';
+import { kindOf } from '@/libs/rules/model';
+import { formatCents } from '@/libs/rules/money';
+
+type Props = { editor: Editor };
+
+export function AmountFields({ editor }: Props): ReactElement {
+  const isTyped = kindOf(editor.form.type) === 'monetary';
+  return isTyped ? <TypedAmount editor={editor} /> : <AmountAtRate editor={editor} />;
+}
+
+function TypedAmount({ editor: { form, errors, isLocked, change } }: Props): ReactElement {
+  return (
+    <Columns>
+      <TextField
+        label="Amount"
+        inputMode="decimal"
+        placeholder="0.00"
+        readOnly={isLocked}
+        value={form.amount}
+        error={errors.amount}
+        onChangeText={(amount) => change({ amount })}
+      />
+      <TextField
+        label="Currency"
+        {...AS_TYPED}
+        autoCapitalize="characters"
+        readOnly={isLocked}
+        value={form.currency}
+        error={errors.currency}
+        onChangeText={(currency) => change({ currency })}
+      />
+    </Columns>
+  );
+}
+
+function AmountAtRate({ editor: { form, errors, isLocked, change } }: Props): ReactElement {
+  const amount = computeAmount(form);
+  const rateHint =
+    form.rate === null
+      ? `In ${form.currency}. The expense class sets the rate.`
+      : `At a rate of ${form.rate} ${form.currency}`;
+  return (
+    <Columns>
+      <TextField
+        label={form.type === 'mileage' ? 'Distance' : 'Days'}
+        inputMode="decimal"
+        placeholder="0"
+        readOnly={isLocked}
+        value={form.quantity}
+        error={errors.quantity ?? amount?.error}
+        onChangeText={(quantity) => change({ quantity })}
+      />
+      <Field label="Amount" readOnly hint={rateHint}>
+        {({ box }) => (
+          <View style={box as ViewStyle[]}>
+            <Text testID="computed-amount" variant="headline">
+              {amount?.value ? formatCents(amount.value) : '–'}
+            </Text>
+          </View>
+        )}
+      </Field>
+    </Columns>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { ReceiptStrip } from '@/components/receipts/receipt-strip';
+import { Button } from '@/components/ui/button';
+import { Chips } from '@/components/ui/chips';
+import { FormSheet } from '@/components/ui/form-sheet';
+import { Screen } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { useDraft } from '@/hooks/use-draft';
+import { useEditor } from '@/hooks/use-editor';
+import { useScreenSubject } from '@/hooks/use-leave';
+import { useFormContext, type FormContext } from '@/hooks/use-lists';
+import type { Draft } from '@/libs/rules/draft';
+import { withType } from '@/libs/rules/expense-form';
+import { TYPE_LABELS } from '@/libs/rules/model';
+
+import { AmountFields } from './amount-fields';
+import { CodingFields } from './coding-fields';
+import { EditorNotices } from './editor-notices';
+
+export function EditorScreen(): ReactElement {
+  const draft = useScreenSubject(useDraft());
+  const context = useFormContext();
+  if (!draft || !context) return <Screen isSheet />;
+  return <Editor key={draft.expenseId} draft={draft} context={context} />;
+}
+
+function Editor({ draft, context }: { draft: Draft; context: FormContext }): ReactElement {
+  const editor = useEditor(draft, context);
+  const { form, errors, isLocked, change } = editor;
+  return (
+    <FormSheet
+      title={draft.saved ? 'Expense' : 'New expense'}
+      failure={editor.failure}
+      refusedSaves={editor.refusedSaves}
+      onCancel={editor.cancel}
+      onSave={editor.save}
+    >
+      <EditorNotices saved={draft.saved} wasLedBack={editor.wasLedBack} />
+      <ReceiptStrip
+        receipts={draft.receipts}
+        isRequired={editor.expenseClass?.requiresReceipt ?? false}
+        error={errors.receipts}
+      />
+      <Chips
+        label="Type"
+        choices={TYPE_LABELS}
+        value={form.type}
+        readOnly={isLocked}
+        onChange={(type) => change((old) => withType(old, type, context))}
+      />
+      <AmountFields editor={editor} />
+      <CodingFields editor={editor} />
+      <TextField
+        label="Note"
+        multiline
+        placeholder={isLocked ? undefined : 'Optional'}
+        readOnly={isLocked}
+        value={form.note}
+        error={errors.note}
+        onChangeText={(note) => change({ note })}
+      />
+      {draft.saved && <Button label="Delete" look="destructive" onPress={editor.remove} />}
+    </FormSheet>
+  );
+}

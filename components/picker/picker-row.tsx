@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { themedStyles } from '@/hooks/use-palette';
+import type { ListValue } from '@/libs/rules/lists';
+
+type Props = { value: ListValue; showsCode: boolean; isPicked: boolean; onPress: () => void };
+
+function detailOf({ code, expenseClass }: ListValue, showsCode: boolean): string {
+  if (!expenseClass) return showsCode ? code : '';
+  const { glMask, kind, rate, requiresReceipt } = expenseClass;
+  return [
+    glMask,
+    kind !== 'monetary' && rate && `Rate ${rate}`,
+    requiresReceipt && 'Needs a receipt',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function PickerRow({ value, showsCode, isPicked, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const detail = detailOf(value, showsCode);
+  return (
+    <Touchable testID="picker-row" onPress={onPress} style={styles.row}>
+      <View style={styles.words}>
+        <Text variant={isPicked ? 'rowTitle' : 'body'}>{value.label}</Text>
+        {detail !== '' && (
+          <Text variant="detail" colour="quietInk">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {isPicked && (
+        <View role="img" aria-label="picked">
+          <Icon name="check" colour="tint" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 52,
+    marginBottom: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 12,
+    backgroundColor: palette.input,
+  },
+  words: { flex: 1, gap: 2 },
+}));

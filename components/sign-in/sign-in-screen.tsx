@@ -1,0 +1,82 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Columns } from '@/components/ui/columns';
+import { FormScroll } from '@/components/ui/form-scroll';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { AS_TYPED, TextField } from '@/components/ui/text-field';
+import { useLeave } from '@/hooks/use-leave';
+import { useAccountId, useRememberedSignIn, type Credentials } from '@/hooks/use-session';
+import { useSignInForm } from '@/hooks/use-sign-in-form';
+
+export function SignInScreen(): ReactElement {
+  const remembered = useRememberedSignIn();
+  return <Screen>{remembered && <SignInForm remembered={remembered} />}</Screen>;
+}
+
+function SignInForm({ remembered }: { remembered: Omit<Credentials, 'password'> }): ReactElement {
+  const { typed, errors, failure, isBusy, change, submit } = useSignInForm(remembered);
+  const isSigningInAgain = useAccountId() !== null;
+  const leave = useLeave();
+  const usernameInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
+
+  return (
+    <FormScroll>
+      <View style={styles.intro}>
+        <Text role="heading" variant="largeTitle">
+          {isSigningInAgain ? 'Session expired' : 'Expenses'}
+        </Text>
+        <Text colour="quietInk">
+          {isSigningInAgain
+            ? 'Your expenses are safe on this device. Enter your password to go on.'
+            : 'Record expenses and receipts on the road, and upload them to your company.'}
+        </Text>
+      </View>
+      <TextField
+        label="Server URL"
+        {...AS_TYPED}
+        inputMode="url"
+        placeholder="https://ap.example.com"
+        enterKeyHint="next"
+        value={typed.serverUrl}
+        error={errors.serverUrl}
+        onChangeText={(serverUrl) => change({ serverUrl })}
+        onSubmitEditing={() => usernameInput.current?.focus()}
+      />
+      <Columns>
+        <TextField
+          ref={usernameInput}
+          label="Username"
+          {...AS_TYPED}
+          autoComplete="username"
+          enterKeyHint="next"
+          value={typed.username}
+          error={errors.username}
+          onChangeText={(username) => change({ username })}
+          onSubmitEditing={() => passwordInput.current?.focus()}
+        />
+        <TextField
+          ref={passwordInput}
+          label="Password"
+          {...AS_TYPED}
+          secureTextEntry
+          autoComplete="current-password"
+          enterKeyHint="go"
+          value={typed.password}
+          error={errors.password}
+          onChangeText={(password) => change({ password })}
+          onSubmitEditing={submit}
+        />
+      </Columns>
+      <Notice tone="danger" message={failure} />
+      <Button label="Sign in" look="filled" busy={isBusy} onPress={submit} />
+      {isSigningInAgain && <Button label="Cancel" disabled={isBusy} onPress={leave} />}
+    </FormScroll>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { gap: 8, marginTop: 40, marginBottom: 8 } });

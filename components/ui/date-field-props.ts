@@ -1,0 +1,10 @@
+import type { Day } from '@/libs/rules/model';
+
+import type { FieldProps } from './field';
+
+export type DateFieldProps = FieldProps & {
+  /** Only the browser's field can hold anything but a day. */
+  value: string;
+  latest: Day;
+  onChange: (value: string) => void;
+};

@@ -1,0 +1,73 @@
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+
+import { themedStyles } from '@/hooks/use-palette';
+
+import { useErrorTarget } from './form-scroll';
+import { Text } from './text';
+
+export type FieldProps = {
+  label: string;
+  error?: string;
+  /** Needs a look, but does not block saving. */
+  warning?: string;
+  hint?: string;
+  readOnly?: boolean;
+};
+
+/** What a field gives its control: the box to draw, and the states to announce. */
+export type Control = {
+  box: (TextStyle | false | undefined)[];
+  states: { 'aria-invalid'?: true; 'aria-describedby'?: string; accessibilityHint?: string };
+};
+
+type Props = FieldProps & { children: (control: Control) => ReactNode };
+
+export function Field({ label, error, warning, hint, readOnly, children }: Props): ReactElement {
+  const styles = useStyles();
+  const target = useErrorTarget(error !== undefined);
+  const messageId = useId();
+  const message = error ?? warning ?? hint;
+  const tone = error ? 'danger' : warning ? 'caution' : 'quietInk';
+
+  return (
+    <View ref={target} collapsable={false} style={styles.field}>
+      <Text variant="label" colour={error ? 'danger' : 'quietInk'}>
+        {label}
+      </Text>
+      {children({
+        box: [styles.box, readOnly && styles.readOnly, tone !== 'quietInk' && styles[tone]],
+        states: {
+          ...(error && { 'aria-invalid': true }),
+          ...(message && { 'aria-describedby': messageId, accessibilityHint: message }),
+        },
+      })}
+      {message !== undefined && (
+        <Text
+          id={messageId}
+          aria-live={error ? 'polite' : undefined}
+          variant="detail"
+          colour={tone}
+        >
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  field: { gap: 6 },
+  box: {
+    minHeight: 48,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.input,
+  },
+  readOnly: { backgroundColor: 'transparent', borderWidth: StyleSheet.hairlineWidth },
+  danger: { borderColor: palette.danger, backgroundColor: palette.dangerWash },
+  caution: { borderColor: palette.caution, backgroundColor: palette.cautionWash },
+}));

@@ -1,0 +1,38 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { Button } from './button';
+import { FormScroll } from './form-scroll';
+import { Notice } from './notice';
+import { GUTTER, readableWidth, Screen } from './screen';
+import { TopBar } from './top-bar';
+
+type Props = PropsWithChildren<{
+  title: string;
+  failure: string | null;
+  refusedSaves?: number;
+  onCancel: () => void;
+  onSave: () => void;
+}>;
+
+/** Save and any failure stay at the top, where neither scrolling nor the keyboard hides them. */
+export function FormSheet({ title, failure, onCancel, onSave, ...form }: Props): ReactElement {
+  // A toast from the screen below would cover a field.
+  useEffect(() => void toast.dismiss(), []);
+  return (
+    <Screen isSheet>
+      <TopBar
+        title={title}
+        left={<Button label="Cancel" onPress={onCancel} />}
+        right={<Button label="Save" look="strong" onPress={onSave} />}
+      />
+      <View style={readableWidth}>
+        <Notice tone="danger" message={failure} style={styles.failure} />
+      </View>
+      <FormScroll {...form} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ failure: { marginHorizontal: GUTTER, marginBottom: 8 } });

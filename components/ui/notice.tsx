@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { usePalette } from '@/hooks/use-palette';
+
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+const TONES = {
+  info: { icon: 'info', colour: 'tint', wash: 'tintWash' },
+  caution: { icon: 'alert-triangle', colour: 'caution', wash: 'cautionWash' },
+  danger: { icon: 'alert-circle', colour: 'danger', wash: 'dangerWash' },
+} as const;
+
+type Props = {
+  tone: keyof typeof TONES;
+  /** Without one, nothing is drawn. */
+  message: string | null | undefined;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Notice({ tone, message, icon, action, style }: Props): ReactElement | null {
+  const palette = usePalette();
+  const look = TONES[tone];
+  const alert = tone === 'danger' ? message : null;
+  useEffect(() => {
+    // Phones do not read out an alert that appears.
+    if (alert && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(alert);
+  }, [alert]);
+
+  if (!message) return null;
+  return (
+    <View style={[styles.notice, { backgroundColor: palette[look.wash] }, style]}>
+      <Icon name={icon ?? look.icon} colour={look.colour} size={18} />
+      <View style={styles.body}>
+        <Text role={alert ? 'alert' : undefined} variant="callout">
+          {message}
+        </Text>
+        {action && <Button look="strong" {...action} style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: 12 },
+  body: { flex: 1 },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -8 },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { useOnline } from '@/hooks/use-online';
+import { useBlocker } from '@/hooks/use-upload';
+
+/** Says why Upload cannot start. The description and a draft say so in their own places. */
+export function UploadHoldups({ onEdit }: { onEdit: (id: string) => void }): ReactElement | null {
+  const blocker = useBlocker();
+  if (!useOnline()) {
+    return <Notice tone="info" icon="wifi-off" message="You’re offline. Uploading has to wait." />;
+  }
+  if (!blocker || blocker.cause === 'draft' || blocker.cause === 'description') return null;
+  const action =
+    blocker.cause === 'expense'
+      ? { label: 'Open expense', onPress: () => onEdit(blocker.expenseId) }
+      : undefined;
+  return <Notice tone="danger" message={blocker.message} action={action} />;
+}

@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { useState } from 'react';
+import { toast } from 'sonner-native';
+
+import { readAccount, type Account } from '@/db/accounts';
+import { isAnythingSent, saveDefaults } from '@/db/defaults';
+import { haptics } from '@/libs/device/haptics';
+import { parseCurrencyCode } from '@/libs/rules/currency';
+import type { Defaults } from '@/libs/rules/model';
+
+import { workspaceAtom } from './services';
+import { useAction } from './use-action';
+import { useBackIsCancel } from './use-back-is-cancel';
+import { confirmAtom } from './use-confirmation';
+import { refreshEveryList } from './use-list-refresh';
+import { signOutAtom } from './use-session';
+import { reread } from './use-stored';
+
+type DefaultsForm = Defaults & { currency: string };
+
+export type DefaultsSheet = {
+  account: Account;
+  isAnythingSent: boolean;
+  form: DefaultsForm;
+  openedForm: DefaultsForm;
+};
+
+const sheetAtom = atom<DefaultsSheet | null>(null);
+
+const hasChanges = ({ form, openedForm }: DefaultsSheet): boolean =>
+  JSON.stringify(form) !== JSON.stringify(openedForm);
+
+const openAtom = atom(null, async (get, set) => {
+  const workspace = get(workspaceAtom);
+  const { database, accountId } = workspace;
+  const stored = await database.read(async (tx) => ({
+    account: await readAccount(tx, accountId),
+    isAnythingSent: await isAnythingSent(tx, accountId),
+  }));
+  const form = { ...stored.account.defaults, currency: stored.account.currency };
+  set(sheetAtom, { ...stored, form, openedForm: form });
+  router.navigate('/defaults');
+  void refreshEveryList(get, workspace);
+});
+
+const saveAtom = atom(null, async (get, set, { currency, ...defaults }: DefaultsForm) => {
+  const { database, accountId } = get(workspaceAtom);
+  await database.write((tx) => saveDefaults(tx, accountId, defaults, currency));
+  await Promise.all([reread(get, accountId, 'report'), reread(get, accountId, 'prefill')]);
+  haptics.success();
+  toast.success('Defaults saved');
+  set(sheetAtom, null);
+});
+
+const cancelAtom = atom(null, async (get, set) => {
+  const sheet = get(sheetAtom);
+  const mayDiscard =
+    !sheet ||
+    !hasChanges(sheet) ||
+    (await set(confirmAtom, {
+      title: 'Discard your changes?',
+      message: 'Your defaults will stay as they were.',
+      yes: 'Discard',
+      no: 'Keep editing',
+      destructive: true,
+    }));
+  if (mayDiscard) set(sheetAtom, null);
+});
+
+const askToSignOutAtom = atom(null, async (_get, set) => {
+  const maySignOut = await set(confirmAtom, {
+    title: 'Sign out?',
+    message:
+      'Your expenses, receipts and defaults stay on this device for when you return. Signing in again needs a connection.',
+    yes: 'Sign out',
+    no: 'Stay signed in',
+  });
+  if (!maySignOut) return;
+  await set(signOutAtom);
+  set(sheetAtom, null);
+});
+
+export const useOpenDefaults = (): (() => Promise<void>) => useSetAtom(openAtom);
+
+export const useDefaultsSheet = (): DefaultsSheet | null => useAtomValue(sheetAtom);
+
+export type DefaultsEditor = {
+  currencyError: string | undefined;
+  failure: string | null;
+  change: (change: (form: DefaultsForm) => DefaultsForm) => void;
+  save: () => void;
+  cancel: () => void;
+  signOut: () => void;
+};
+
+export function useDefaultsEditor(sheet: DefaultsSheet): DefaultsEditor {
+  const { run, error } = useAction();
+  const setSheet = useSetAtom(sheetAtom);
+  const save = useSetAtom(saveAtom);
+  const cancelEditing = useSetAtom(cancelAtom);
+  const askToSignOut = useSetAtom(askToSignOutAtom);
+  const [wasSaveTried, setSaveTried] = useState(false);
+  const currency = parseCurrencyCode(sheet.form.currency);
+
+  const cancel = (): void => void cancelEditing();
+  useBackIsCancel({ isOpen: useDefaultsSheet() !== null, hasChanges: hasChanges(sheet), cancel });
+
+  return {
+    currencyError: wasSaveTried ? currency.error : undefined,
+    failure: error,
+    change: (change) => setSheet((old) => old && { ...old, form: change(old.form) }),
+    save() {
+      setSaveTried(true);
+      if (currency.error !== undefined) return haptics.error();
+      run('The defaults were not saved.', () => save({ ...sheet.form, currency: currency.value }));
+    },
+    cancel,
+    signOut: () => run('You were not signed out.', askToSignOut),
+  };
+}

@@ -1,0 +1,66 @@
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+const LIGHT = {
+  page: '#FFFFFF',
+  card: '#F2F2F7',
+  sheet: '#F2F2F7',
+  input: '#FFFFFF',
+  hairline: '#D1D1D6',
+  outline: '#8E8E93',
+  ink: '#000000',
+  quietInk: '#6E6E73',
+  tint: '#0062CC',
+  tintWash: '#E5F1FF',
+  onTint: '#FFFFFF',
+  danger: '#D70015',
+  dangerWash: '#FFEDED',
+  caution: '#A64B00',
+  cautionWash: '#FFF4E0',
+  good: '#1F7A36',
+  scrim: 'rgba(0, 0, 0, 0.45)',
+  shadow: 'rgba(0, 0, 0, 0.2)',
+};
+
+export type Palette = typeof LIGHT;
+export type Colour = keyof Palette;
+
+const DARK: Palette = {
+  page: '#000000',
+  card: '#1C1C1E',
+  sheet: '#000000',
+  input: '#1C1C1E',
+  hairline: '#38383A',
+  outline: '#7C7C80',
+  ink: '#FFFFFF',
+  quietInk: '#AEAEB2',
+  tint: '#0A84FF',
+  tintWash: '#001A30',
+  onTint: '#000000',
+  danger: '#FF6961',
+  dangerWash: '#3A0E0E',
+  caution: '#FF9F0A',
+  cautionWash: '#2E1D00',
+  good: '#30D158',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  shadow: 'rgba(0, 0, 0, 0.6)',
+};
+
+/** The camera and the viewer are dark in either setting. */
+export const AlwaysDark = createContext(false);
+
+export function usePalette(): Palette {
+  const isDark = useColorScheme() === 'dark';
+  return use(AlwaysDark) || isDark ? DARK : LIGHT;
+}
+
+/** Builds a style sheet for each palette, and returns the hook that picks between them. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles,
+): () => Styles {
+  const light = StyleSheet.create(build(LIGHT));
+  const dark = StyleSheet.create(build(DARK));
+  return function useStyles() {
+    return usePalette() === DARK ? dark : light;
+  };
+}

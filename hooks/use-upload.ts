@@ -1,0 +1,104 @@
+import { onlineManager } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+
+import { findDraft } from '@/db/drafts';
+import { createApClient } from '@/libs/ap/client';
+import { isOnlineNow } from '@/libs/device/connection';
+import { haptics } from '@/libs/device/haptics';
+import { keepAwake } from '@/libs/device/keep-awake';
+import { STALE_VALUE_REASON } from '@/libs/rules/lists';
+import { explainFailure } from '@/libs/rules/refusal';
+import type { Blocker } from '@/libs/rules/upload-gate';
+import { advance, NO_PROGRESS, type Ending, type UploadEvent } from '@/libs/rules/upload-progress';
+import { runUpload } from '@/libs/upload/machine';
+import { createUploadStorage } from '@/libs/upload/storage';
+
+import { blockerAtom, draftAtom, uploadRunAtom, type UploadRun } from './screen-state';
+import { workspaceAtom } from './services';
+import { refreshEveryList } from './use-list-refresh';
+import { reread } from './use-stored';
+
+/** `resume` follows a sign-in that the upload itself asked for. */
+export type UploadTrigger = 'upload' | 'retry' | 'resume';
+
+const ACKNOWLEDGEMENTS: UploadEvent['kind'][] = ['document', 'expenseStored', 'receiptStored'];
+
+export const signInToUpload = (): void => router.navigate('/sign-in?then=upload');
+
+const isUploadingAtom = atom(false);
+
+const uploadAtom = atom(null, async (get, set, trigger: UploadTrigger) => {
+  if (get(isUploadingAtom)) {
+    if (get(uploadRunAtom)?.ending === null) router.navigate('/upload');
+    return;
+  }
+  const workspace = get(workspaceAtom);
+  const { accountId, serverUrl, token } = workspace;
+  const controller = new AbortController();
+  const { signal } = controller;
+  let wasTokenAccepted = false;
+  let metStaleValue = false;
+
+  const changeRun = (change: (run: UploadRun) => UploadRun): void =>
+    set(uploadRunAtom, (run) => (run?.controller === controller ? change(run) : run));
+
+  function onEvent(event: UploadEvent): void {
+    if (event.kind === 'began') {
+      const progress = get(uploadRunAtom)?.progress ?? NO_PROGRESS;
+      set(uploadRunAtom, { controller, progress, ending: null, isSignInFutile: false });
+      if (trigger === 'upload') router.navigate('/upload');
+    }
+    wasTokenAccepted ||= ACKNOWLEDGEMENTS.includes(event.kind);
+    metStaleValue ||=
+      event.kind === 'expenseFailed' && event.reason.toLowerCase().includes(STALE_VALUE_REASON);
+    changeRun((run) => ({ ...run, progress: advance(run.progress, event) }));
+  }
+
+  function showEnding(ending: Ending): void {
+    const needsSignIn = ending.kind === 'signInNeeded';
+    const isSignInFutile = needsSignIn && trigger === 'resume' && !wasTokenAccepted;
+    changeRun((run) => ({ ...run, ending, isSignInFutile }));
+    if (ending.kind === 'complete') haptics.success();
+    else if (needsSignIn && !isSignInFutile && !signal.aborted) signInToUpload();
+    else haptics.error();
+    if (metStaleValue) void refreshEveryList(get, workspace);
+  }
+
+  set(isUploadingAtom, true);
+  set(blockerAtom, null);
+  const letSleep = keepAwake();
+  const stopIfOffline = (isOnline: boolean): void => void (isOnline || controller.abort());
+  const stopWatchingConnection = onlineManager.subscribe(stopIfOffline);
+  try {
+    const onSilence = (): Promise<void> => isOnlineNow().then(stopIfOffline);
+    const client = createApClient({ serverUrl, token, signal, onSilence });
+    const storage = createUploadStorage(workspace, accountId);
+    const outcome = await runUpload({ storage, client, signal, onEvent });
+    if ('cause' in outcome) return await set(showBlockerAtom, outcome);
+    await reread(get, accountId, 'report');
+    showEnding(outcome);
+  } catch (error) {
+    const message = explainFailure(error, 'The upload did not start.');
+    await set(showBlockerAtom, { cause: 'device', message });
+  } finally {
+    stopWatchingConnection();
+    letSleep();
+    set(isUploadingAtom, false);
+  }
+});
+
+const showBlockerAtom = atom(null, async (get, set, blocker: Blocker) => {
+  const { database, accountId } = get(workspaceAtom);
+  haptics.error();
+  set(blockerAtom, blocker);
+  if (blocker.cause !== 'draft') return;
+  set(draftAtom, await database.read((tx) => findDraft(tx, accountId)));
+  router.navigate('/expense');
+});
+
+export const useUpload = (): ((trigger: UploadTrigger) => void) => useSetAtom(uploadAtom);
+
+export const useUploadRun = (): UploadRun | null => useAtomValue(uploadRunAtom);
+
+export const useBlocker = (): Blocker | null => useAtomValue(blockerAtom);
