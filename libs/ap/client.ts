@@ -23,7 +23,7 @@ export type ApClient = {
   ): Promise<Answer<string>>;
 };
 
-type ClientOptions = {
+export type ClientOptions = {
   serverUrl: string;
   token?: string;
   /** Ends every call under way, each as an unclear answer. */

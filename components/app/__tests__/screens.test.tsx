@@ -1,0 +1,145 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { device } from '@/test-kit/phone/device';
+import * as user from '@/test-kit/phone/drive';
+import { netInfo } from '@/test-kit/phone/fake-network';
+
+const { tap, see, button } = user;
+const databasePath = () => join(device.container, 'documents/expenses.db');
+const expectTotals = (total, due) =>
+  waitFor(() => {
+    expect(screen.getByTestId('total-expenses')).toHaveTextContent(total);
+    expect(screen.getByTestId('amount-due-you')).toHaveTextContent(due);
+  });
+
+test('Sign-in refuses inline, keeps the token in the keychain alone, and remembers the URL', async () => {
+  user.launch();
+  await user.signIn('wrong password');
+  await see(/Sign-in was refused/);
+  await user.signIn();
+  await button('Add expense');
+  const { token } = JSON.parse(device.keychain.get('session'));
+  expect(readFileSync(databasePath(), 'latin1')).not.toContain(token);
+  expect(netInfo.settings.reachabilityShouldRun()).toBe(false);
+
+  await tap('Defaults');
+  await tap('Sign out');
+  expect(await user.answer('Sign out')).toMatch(/stay on this device.*needs a connection/);
+  expect(await screen.findByLabelText('Server URL')).toHaveDisplayValue(user.server.url);
+  expect(device.keychain.size).toBe(0);
+});
+
+test('a keychain that cannot be read, or that outlived its install, means signed out', async () => {
+  await user.start();
+  await user.fillExpense('45');
+  await user.save();
+  device.isKeychainBroken = true;
+  user.relaunch();
+  await user.signIn();
+  await expectTotals('45.00', '45.00');
+
+  user.kill();
+  device.isKeychainBroken = false;
+  rmSync(databasePath());
+  user.launch();
+  expect(await screen.findByLabelText('Server URL')).toHaveDisplayValue('');
+});
+
+test('the editor takes a decimal comma and the calendar’s day, and Report shows them', async () => {
+  await user.start();
+  await see('No expenses yet – tap Add expense');
+  await user.fillExpense('2,55');
+  await tap(/^Date,/);
+  fireEvent(screen.getByTestId('calendar'), 'valueChange', {}, new Date(2026, 7, 1, 23, 30));
+  await user.save();
+  await expectTotals('2.55', '2.55');
+  expect(screen.getByTestId('expense-row')).toHaveTextContent(
+    /Office supplies.*2\.55.*Aug 1, 2026.*Regular.*0 receipts/,
+  );
+
+  fireEvent.press(screen.getByTestId('expense-row'));
+  await user.type('Amount', '1e3');
+  await tap('Save');
+  await see(/not a number/);
+  act(() => router.back());
+  await user.answer('Keep editing');
+  await tap('Delete');
+  await user.answer('Delete');
+  await expectTotals('0.00', '0.00');
+});
+
+test('Defaults and the picker fill a new expense, from a cold start offline', async () => {
+  await user.server.change({ company: { baseCurrency: null } });
+  await user.start();
+  await tap('Defaults');
+  expect(await screen.findByLabelText('Currency')).toHaveDisplayValue('EUR');
+  await user.pick('CC', 'Engineering');
+  await user.save();
+
+  user.kill();
+  device.isConnected = false;
+  user.launch();
+  expect(await button('Upload')).toBeDisabled();
+  await tap('Add expense');
+  await button('CC, 300 · Engineering');
+  await tap(/^Expense class,/);
+  await see(/Offline\. Last refreshed/);
+  await user.type('Search', 'no such class');
+  await see('No values available');
+  await user.type('Search', 'MEALS');
+  expect(await screen.findAllByTestId('picker-row')).toHaveLength(1);
+});
+
+test('Upload result pauses for a sign-in, shows a failure, and retries it', async () => {
+  await user.start();
+  await user.fillExpense('45');
+  await user.save();
+  await user.type('Trip description', 'Denver');
+  await user.server.change({ fault: { call: 'expense', effect: 'refuse', status: 401 } });
+  await user.server.change({ fault: { call: 'expense', effect: 'refuse', reason: 'over budget' } });
+  await tap('Upload');
+  await user.signIn();
+  await see('over budget');
+  await see('Document ER-1001');
+
+  user.setConnected(false);
+  expect(await button('Retry failed')).toBeDisabled();
+  user.setConnected(true);
+  await tap('Retry failed');
+  await see('All sent');
+  await tap('Back to report');
+  expect(await screen.findByLabelText('Trip description')).toHaveDisplayValue('');
+  expect(user.server.ledger().expenses).toMatchObject([{ amount: '45.00' }]);
+});
+
+test('a connection lost before the system reports it leaves the expenses pending', async () => {
+  await user.start();
+  await user.fillExpense('45');
+  await user.save();
+  await user.type('Trip description', 'Denver');
+  device.isConnected = false;
+  await tap('Upload');
+  await see('Interrupted');
+  expect(screen.getByTestId('upload-row')).toHaveTextContent(/Pending/);
+});
+
+test.each([
+  ['from a newer release', /newer version/, (file) => file.fill(9, 63, 64)],
+  ['that is damaged', /could not be opened/, (file) => file.fill(7, 0, 16)],
+])('a database %s gives a message, and nothing is replaced', async (_kind, message, spoil) => {
+  await user.start();
+  await user.fillExpense('45');
+  await user.takePhoto(1);
+  user.kill();
+  // Bytes 0 to 15 are SQLite's signature, and 60 to 63 its user_version.
+  const spoiled = spoil(readFileSync(databasePath()));
+  writeFileSync(databasePath(), spoiled);
+  user.launch();
+  await see(message);
+  expect(readFileSync(databasePath()).equals(spoiled)).toBe(true);
+  expect(user.filesIn('documents/receipts')).toHaveLength(1);
+});

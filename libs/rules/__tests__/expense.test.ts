@@ -1,0 +1,107 @@
+import { demoCompany } from '@/stand-in/company';
+
+import { checkExpense } from '../expense-check';
+import { formOf, newForm, withClass, withPaidWithCard, withType } from '../expense-form';
+import { glAccountOf } from '../gl-values';
+
+const TODAY = '2027-01-06';
+const { classes } = demoCompany();
+const classNamed = (wanted) => classes.find(({ id }) => id === wanted);
+const defaults = { cardId: 'card-1', customerId: 'cust-1', glValues: { ENT: '01', CC: '100', JOB: '4100' } };
+const prefill = { defaults, classes, currency: 'USD' };
+
+const formFor = (type, classId, changes = {}) => ({
+  ...withClass(withType(newForm(TODAY, prefill), type, prefill), classNamed(classId), prefill),
+  ...changes,
+});
+const meal = (changes = {}) => formFor('regular', 'meals', { amount: '45', ...changes });
+const drive = (changes = {}) => formFor('mileage', 'van', { quantity: '13', ...changes });
+const check = (form, context = {}) =>
+  checkExpense(form, {
+    expenseClass: classNamed(form.classId),
+    baseCurrency: { code: 'USD', setByServer: false },
+    receiptCount: 0,
+    today: TODAY,
+    ...context,
+  });
+
+describe('limits', () => {
+  test.each([
+    meal({ amount: '999,999.99' }),
+    meal({ amount: '0.01' }),
+    meal({ note: '🧾'.repeat(500) }),
+    meal({ currency: ' usd ' }),
+    drive({ quantity: '5000' }),
+    formFor('perDiem', 'per-diem', { quantity: '366' }),
+  ])('a value at the limit is accepted (%#)', (form) => {
+    expect(check(form).errors).toEqual({});
+  });
+
+  test.each([
+    ['amount', /Enter the amount/, meal({ amount: ' ' })],
+    ['amount', /at most 999,999.99/, meal({ amount: '1000000' })],
+    ['amount', /Only USD/, meal({ amount: '45 €' })],
+    ['amount', /Only USD/, meal({ amount: 'CAD 45' })],
+    ['currency', /Only USD.*Defaults screen/, meal({ currency: 'EUR' })],
+    ['quantity', /at most 5,000/, drive({ quantity: '5000.01' })],
+    ['quantity', /at most 366/, formFor('perDiem', 'per-diem', { quantity: '367' })],
+    ['quantity', /over the amount limit/, drive({ quantity: '5000', rate: '250' })],
+    ['quantity', /greater than 0/, drive({ quantity: '0.01', rate: '0.10' })],
+    ['class', /no rate/, drive({ rate: null })],
+    ['class', /Pick an expense class/, meal({ classId: null })],
+    ['class', /no longer fits/, meal({ classId: 'mileage' })],
+    ['date', /future/, meal({ date: '2027-01-07' })],
+    ['date', /Enter the date/, meal({ date: '2026-02-30' })],
+    ['note', /at most 500/, meal({ note: 'x'.repeat(501) })],
+    ['card', /Pick the card/, formFor('companyCard', 'meals', { amount: '1', cardId: null })],
+    ['customer', /customer/, formFor('rebilled', 'meals', { amount: '1', customerId: null })],
+    ['element:CC', /CC/, meal({ glValues: { ENT: '01' } })],
+    ['receipts', /requires a receipt/, formFor('regular', 'lodging', { amount: '1' })],
+  ])('%s is refused: %s', (field, message, form) => {
+    expect(check(form)).toEqual({ fields: null, errors: { [field]: expect.stringMatching(message) } });
+  });
+});
+
+test.each(['$45', '45 $', 'usd 45', '45,00 USD'])('%s is 45.00 in the base currency', (amount) => {
+  expect(check(meal({ amount })).fields.amountCents).toBe(4500);
+});
+
+test('a date stays valid after a flight west', () => {
+  const yesterday = { today: '2027-01-05' };
+  expect(check(meal(), yesterday).errors).toEqual({});
+  expect(check(formOf(check(meal()).fields), yesterday).errors).toEqual({});
+});
+
+test('a new class keeps the values it shares, drops the others and fills the rest from Defaults', () => {
+  const form = meal({ glValues: { ENT: '02', CC: '200' } });
+  const { glValues } = withClass(form, classNamed('materials'), prefill);
+  expect(glValues).toEqual({ ENT: '02', JOB: '4100' });
+  expect(glAccountOf('5400-{ENT}-{JOB}-{CC}', glValues)).toBe('5400-02-4100-{CC}');
+});
+
+test('a saved rate stays frozen until a class is picked', () => {
+  const raised = { ...classNamed('van'), rate: '0.80' };
+  const saved = formOf(check(drive()).fields);
+  expect(check(saved, { expenseClass: raised }).fields).toMatchObject({ rate: '0.725', amountCents: 943 });
+  expect(check(withClass(saved, raised, prefill)).fields).toMatchObject({ rate: '0.80', amountCents: 1040 });
+});
+
+test('a new type clears what it does not use', () => {
+  expect(withType(drive(), 'regular', prefill)).toMatchObject({ quantity: '', rate: null, classId: null });
+  expect(withType(drive(), 'perDiem', prefill)).toMatchObject({ quantity: '', rate: '68.00' });
+  expect(withType(meal(), 'companyCard', prefill)).toMatchObject({ amount: '45', classId: 'meals' });
+});
+
+test('the default card lands only on what a card paid', () => {
+  const byCard = withType(meal(), 'companyCard', prefill);
+  const rebilled = withType(byCard, 'rebilled', prefill);
+  const rebilledByCard = withPaidWithCard(rebilled, true, prefill);
+  const forms = [meal(), byCard, rebilled, rebilledByCard, withPaidWithCard(rebilledByCard, false, prefill)];
+  expect(forms.map((form) => check(form).fields.cardId)).toEqual([null, 'card-1', null, 'card-1', null]);
+  expect(formOf(check(rebilledByCard).fields).paidWithCard).toBe(true);
+});
+
+test('a class that is no longer listed is left to the server', () => {
+  const { fields } = check(meal(), { expenseClass: undefined });
+  expect(fields).toMatchObject({ className: 'Meals', glValues: { ENT: '01', CC: '100' } });
+});

@@ -1,0 +1,36 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { scratchFolder } from '../disk-folder';
+
+function newDevice() {
+  const container = scratchFolder();
+  for (const folder of ['documents', 'cache']) mkdirSync(join(container, folder));
+  return {
+    /** The app's folder on disk. iOS moves it with an update. */
+    container,
+    openDatabases: [],
+    keychain: new Map(),
+    isKeychainBroken: false,
+    isDiskFull: false,
+    isConnected: true,
+    connectionListeners: new Set(),
+    appStateListeners: new Set(),
+    permission: { granted: true, canAskAgain: true },
+    permissionRequests: 0,
+    /** `ready`, `silent`, `missing` or `busy`. */
+    cameraState: 'ready',
+    sensor: { width: 3024, height: 4032 },
+    shots: [],
+    /** Set to make the encoder write these bytes. */
+    nextJpeg: null,
+    encodings: [],
+    /** Native bitmaps and contexts that have not been released. */
+    heldBitmaps: new Set(),
+  };
+}
+
+/** The state of the pretend phone, which the fake native modules read. */
+export const device = newDevice();
+
+export const resetDevice = () => Object.assign(device, newDevice());

@@ -1,0 +1,128 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Alert } from 'react-native';
+
+import { Ledger } from '@/stand-in/ledger';
+
+import { scratchFolder } from '../disk-folder';
+import { device } from './device';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+let serverProcess, serverFolder;
+
+export const server = {
+  url: '',
+  ledger: () => new Ledger(serverFolder),
+  async change(message) {
+    serverProcess.send(message);
+    await act(() => once(serverProcess, 'message'));
+  },
+};
+
+beforeEach(async () => {
+  serverFolder = scratchFolder();
+  serverProcess = fork('test-kit/phone/stand-in-process.ts', [serverFolder], {
+    execArgv: ['--import', 'tsx'],
+  });
+  [server.url] = await once(serverProcess, 'message');
+});
+
+afterEach(() => {
+  kill();
+  serverProcess.disconnect();
+});
+
+let isRunning = false;
+
+export function launch() {
+  renderRouter('./app');
+  // renderRouter turns fake timers on, but the database and the network here are real.
+  jest.useRealTimers();
+  isRunning = true;
+}
+
+export function kill() {
+  for (const database of device.openDatabases.splice(0)) database.close();
+  if (isRunning) screen.unmount();
+  isRunning = false;
+}
+
+export function relaunch() {
+  kill();
+  launch();
+}
+
+export const button = (name) => screen.findByRole('button', { name });
+export const see = (text) => screen.findByText(text);
+export const type = async (name, text) =>
+  fireEvent.changeText(await screen.findByLabelText(name), text);
+
+export async function tap(name) {
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+export async function pick(field, row) {
+  await tap(new RegExp(`^${field},`));
+  await screen.findByLabelText('Search');
+  fireEvent.press(await see(row));
+  await button(new RegExp(`^${field},.*${row}`));
+}
+
+/** Taps a button of the system's alert, and returns the alert's message. */
+export async function answer(text) {
+  await waitFor(() => expect(Alert.alert).toHaveBeenCalled());
+  const [, message, buttons] = Alert.alert.mock.lastCall;
+  Alert.alert.mockClear();
+  await act(async () => buttons.find((each) => each.text === text).onPress());
+  return message;
+}
+
+export async function signIn(password = 'demo') {
+  await type('Server URL', server.url);
+  await type('Username', 'demo');
+  await type('Password', password);
+  await tap('Sign in');
+}
+
+export async function start() {
+  launch();
+  await signIn();
+  await button('Add expense');
+}
+
+export async function fillExpense(amount = '45') {
+  await tap('Add expense');
+  await type('Amount', amount);
+  await pick('Expense class', 'Office supplies');
+}
+
+export async function takePhoto(number) {
+  await tap('Add photo');
+  await tap('Take photo');
+  await button(`Receipt ${number}`);
+}
+
+export async function save() {
+  await tap('Save');
+  await button('Add expense');
+}
+
+export function filesIn(folder) {
+  const path = join(device.container, folder);
+  return existsSync(path) ? readdirSync(path) : [];
+}
+
+export const comeToFront = () =>
+  act(async () => device.appStateListeners.forEach((listener) => listener('active')));
+
+export function setConnected(isConnected) {
+  device.isConnected = isConnected;
+  act(() => device.connectionListeners.forEach((listener) => listener({ isConnected })));
+}

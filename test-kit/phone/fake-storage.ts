@@ -1,0 +1,86 @@
+// expo-file-system, expo-sqlite and expo-secure-store, over real files and real SQLite.
+import * as fs from 'node:fs';
+import { basename, join } from 'node:path';
+
+import BetterSqlite from 'better-sqlite3';
+
+import { runStatement } from '../sqlite';
+import { device } from './device';
+
+export const pathOf = (uri) => uri.replace('file://', '');
+
+class Entry {
+  path;
+  constructor(...parts) {
+    this.path = join(...parts.map((part) => part.path ?? pathOf(part)));
+  }
+  get uri() {
+    return `file://${this.path}`;
+  }
+  get name() {
+    return basename(this.path);
+  }
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+}
+
+class File extends Entry {
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+  bytes = async () => new Uint8Array(fs.readFileSync(this.path));
+  delete = () => fs.unlinkSync(this.path);
+  async move(destination) {
+    await new Promise(setImmediate);
+    if (device.isDiskFull) {
+      fs.writeFileSync(destination.path, 'half');
+      throw new Error('ENOSPC (No space left on device)');
+    }
+    fs.renameSync(this.path, destination.path);
+    this.path = destination.path;
+  }
+}
+
+class Directory extends Entry {
+  create = ({ idempotent }) => fs.mkdirSync(this.path, { recursive: idempotent });
+  list = () => fs.readdirSync(this.path).map((name) => new File(this, name));
+}
+
+export const fileSystem = {
+  File,
+  Directory,
+  Paths: {
+    get document() {
+      return new Directory(device.container, 'documents');
+    },
+  },
+};
+
+export const sqlite = {
+  async openDatabaseAsync(name) {
+    const database = new BetterSqlite(join(device.container, 'documents', name));
+    device.openDatabases.push(database);
+    // A killed app runs no further.
+    const whileAlive = async (work) => (database.open ? work() : new Promise(() => undefined));
+    return {
+      execAsync: (script) => whileAlive(() => void database.exec(script)),
+      prepareAsync: async (source) => ({
+        async executeForRawResultAsync(parameters) {
+          const rows = await whileAlive(() => runStatement(database, source, parameters));
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => undefined,
+      }),
+    };
+  },
+};
+
+export const secureStore = {
+  async getItemAsync(key) {
+    if (device.isKeychainBroken) throw new Error('Could not decrypt the value');
+    return device.keychain.get(key) ?? null;
+  },
+  setItemAsync: async (key, value) => void device.keychain.set(key, value),
+  deleteItemAsync: async (key) => void device.keychain.delete(key),
+};
