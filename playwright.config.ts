@@ -8,5 +8,6 @@ export default defineConfig({
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
+  use: { actionTimeout: 30_000 },
   reporter: 'list',
 });

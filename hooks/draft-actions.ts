@@ -55,8 +55,11 @@ const closeDraftAtom = atom(
   null,
   async (get, set, write: (tx: Tx, accountId: number) => Promise<DroppedFiles>) => {
     const { keeper, accountId } = get(workspaceAtom);
+    const closing = get(draftAtom)?.openedForm;
     await keeper.drop((tx) => write(tx, accountId));
     await reread(get, accountId, 'report');
+    // After Back, the next draft can be opened before this one has closed.
+    if (get(draftAtom)?.openedForm !== closing) return;
     set(blockerAtom, null);
     set(draftAtom, null);
   },

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { toast } from 'sonner-native';
@@ -11,7 +12,6 @@ import type { Defaults } from '@/libs/rules/model';
 
 import { workspaceAtom } from './services';
 import { useAction } from './use-action';
-import { useBackIsCancel } from './use-back-is-cancel';
 import { confirmAtom } from './use-confirmation';
 import { refreshEveryList } from './use-list-refresh';
 import { signOutAtom } from './use-session';
@@ -26,7 +26,7 @@ export type DefaultsSheet = {
   openedForm: DefaultsForm;
 };
 
-const sheetAtom = atom<DefaultsSheet | null>(null);
+export const defaultsSheetAtom = atom<DefaultsSheet | null>(null);
 
 const hasChanges = ({ form, openedForm }: DefaultsSheet): boolean =>
   JSON.stringify(form) !== JSON.stringify(openedForm);
@@ -39,7 +39,7 @@ const openAtom = atom(null, async (get, set) => {
     isAnythingSent: await isAnythingSent(tx, accountId),
   }));
   const form = { ...stored.account.defaults, currency: stored.account.currency };
-  set(sheetAtom, { ...stored, form, openedForm: form });
+  set(defaultsSheetAtom, { ...stored, form, openedForm: form });
   router.navigate('/defaults');
   void refreshEveryList(get, workspace);
 });
@@ -50,11 +50,11 @@ const saveAtom = atom(null, async (get, set, { currency, ...defaults }: Defaults
   await Promise.all([reread(get, accountId, 'report'), reread(get, accountId, 'prefill')]);
   haptics.success();
   toast.success('Defaults saved');
-  set(sheetAtom, null);
+  set(defaultsSheetAtom, null);
 });
 
-const cancelAtom = atom(null, async (get, set) => {
-  const sheet = get(sheetAtom);
+export const cancelDefaultsAtom = atom(null, async (get, set) => {
+  const sheet = get(defaultsSheetAtom);
   const mayDiscard =
     !sheet ||
     !hasChanges(sheet) ||
@@ -65,7 +65,7 @@ const cancelAtom = atom(null, async (get, set) => {
       no: 'Keep editing',
       destructive: true,
     }));
-  if (mayDiscard) set(sheetAtom, null);
+  if (mayDiscard) set(defaultsSheetAtom, null);
 });
 
 const askToSignOutAtom = atom(null, async (_get, set) => {
@@ -78,12 +78,12 @@ const askToSignOutAtom = atom(null, async (_get, set) => {
   });
   if (!maySignOut) return;
   await set(signOutAtom);
-  set(sheetAtom, null);
+  set(defaultsSheetAtom, null);
 });
 
 export const useOpenDefaults = (): (() => Promise<void>) => useSetAtom(openAtom);
 
-export const useDefaultsSheet = (): DefaultsSheet | null => useAtomValue(sheetAtom);
+export const useDefaultsSheet = (): DefaultsSheet | null => useAtomValue(defaultsSheetAtom);
 
 export type DefaultsEditor = {
   currencyError: string | undefined;
@@ -96,15 +96,15 @@ export type DefaultsEditor = {
 
 export function useDefaultsEditor(sheet: DefaultsSheet): DefaultsEditor {
   const { run, error } = useAction();
-  const setSheet = useSetAtom(sheetAtom);
+  const setSheet = useSetAtom(defaultsSheetAtom);
   const save = useSetAtom(saveAtom);
-  const cancelEditing = useSetAtom(cancelAtom);
+  const cancelEditing = useSetAtom(cancelDefaultsAtom);
   const askToSignOut = useSetAtom(askToSignOutAtom);
   const [wasSaveTried, setSaveTried] = useState(false);
   const currency = parseCurrencyCode(sheet.form.currency);
 
   const cancel = (): void => void cancelEditing();
-  useBackIsCancel({ isOpen: useDefaultsSheet() !== null, hasChanges: hasChanges(sheet), cancel });
+  usePreventRemove(useDefaultsSheet() !== null && hasChanges(sheet), cancel);
 
   return {
     currencyError: wasSaveTried ? currency.error : undefined,

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useState } from 'react';
 
@@ -12,7 +13,6 @@ import { explainFailure } from '@/libs/rules/refusal';
 import { cancelDraftAtom, changeFormAtom, deleteExpenseAtom, saveDraftAtom } from './draft-actions';
 import { blockerAtom, draftAtom } from './screen-state';
 import { useAction } from './use-action';
-import { useBackIsCancel } from './use-back-is-cancel';
 import type { FormContext } from './use-lists';
 
 export type Editor = {
@@ -50,7 +50,7 @@ export function useEditor(draft: Draft, context: FormContext): Editor {
   const [writeFailure, setWriteFailure] = useState<string | null>(null);
 
   const cancel = (): void => run('The changes were not discarded.', cancelDraft);
-  useBackIsCancel({ isOpen, hasChanges: hasChanges(draft), cancel });
+  usePreventRemove(isOpen && hasChanges(draft), cancel);
 
   return {
     form,

@@ -14,7 +14,7 @@ const LIGHT = {
   tintWash: '#E5F1FF',
   onTint: '#FFFFFF',
   danger: '#D70015',
-  dangerWash: '#FFEDED',
+  dangerWash: '#FFF1F1',
   caution: '#A64B00',
   cautionWash: '#FFF4E0',
   good: '#1F7A36',

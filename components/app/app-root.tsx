@@ -7,18 +7,13 @@ import { Provider } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { FadeIn, FadeOut } from 'react-native-reanimated';
-import { Toaster } from 'sonner-native';
 
 import { Confirmation } from '@/components/ui/confirmation';
+import { Toasts } from '@/components/ui/toasts';
 import { useStartup } from '@/hooks/use-startup';
 
 import { Breakdown } from './breakdown';
 import { Navigator } from './navigator';
-
-// Clear of the Report screen's buttons.
-const TOAST_OFFSET = 96;
-const TOAST_FADE = { enter: FadeIn, exit: FadeOut };
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -30,12 +25,7 @@ export function AppRoot(): ReactElement {
           <StatusBar style="auto" />
           <Started />
           <Confirmation />
-          <Toaster
-            position="bottom-center"
-            offset={TOAST_OFFSET}
-            theme="system"
-            animation={TOAST_FADE}
-          />
+          <Toasts />
         </KeyboardProvider>
       </GestureHandlerRootView>
     </Provider>

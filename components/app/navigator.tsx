@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { useListsKeptFresh } from '@/hooks/use-list-refresh';
 import { usePalette } from '@/hooks/use-palette';
 import { useAccountId } from '@/hooks/use-session';
+import { useBackIsCancel, useReopenDraft } from '@/hooks/use-unfinished-sheets';
 
 // In a browser only a transparent modal leaves the screen below laid out. Otherwise a covered
 // list would lose its place and render every row.
@@ -20,12 +21,15 @@ const FULL_SCREEN = {
 };
 
 export function Navigator(): ReactElement {
+  const accountId = useAccountId();
   useListsKeptFresh();
+  useReopenDraft(accountId);
+  useBackIsCancel();
   const contentStyle = { backgroundColor: usePalette().page };
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle }}>
       <Stack.Screen name="index" />
-      <Stack.Protected guard={useAccountId() !== null}>
+      <Stack.Protected guard={accountId !== null}>
         <Stack.Screen name="expense" options={SHEET} />
         <Stack.Screen name="defaults" options={SHEET} />
         <Stack.Screen name="picker" options={SHEET} />

@@ -62,8 +62,6 @@ function Picker({ title, list, kind, pickedCode, onPick }: PickerRequest): React
         <FlashList
           ref={rows}
           data={found?.values}
-          // By place, so that a keystroke refills the rows on screen instead of replacing them.
-          keyExtractor={(_value, index) => String(index)}
           renderItem={({ item }) => (
             <PickerRow
               value={item}

@@ -9,7 +9,7 @@ import { GUTTER, readableWidth, Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useOpenDefaults } from '@/hooks/use-defaults';
-import { useEditExpense, useReopenDraft } from '@/hooks/use-draft';
+import { useEditExpense } from '@/hooks/use-draft';
 import { useFormContext } from '@/hooks/use-lists';
 import { useReport, useStartNewReport } from '@/hooks/use-report';
 
@@ -28,7 +28,6 @@ export function ReportScreen(): ReactElement {
   const openDefaults = useOpenDefaults();
   const startNewReport = useStartNewReport();
   const { run, error } = useAction();
-  useReopenDraft();
   // Read ahead, so that the editor opens filled.
   useFormContext();
 
@@ -69,7 +68,7 @@ export function ReportScreen(): ReactElement {
       <View style={[readableWidth, styles.fill]}>
         <FlashList
           data={report.expenses}
-          keyExtractor={({ id }) => id}
+
           renderItem={({ item }) => (
             <ExpenseRow
               testID="expense-row"

@@ -34,7 +34,14 @@ export function Notice({ tone, message, icon, action, style }: Props): ReactElem
 
   if (!message) return null;
   return (
-    <View style={[styles.notice, { backgroundColor: palette[look.wash] }, style]}>
+    <View
+      style={[
+        styles.notice,
+        { backgroundColor: palette[look.wash] },
+        action && styles.withAction,
+        style,
+      ]}
+    >
       <Icon name={icon ?? look.icon} colour={look.colour} size={18} />
       <View style={styles.body}>
         <Text role={alert ? 'alert' : undefined} variant="callout">
@@ -48,6 +55,7 @@ export function Notice({ tone, message, icon, action, style }: Props): ReactElem
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: 12 },
+  withAction: { paddingBottom: 4 },
   body: { flex: 1 },
-  action: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -8 },
+  action: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

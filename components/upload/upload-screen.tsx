@@ -43,7 +43,7 @@ export function UploadScreen(): ReactElement {
         <FlashList
           data={rows}
           extraData={isRunning}
-          keyExtractor={({ expense }) => expense.id}
+
           renderItem={({ item }) => (
             <ExpenseRow
               testID="upload-row"

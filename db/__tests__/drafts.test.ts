@@ -40,14 +40,19 @@ test('rows are newest first, each with its own receipt count', async () => {
   await app.saveExpense({ amount: '3', date: '2026-03-02' });
   const { id } = await app.report();
   const rows = await app.write((tx) => listExpenseSummaries(tx, id));
-  expect(rows.map((row) => [row.amountCents, row.receiptCount])).toEqual([[300, 0], [100, 2], [200, 1]]);
+  expect(rows.map((row) => [row.amountCents, row.receiptCount])).toEqual([
+    [300, 0],
+    [100, 2],
+    [200, 1],
+  ]);
 });
 
 test('the 1,001st expense is refused before anything is typed', async () => {
   await app.saveExpense({ amount: '1' });
   const [[expense], report] = [await app.expenses(), await app.report()];
   await app.write(async (tx) => {
-    for (let count = 1; count < 1000; count++) await insertExpense(tx, report.id, app.newId(), expense);
+    for (let count = 1; count < 1000; count++)
+      await insertExpense(tx, report.id, app.newId(), expense);
   });
   await expect(open()).rejects.toThrow('A report can hold 1,000 expenses');
   expect((await open(expense.id)).saved).not.toBeNull();

@@ -4,6 +4,8 @@ import type { StandIn } from '@/stand-in/server';
 
 import type { App } from './app';
 
+const FADE_MS = 500;
+
 /** Walks through every screen and its main states, and calls `visit` on each. */
 export async function tourScreens(
   app: App,
@@ -25,8 +27,12 @@ export async function tourScreens(
   await app.pick('CC', 'Field service');
   await visit('defaults');
   await app.save();
+  await expect(app.text('Defaults saved')).toBeVisible();
+  await app.page.waitForTimeout(FADE_MS);
+  await visit('toast');
 
   await app.tap('Add expense');
+  await expect(app.text('Defaults saved')).toBeHidden();
   await app.chooseType('Re-billed');
   await app.field('Amount').fill('1,659');
   await app.tap('Save');
@@ -72,7 +78,6 @@ export async function tourScreens(
   await app.addExpense({ type: 'Company card', amount: '1659.84', picks: hotel, photos: 2 });
   await app.field('Trip description').fill('Denver site visit');
   await app.field('Trip description').blur();
-  await expect(app.text('Defaults saved')).toBeHidden();
   await visit('report');
 
   standIn.faults.add({ call: 'expense', skip: 1, effect: 'refuse', reason: 'period is closed' });

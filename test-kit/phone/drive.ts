@@ -3,8 +3,10 @@ import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { createElement } from 'react';
 import { Alert } from 'react-native';
 
 import { Ledger } from '@/stand-in/ledger';
@@ -34,23 +36,23 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
-  kill();
   serverProcess.disconnect();
+  kill();
 });
 
-let isRunning = false;
+let unmount;
 
+// Not through renderRouter, which fakes timers: the database and the network here are real.
 export function launch() {
-  renderRouter('./app');
-  // renderRouter turns fake timers on, but the database and the network here are real.
-  jest.useRealTimers();
-  isRunning = true;
+  ({ unmount } = render(
+    createElement(ExpoRoot, { context: getMockContext('./app'), location: '/' }),
+  ));
 }
 
 export function kill() {
   for (const database of device.openDatabases.splice(0)) database.close();
-  if (isRunning) screen.unmount();
-  isRunning = false;
+  unmount?.();
+  unmount = null;
 }
 
 export function relaunch() {

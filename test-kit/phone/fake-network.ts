@@ -20,7 +20,7 @@ const multipartOf = (form) =>
 
 export class PhoneXhr {
   onloadend = null;
-  upload = { addEventListener: () => undefined };
+  upload = { addEventListener: () => undefined, removeEventListener: () => undefined };
   headers = {};
   open = (method, url) => Object.assign(this, { method, url });
   setRequestHeader = (name, value) => (this.headers[name.toLowerCase()] = value);

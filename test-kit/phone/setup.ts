@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest's factories cannot use imports. */
+import { timeoutManager } from '@tanstack/react-query';
 import { Alert, AppState } from 'react-native';
 
 import { device, resetDevice } from './device';
@@ -22,11 +23,15 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'EUR' }] }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
+  createURL: (path) => `expenses://${path}`,
+  addEventListener: () => ({ remove: () => undefined }),
   openSettings: jest.fn(async () => undefined),
 }));
 jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: 'DateTimePicker' }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measured = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {
@@ -37,13 +42,25 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
 // What React Native sets up before any module loads.
 globalThis.XMLHttpRequest = PhoneXhr;
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 require('expo/src/winter/FormData').installFormDataPatch(FormData);
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
 
+// The query cache's five-minute timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
 beforeEach(() => {
+  // Real I/O updates the screens whenever it ends, as it does on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetDevice();
   jest.clearAllMocks();
   jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);

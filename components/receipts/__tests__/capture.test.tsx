@@ -74,11 +74,14 @@ describe('the camera', () => {
 
   test('that is never ready takes no photo, and is given up on', async () => {
     device.cameraState = 'silent';
-    jest.useFakeTimers({ advanceTimers: true });
+    const timers = [];
+    const { setTimeout } = globalThis;
+    globalThis.setTimeout = (...timer) => timers.push(timer) && setTimeout(...timer);
     await tap('Add photo');
     fireEvent.press(await button('Take photo'));
-    act(() => jest.advanceTimersByTime(15_000));
-    jest.useRealTimers();
+    globalThis.setTimeout = setTimeout;
+    const [giveUp] = timers.findLast(([, delay]) => delay === 15_000);
+    act(giveUp);
     await see('The camera did not start');
     expect(device.shots).toEqual([]);
   });
@@ -88,12 +91,18 @@ describe('the camera', () => {
     await tap('Add photo');
     await see('2 of 10');
     await tap('Torch');
-    expect(screen.getByTestId('camera-view').props).toMatchObject({ facing: 'back', enableTorch: true });
+    expect(screen.getByTestId('camera-view').props).toMatchObject({
+      facing: 'back',
+      enableTorch: true,
+    });
     expect(screen.getByTestId('framing-guide')).toBeOnTheScreen();
 
     device.sensor = { width: 8160, height: 6144 };
     const shutter = await button('Take photo');
-    act(() => [fireEvent.press(shutter), fireEvent.press(shutter)].at(0));
+    act(() => {
+      fireEvent.press(shutter);
+      fireEvent.press(shutter);
+    });
     await button('Receipt 2');
 
     expect(device.shots).toEqual([{ pictureRef: true }, { pictureRef: true }]);
@@ -163,7 +172,9 @@ describe('a photo', () => {
     await see('Receipt 2 of 2');
     const before = receiptFiles();
     await tap('Rotate');
-    await waitFor(() => expect(receiptFiles().filter((name) => before.includes(name))).toHaveLength(1));
+    await waitFor(() =>
+      expect(receiptFiles().filter((name) => before.includes(name))).toHaveLength(1),
+    );
     expect(device.encodings.at(-1)).toMatchObject({ width: 1600, height: 1200 });
     expect([receiptFiles().length, device.heldBitmaps.size]).toEqual([2, 0]);
 

@@ -51,7 +51,10 @@ test('a call keeps the server’s path, escapes ids and carries the token and th
   reply = [201, ''];
   await client().sendExpense('2027/01 #7', EXPENSE);
   expect(received.url).toBe('/api/v1/expense-reports/2027%2F01%20%237/expenses');
-  expect(received.headers).toMatchObject({ authorization: 'Bearer secret', 'idempotency-key': 'e-1' });
+  expect(received.headers).toMatchObject({
+    authorization: 'Bearer secret',
+    'idempotency-key': 'e-1',
+  });
 });
 
 test.each([

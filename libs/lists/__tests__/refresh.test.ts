@@ -63,7 +63,9 @@ test('during a refresh, searches are answered and see one whole version', async 
   const before = storedValueCount();
   const seen = [];
   let isDone = false;
-  void app.refresh('lookups/JOB', replying(JSON.stringify(numbered(5000)))).then(() => (isDone = true));
+  void app
+    .refresh('lookups/JOB', replying(JSON.stringify(numbered(5000))))
+    .then(() => (isDone = true));
   while (!isDone) seen.push((await search('', 'lookups/JOB', { limit: 9000 })).length);
   expect(new Set(seen)).toEqual(new Set([3, 5000]));
   expect(seen.length).toBeGreaterThan(10);

@@ -43,17 +43,20 @@ test('of twelve photos at once, ten are stored', async () => {
   expect(await files()).toHaveLength(10);
 });
 
-test.each(['receipts', 'draft_receipts'])('the table %s itself holds both limits', async (table) => {
-  const expenseId = await app.saveExpense({ amount: '1' }, [jpegOfSize(10)]);
-  await open(expenseId);
-  const insert = (position, size) => () =>
-    app.sqlite
-      .prepare(`insert into ${table} values ('x', ?, ?, 'x.jpg', 1, 1, ?, 0, null)`)
-      .run(expenseId, position, size);
-  expect(insert(11, 10)).toThrow(/_count/);
-  expect(insert(1, 10)).toThrow(/UNIQUE/);
-  expect(insert(2, 2_000_001)).toThrow(/_size/);
-});
+test.each(['receipts', 'draft_receipts'])(
+  'the table %s itself holds both limits',
+  async (table) => {
+    const expenseId = await app.saveExpense({ amount: '1' }, [jpegOfSize(10)]);
+    await open(expenseId);
+    const insert = (position, size) => () =>
+      app.sqlite
+        .prepare(`insert into ${table} values ('x', ?, ?, 'x.jpg', 1, 1, ?, 0, null)`)
+        .run(expenseId, position, size);
+    expect(insert(11, 10)).toThrow(/_count/);
+    expect(insert(1, 10)).toThrow(/UNIQUE/);
+    expect(insert(2, 2_000_001)).toThrow(/_size/);
+  },
+);
 
 test('a JPEG that was cut short is not attached', async () => {
   const draft = await open();
@@ -132,8 +135,12 @@ describe('on a saved expense', () => {
 
   test('a receipt that the server may have is not rotated, and one that it has is not removed', async () => {
     const { expenseId } = draft;
-    await expect(app.keeper.rotate(expenseId, { ...receipt, sendTried: true })).rejects.toThrow(/may/);
-    await expect(app.keeper.detach(expenseId, { ...receipt, remoteKey: 'k' })).rejects.toThrow(/has/);
+    await expect(app.keeper.rotate(expenseId, { ...receipt, sendTried: true })).rejects.toThrow(
+      /may/,
+    );
+    await expect(app.keeper.detach(expenseId, { ...receipt, remoteKey: 'k' })).rejects.toThrow(
+      /has/,
+    );
   });
 
   test('a missing file is reported', async () => {

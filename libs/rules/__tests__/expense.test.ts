@@ -7,7 +7,11 @@ import { glAccountOf } from '../gl-values';
 const TODAY = '2027-01-06';
 const { classes } = demoCompany();
 const classNamed = (wanted) => classes.find(({ id }) => id === wanted);
-const defaults = { cardId: 'card-1', customerId: 'cust-1', glValues: { ENT: '01', CC: '100', JOB: '4100' } };
+const defaults = {
+  cardId: 'card-1',
+  customerId: 'cust-1',
+  glValues: { ENT: '01', CC: '100', JOB: '4100' },
+};
 const prefill = { defaults, classes, currency: 'USD' };
 
 const formFor = (type, classId, changes = {}) => ({
@@ -58,7 +62,10 @@ describe('limits', () => {
     ['element:CC', /CC/, meal({ glValues: { ENT: '01' } })],
     ['receipts', /requires a receipt/, formFor('regular', 'lodging', { amount: '1' })],
   ])('%s is refused: %s', (field, message, form) => {
-    expect(check(form)).toEqual({ fields: null, errors: { [field]: expect.stringMatching(message) } });
+    expect(check(form)).toEqual({
+      fields: null,
+      errors: { [field]: expect.stringMatching(message) },
+    });
   });
 });
 
@@ -82,22 +89,47 @@ test('a new class keeps the values it shares, drops the others and fills the res
 test('a saved rate stays frozen until a class is picked', () => {
   const raised = { ...classNamed('van'), rate: '0.80' };
   const saved = formOf(check(drive()).fields);
-  expect(check(saved, { expenseClass: raised }).fields).toMatchObject({ rate: '0.725', amountCents: 943 });
-  expect(check(withClass(saved, raised, prefill)).fields).toMatchObject({ rate: '0.80', amountCents: 1040 });
+  expect(check(saved, { expenseClass: raised }).fields).toMatchObject({
+    rate: '0.725',
+    amountCents: 943,
+  });
+  expect(check(withClass(saved, raised, prefill)).fields).toMatchObject({
+    rate: '0.80',
+    amountCents: 1040,
+  });
 });
 
 test('a new type clears what it does not use', () => {
-  expect(withType(drive(), 'regular', prefill)).toMatchObject({ quantity: '', rate: null, classId: null });
+  expect(withType(drive(), 'regular', prefill)).toMatchObject({
+    quantity: '',
+    rate: null,
+    classId: null,
+  });
   expect(withType(drive(), 'perDiem', prefill)).toMatchObject({ quantity: '', rate: '68.00' });
-  expect(withType(meal(), 'companyCard', prefill)).toMatchObject({ amount: '45', classId: 'meals' });
+  expect(withType(meal(), 'companyCard', prefill)).toMatchObject({
+    amount: '45',
+    classId: 'meals',
+  });
 });
 
 test('the default card lands only on what a card paid', () => {
   const byCard = withType(meal(), 'companyCard', prefill);
   const rebilled = withType(byCard, 'rebilled', prefill);
   const rebilledByCard = withPaidWithCard(rebilled, true, prefill);
-  const forms = [meal(), byCard, rebilled, rebilledByCard, withPaidWithCard(rebilledByCard, false, prefill)];
-  expect(forms.map((form) => check(form).fields.cardId)).toEqual([null, 'card-1', null, 'card-1', null]);
+  const forms = [
+    meal(),
+    byCard,
+    rebilled,
+    rebilledByCard,
+    withPaidWithCard(rebilledByCard, false, prefill),
+  ];
+  expect(forms.map((form) => check(form).fields.cardId)).toEqual([
+    null,
+    'card-1',
+    null,
+    'card-1',
+    null,
+  ]);
   expect(formOf(check(rebilledByCard).fields).paidWithCard).toBe(true);
 });
 

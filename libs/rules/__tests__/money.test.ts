@@ -40,16 +40,27 @@ test.each([
   ['0', /greater than 0/],
   ['0,00', /greater than 0/],
   ['-5', /greater than 0/],
-  ...['1e3', '0x10', '4 5', '1.2.3', '1,65,9', '1.659.84', '12,34.5', '2²', '.', '9'.repeat(99)].map(
-    (typed) => [typed, /not a number/],
-  ),
+  ...[
+    '1e3',
+    '0x10',
+    '4 5',
+    '1.2.3',
+    '1,65,9',
+    '1.659.84',
+    '12,34.5',
+    '2²',
+    '.',
+    '9'.repeat(99),
+  ].map((typed) => [typed, /not a number/]),
 ])('%j is refused with its cause', (typed, cause) => {
   expect(parseHundredths(typed)).toEqual({ error: expect.stringMatching(cause) });
 });
 
 test('an amount reads back to the cent as each region writes it', () => {
   const locales = ['en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'sv-SE', 'ar-EG', 'fa-IR'];
-  const formats = locales.map((locale) => new Intl.NumberFormat(locale, { minimumFractionDigits: 2 }));
+  const formats = locales.map(
+    (locale) => new Intl.NumberFormat(locale, { minimumFractionDigits: 2 }),
+  );
   fc.assert(
     fc.property(cents, (value) => {
       expect(centsToDecimal(value)).toBe(decimalOf(value, 2));

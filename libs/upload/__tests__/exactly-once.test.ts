@@ -15,11 +15,23 @@ const CALM = { calls: [], mishap: null };
 const GL_VALUES = { ENT: '01', CC: '100' };
 
 // For each type: what the user enters for the number n, and what the server must then hold.
-const dollars = (n) => ({ amount: `${n}.25`, quantity: null, rate: null, cardId: null, customerId: null });
+const dollars = (n) => ({
+  amount: `${n}.25`,
+  quantity: null,
+  rate: null,
+  cardId: null,
+  customerId: null,
+});
 const ENTRIES = {
   regular: (n) => [{ amount: `${n},25` }, dollars(n)],
-  companyCard: (n) => [{ amount: `${n}.25`, cardId: 'card-1' }, { ...dollars(n), cardId: 'card-1' }],
-  rebilled: (n) => [{ amount: `${n}.25`, customerId: 'cust-1' }, { ...dollars(n), customerId: 'cust-1' }],
+  companyCard: (n) => [
+    { amount: `${n}.25`, cardId: 'card-1' },
+    { ...dollars(n), cardId: 'card-1' },
+  ],
+  rebilled: (n) => [
+    { amount: `${n}.25`, customerId: 'cust-1' },
+    { ...dollars(n), customerId: 'cust-1' },
+  ],
   mileage: (n) => [
     { classId: 'mileage', quantity: `${2 * n}` },
     { ...dollars(n), amount: `${n}.00`, quantity: `${2 * n}`, rate: '0.50' },
@@ -76,7 +88,10 @@ class Employee {
   async enter({ type, n, photoCount }, existing = null) {
     const note = existing?.note ?? `note ${this.notesUsed++}`;
     const [typed, values] = ENTRIES[type](n);
-    const photos = Array.from({ length: photoCount }, () => jpegOfSize(40)).slice(0, 10 - (existing?.receipts.length ?? 0));
+    const photos = Array.from({ length: photoCount }, () => jpegOfSize(40)).slice(
+      0,
+      10 - (existing?.receipts.length ?? 0),
+    );
     const changes = { type, classId: 'meals', glValues: GL_VALUES, note, ...typed };
     await this.app.saveExpense(changes, photos, existing?.id);
 
@@ -108,7 +123,8 @@ class Employee {
     const index = pick % expense.receipts.length;
     const receipt = expense.receipts[index];
     const mayChange = { removePhoto: canRemove, rotatePhoto: canRotate }[kind];
-    if (receipt && mayChange?.(receipt)) await this.changePhoto(expense, index, kind === 'rotatePhoto');
+    if (receipt && mayChange?.(receipt))
+      await this.changePhoto(expense, index, kind === 'rotatePhoto');
   }
 
   private async changePhoto({ id: expenseId, note, receipts }, index, rotates) {
@@ -169,7 +185,11 @@ async function takeTrip({ ignoresKey, entries, attempts }, alterStorage = undefi
   }
 
   expect([await app.expenses(), await app.folder.list()]).toEqual([[], []]);
-  expect(await app.report()).toMatchObject({ status: 'draft', tripDescription: '', serverDocId: null });
+  expect(await app.report()).toMatchObject({
+    status: 'draft',
+    tripDescription: '',
+    serverDocId: null,
+  });
   expect(world.mostAtOnce.expenses).toBeLessThanOrEqual(1);
   expect(world.mostAtOnce.receipts).toBeLessThanOrEqual(4);
   // One document, and another only where the user asked for one.
@@ -185,7 +205,11 @@ async function takeTrip({ ignoresKey, entries, attempts }, alterStorage = undefi
 
 test(
   `every expense and receipt arrives exactly once, in ${RUNS} random trips`,
-  () => fc.assert(fc.asyncProperty(trips, (trip) => takeTrip(trip)), { seed: SEED, numRuns: RUNS }),
+  () =>
+    fc.assert(
+      fc.asyncProperty(trips, (trip) => takeTrip(trip)),
+      { seed: SEED, numRuns: RUNS },
+    ),
   RUNS * 1000,
 );
 
@@ -195,12 +219,24 @@ const marking = (alter) => (storage) => ({
   markExpense: (id, mark) => storage.markExpense(id, alter(mark)),
 });
 test.each([
-  ['an expense is not locked before it leaves', marking((mark) => (mark.serverCopy === 'maybe' ? { uploadError: null } : mark))],
-  ['an expense counts as uploaded before its receipts', marking((mark) => (mark.serverCopy === 'stored' ? { ...mark, uploadStatus: 'uploaded' } : mark))],
+  [
+    'an expense is not locked before it leaves',
+    marking((mark) => (mark.serverCopy === 'maybe' ? { uploadError: null } : mark)),
+  ],
+  [
+    'an expense counts as uploaded before its receipts',
+    marking((mark) =>
+      mark.serverCopy === 'stored' ? { ...mark, uploadStatus: 'uploaded' } : mark,
+    ),
+  ],
   ['the document is forgotten', (storage) => ({ ...storage, markDocument: async () => undefined })],
 ])('the same trips catch a planted bug: %s', async (_bug, alterStorage) => {
   const property = fc.asyncProperty(trips, (trip) => takeTrip(trip, alterStorage));
-  const { errorInstance } = await fc.check(property, { seed: 2027, numRuns: 300, endOnFailure: true });
+  const { errorInstance } = await fc.check(property, {
+    seed: 2027,
+    numRuns: 300,
+    endOnFailure: true,
+  });
   // An assertion must be what failed, not the harness.
   expect(errorInstance).toHaveProperty('matcherResult');
 });

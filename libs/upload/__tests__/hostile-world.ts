@@ -58,7 +58,7 @@ export class HostileWorld {
         if (!script.mishap) throw error;
         return { kind: 'deviceFault' };
       });
-    const mustRestart = this.isKilled || (script.mishap?.kind === 'failedWrite');
+    const mustRestart = this.isKilled || script.mishap?.kind === 'failedWrite';
     this.script = { calls: [], mishap: null };
     this.isKilled = false;
     if (mustRestart) await this.start();
@@ -99,10 +99,15 @@ export class HostileWorld {
     // The API promises that a stored expense is never answered with a 422.
     const isStored =
       kind === 'expenses' && this.server.ledger.expenses.some(({ id }) => data.includes(id));
-    if (typeof fault === 'number' && !(fault === 422 && isStored)) return { status: fault, data: '' };
+    if (typeof fault === 'number' && !(fault === 422 && isStored))
+      return { status: fault, data: '' };
 
     const { 'Content-Type': _setByFormData, ...passed } = headers.toJSON();
-    const response = await this.api.request(url, { method: method.toUpperCase(), body: data, headers: passed });
+    const response = await this.api.request(url, {
+      method: method.toUpperCase(),
+      body: data,
+      headers: passed,
+    });
     if (fault === 'replyLost') return null;
     if (fault === 'errorAfterStoring') return { status: 503, data: '' };
     return { status: response.status, data: await response.text() };

@@ -24,7 +24,10 @@ describe('the gate', () => {
   ])('refuses a bad description (%#)', async (text, message) => {
     await add();
     await app.describe(text);
-    expect(await app.upload()).toEqual({ cause: 'description', message: expect.stringMatching(message) });
+    expect(await app.upload()).toEqual({
+      cause: 'description',
+      message: expect.stringMatching(message),
+    });
     expect(callsOf('report')).toEqual([]);
   });
 
@@ -74,7 +77,11 @@ test('a wipe leaves no trace in the database file or the folder', async () => {
   const file = readFileSync(join(app.root, 'expenses.db'), 'latin1');
   expect(file).not.toMatch(/a private note|Denver/);
   expect(await app.folder.list()).toEqual([]);
-  expect(await app.report()).toMatchObject({ tripDescription: '', status: 'draft', serverDocId: null });
+  expect(await app.report()).toMatchObject({
+    tripDescription: '',
+    status: 'draft',
+    serverDocId: null,
+  });
 });
 
 test('when the report call fails, nothing else is sent', async () => {
@@ -136,7 +143,9 @@ test('the required last receipt of a locked expense can only be replaced', async
   await app.upload();
   const { form, receipts } = await open(expenseId);
   await app.keeper.detach(expenseId, receipts[0]);
-  await expect(app.write((tx, id) => commitDraft(tx, id, form))).rejects.toThrow(/requires a receipt/);
+  await expect(app.write((tx, id) => commitDraft(tx, id, form))).rejects.toThrow(
+    /requires a receipt/,
+  );
   await app.saveExpense({}, photos(1), expenseId);
   expect(await app.upload()).toEqual(COMPLETE);
   expect(callsOf('expense')).toHaveLength(1);
@@ -165,7 +174,10 @@ test('nothing is edited while it runs, and Stop leaves the rest pending', async 
   controller.abort();
 
   expect(await uploading).toEqual({ kind: 'stopped' });
-  expect(await app.report()).toMatchObject({ tripDescription: 'Denver', status: 'partiallyUploaded' });
+  expect(await app.report()).toMatchObject({
+    tripDescription: 'Denver',
+    status: 'partiallyUploaded',
+  });
   expect(await app.expenses()).toMatchObject([
     { uploadStatus: 'pending', serverCopy: 'maybe' },
     { uploadStatus: 'pending', serverCopy: 'none' },
