@@ -1,11 +1,11 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { ListName, ListValue } from '@/libs/rules/lists';
-import { foldForSearch } from '@/libs/rules/text';
+import { foldForSearch, wordsOf } from '@/libs/rules/text';
 
 import { expectRow, type Database, type Tx } from './database';
 import { versionsOf } from './lists';
-import { listValues, listVersions } from './schema';
+import { listBatches, listValues, listVersions } from './schema';
 
 /** Small enough that a search or a keystroke waiting behind one batch does not feel it. */
 export const VALUES_PER_BATCH = 500;
@@ -19,22 +19,24 @@ export async function beginVersion(
 }
 
 /** One JSON parameter leaves the per-row work to SQLite's thread. A repeated code is dropped. */
-export async function addValues(
-  tx: Tx,
-  versionId: number,
-  firstPosition: number,
-  values: ListValue[],
-): Promise<void> {
-  const rows = values.map(({ code, label, expenseClass }) => [
-    foldForSearch(`${code} ${label}`),
-    code,
-    label,
-    expenseClass,
+export async function addBatch(tx: Tx, versionId: number, values: ListValue[]): Promise<void> {
+  const texts = values.map(({ code, label }) => foldForSearch(`${code} ${label}`));
+  const searchText = [...new Set(texts.flatMap(wordsOf))].join(' ');
+  const [batch] = await tx
+    .insert(listBatches)
+    .values({ versionId, searchText })
+    .returning({ id: listBatches.id });
+
+  const rows = values.map((value, index) => [
+    texts[index],
+    value.code,
+    value.label,
+    value.expenseClass,
   ]);
   await tx.run(sql`
     insert or ignore into ${listValues}
-      (version_id, position, search_text, code, label, expense_class)
-    select ${versionId}, ${firstPosition} + key, value ->> 0, value ->> 1, value ->> 2, value ->> 3
+      (version_id, batch_id, search_text, code, label, expense_class)
+    select ${versionId}, ${expectRow(batch).id}, value ->> 0, value ->> 1, value ->> 2, value ->> 3
     from json_each(${JSON.stringify(rows)})`);
 }
 
@@ -58,21 +60,16 @@ export async function purgeUnpublishedVersions(
 ): Promise<void> {
   const unpublished = and(versionsOf(accountId, list), isNull(listVersions.refreshedAt));
   const versions = await database.read((tx) => tx.select().from(listVersions).where(unpublished));
-  for (const { id } of versions) {
-    while (await database.write((tx) => removeBatch(tx, id)));
-    await database.write(async (tx) => tx.delete(listVersions).where(eq(listVersions.id, id)));
+  for (const version of versions) {
+    const batches = await database.read((tx) =>
+      tx
+        .select({ id: listBatches.id })
+        .from(listBatches)
+        .where(eq(listBatches.versionId, version.id)),
+    );
+    for (const { id } of batches) {
+      await database.write((tx) => tx.delete(listBatches).where(eq(listBatches.id, id)));
+    }
+    await database.write((tx) => tx.delete(listVersions).where(eq(listVersions.id, version.id)));
   }
-}
-
-async function removeBatch(tx: Tx, versionId: number): Promise<boolean> {
-  const rowid = sql`rowid`;
-  const batch = tx
-    .select({ rowid })
-    .from(listValues)
-    .where(eq(listValues.versionId, versionId))
-    .orderBy(listValues.position)
-    .limit(VALUES_PER_BATCH);
-  await tx.delete(listValues).where(inArray(rowid, batch));
-  const [changes] = await tx.values<[number]>(sql`select changes()`);
-  return changes?.[0] === VALUES_PER_BATCH;
 }

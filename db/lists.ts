@@ -1,11 +1,12 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import { MAX_LIST_VALUES } from '@/libs/rules/limits';
 import type { ListName, ListValue } from '@/libs/rules/lists';
 import type { ClassKind, ExpenseClass } from '@/libs/rules/model';
-import { foldForSearch } from '@/libs/rules/text';
+import { foldForSearch, wordsOf } from '@/libs/rules/text';
 
 import type { Tx } from './database';
-import { listValues, listVersions } from './schema';
+import { listBatches, listValues, listVersions } from './schema';
 
 export type ListVersion = typeof listVersions.$inferSelect;
 
@@ -25,36 +26,20 @@ export const findCurrentVersion = (
 ): Promise<ListVersion | undefined> =>
   tx.select().from(listVersions).where(currentVersionOf(accountId, list)).get();
 
-function selectValues(
-  tx: Tx,
-  accountId: number,
-  list: ListName,
-  { where, limit = -1 }: { where?: SQL; limit?: number },
-): Promise<ListValue[]> {
-  const current = tx
-    .select({ id: listVersions.id })
-    .from(listVersions)
-    .where(currentVersionOf(accountId, list));
-  return tx
-    .select({ code, label, expenseClass })
-    .from(listValues)
-    .where(and(eq(listValues.versionId, current), where))
-    .orderBy(listValues.position)
-    .limit(limit);
-}
+const currentVersionId = (tx: Tx, accountId: number, list: ListName): SQLWrapper =>
+  tx.select({ id: listVersions.id }).from(listVersions).where(currentVersionOf(accountId, list));
 
-export const findListValue = async (
+export const findListValue = (
   tx: Tx,
   accountId: number,
   list: ListName,
   wanted: string,
 ): Promise<ListValue | undefined> =>
-  (await selectValues(tx, accountId, list, { where: eq(code, wanted) }))[0];
-
-export const listClasses = async (tx: Tx, accountId: number): Promise<ExpenseClass[]> =>
-  (await selectValues(tx, accountId, 'expense-classes', {})).flatMap(
-    (value) => value.expenseClass ?? [],
-  );
+  tx
+    .select({ code, label, expenseClass })
+    .from(listValues)
+    .where(and(eq(listValues.versionId, currentVersionId(tx, accountId, list)), eq(code, wanted)))
+    .get();
 
 export type ListSearch = { list: ListName; kind?: ClassKind; typed: string; limit: number };
 
@@ -64,18 +49,30 @@ export async function searchList(
   accountId: number,
   { list, kind, typed, limit }: ListSearch,
 ): Promise<ListValue[]> {
-  const ofKind = kind && sql`${expenseClass} ->> 'kind' = ${kind}`;
-  const words = foldForSearch(typed).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
-  const hasWords = words.map((word) => sql`instr(${listValues.searchText}, ${word})`);
-  const matches = await selectValues(tx, accountId, list, {
-    where: and(ofKind, ...hasWords),
-    limit,
-  });
-  if (words.length === 0) return matches;
+  const words = wordsOf(foldForSearch(typed)).slice(0, MOST_SEARCH_WORDS);
+  const hasWords = (text: SQLWrapper): SQL | undefined =>
+    and(...words.map((word) => sql`instr(${text}, ${word})`));
+  const matches = await tx
+    .select({ code, label, expenseClass })
+    .from(listBatches)
+    .innerJoin(listValues, eq(listValues.batchId, listBatches.id))
+    .where(
+      and(
+        eq(listBatches.versionId, currentVersionId(tx, accountId, list)),
+        hasWords(listBatches.searchText),
+        hasWords(listValues.searchText),
+        kind && sql`${expenseClass} ->> 'kind' = ${kind}`,
+      ),
+    )
+    .orderBy(listBatches.id, listValues.id)
+    .limit(limit);
 
-  const typedCode = typed.trim();
-  const exact = await selectValues(tx, accountId, list, {
-    where: and(ofKind, eq(code, typedCode)),
-  });
-  return [...exact, ...matches.filter((value) => value.code !== typedCode)];
+  const exact = words.length > 0 && (await findListValue(tx, accountId, list, typed.trim()));
+  if (!exact || (kind && exact.expenseClass?.kind !== kind)) return matches;
+  return [exact, ...matches.filter((value) => value.code !== exact.code)];
+}
+
+export async function listClasses(tx: Tx, accountId: number): Promise<ExpenseClass[]> {
+  const all = { list: 'expense-classes', typed: '', limit: MAX_LIST_VALUES } as const;
+  return (await searchList(tx, accountId, all)).flatMap((value) => value.expenseClass ?? []);
 }

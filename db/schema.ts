@@ -1,8 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
 import {
   check,
+  index,
   integer,
-  primaryKey,
   sqliteTable,
   text,
   uniqueIndex,
@@ -129,21 +129,36 @@ export const listVersions = sqliteTable('list_versions', {
   refreshedAt: integer('refreshed_at'),
 });
 
-export const listValues = sqliteTable(
-  'list_values',
+/** A version is written, searched and removed a batch of values at a time. */
+export const listBatches = sqliteTable(
+  'list_batches',
   {
+    id: integer('id').primaryKey({ autoIncrement: true }),
     versionId: integer('version_id')
       .notNull()
       .references(() => listVersions.id),
-    position: integer('position').notNull(),
+    /** Each word of its values, once, so that a search can skip the batch unread. */
+    searchText: text('search_text').notNull(),
+  },
+  (table) => [index('list_batches_version').on(table.versionId)],
+);
+
+export const listValues = sqliteTable(
+  'list_values',
+  {
+    /** Rises in the server's order. */
+    id: integer('id').primaryKey(),
+    versionId: integer('version_id').notNull(),
+    batchId: integer('batch_id')
+      .notNull()
+      .references(() => listBatches.id, { onDelete: 'cascade' }),
     searchText: text('search_text').notNull(),
     code: text('code').notNull(),
     label: text('label').notNull(),
     expenseClass: text('expense_class', { mode: 'json' }).$type<ExpenseClass>(),
   },
   (table) => [
-    // Holds the search text, so that a search reads this index alone, in the server's order.
-    primaryKey({ columns: [table.versionId, table.position, table.searchText] }),
+    index('list_values_batch').on(table.batchId),
     uniqueIndex('list_values_code').on(table.versionId, table.code),
   ],
 );

@@ -61,17 +61,26 @@ CREATE TABLE `expenses` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `expenses_order` ON `expenses` (`report_id`,`position`);--> statement-breakpoint
-CREATE TABLE `list_values` (
+CREATE TABLE `list_batches` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`version_id` integer NOT NULL,
-	`position` integer NOT NULL,
+	`search_text` text NOT NULL,
+	FOREIGN KEY (`version_id`) REFERENCES `list_versions`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `list_batches_version` ON `list_batches` (`version_id`);--> statement-breakpoint
+CREATE TABLE `list_values` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`version_id` integer NOT NULL,
+	`batch_id` integer NOT NULL,
 	`search_text` text NOT NULL,
 	`code` text NOT NULL,
 	`label` text NOT NULL,
 	`expense_class` text,
-	PRIMARY KEY(`version_id`, `position`, `search_text`),
-	FOREIGN KEY (`version_id`) REFERENCES `list_versions`(`id`) ON UPDATE no action ON DELETE no action
+	FOREIGN KEY (`batch_id`) REFERENCES `list_batches`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `list_values_batch` ON `list_values` (`batch_id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `list_values_code` ON `list_values` (`version_id`,`code`);--> statement-breakpoint
 CREATE TABLE `list_versions` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,

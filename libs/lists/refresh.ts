@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { Database } from '@/db/database';
 import {
-  addValues,
+  addBatch,
   beginVersion,
   publishVersion,
   purgeUnpublishedVersions,
@@ -71,7 +71,7 @@ export async function refreshList(
   for (let start = 0; start < items.length; start += VALUES_PER_BATCH) {
     const values = schema.safeParse(items.slice(start, start + VALUES_PER_BATCH)).data;
     if (!values) return 'malformed';
-    await database.write((tx) => addValues(tx, versionId, start, values));
+    await database.write((tx) => addBatch(tx, versionId, values));
   }
   return publish(versionId);
 }

@@ -26,3 +26,5 @@ export const foldForSearch = (text: string): string =>
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøłđı’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+
+export const wordsOf = (text: string): string[] => text.match(/\S+/g) ?? [];
