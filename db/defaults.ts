@@ -8,7 +8,7 @@ import { Refusal } from '@/libs/rules/refusal';
 import { readAccount } from './accounts';
 import type { Tx } from './database';
 import { findListValue, listClasses } from './lists';
-import { readEditableReport, readReport } from './reports';
+import { requireIdleReport, readReport } from './reports';
 import { accounts, drafts, expenses } from './schema';
 
 /** A default that its list no longer holds fills nothing. */
@@ -56,7 +56,7 @@ export async function saveDefaults(
 }
 
 async function relabelAmounts(tx: Tx, accountId: number, currency: string): Promise<void> {
-  const report = await readEditableReport(tx, accountId);
+  const report = await requireIdleReport(tx, accountId);
   await tx.update(expenses).set({ currency }).where(eq(expenses.reportId, report.id));
 
   const ownDraft = eq(drafts.accountId, accountId);

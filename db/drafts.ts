@@ -12,7 +12,7 @@ import { readPrefill } from './defaults';
 import { findExpense, insertExpense, requireRoomForExpense, updateExpense } from './expenses';
 import { findListValue } from './lists';
 import { fileNamesOf, readReceipts, replaceReceipts, type DroppedFiles } from './receipts';
-import { readEditableReport } from './reports';
+import { requireIdleReport } from './reports';
 import { draftReceipts, drafts, expenses, receipts } from './schema';
 
 async function findSaved(tx: Tx, expenseId: string): Promise<Draft['saved']> {
@@ -33,22 +33,23 @@ export async function findDraft(tx: Tx, accountId: number): Promise<Draft | null
   };
 }
 
-/** Returns a draft that holds changes. One without is dropped: it has no files of its own. */
-export async function keepOnlyChangedDraft(tx: Tx, accountId: number): Promise<Draft | null> {
-  const draft = await findDraft(tx, accountId);
-  if (!draft || hasChanges(draft)) return draft;
-  await discardDraft(tx, accountId);
-  return null;
-}
+export type DraftTarget = { savedId: string } | { newId: string };
 
-/** Opens the expense, or a new one under this id. A draft that holds changes is returned instead. */
-export async function openDraft(tx: Tx, accountId: number, expenseId: string): Promise<Draft> {
-  const report = await readEditableReport(tx, accountId);
-  const unfinished = await keepOnlyChangedDraft(tx, accountId);
-  if (unfinished) return unfinished;
+/** Opens a saved expense or a new one. A draft that holds changes is returned instead. */
+export async function openDraft(tx: Tx, accountId: number, target: DraftTarget): Promise<Draft> {
+  const report = await requireIdleReport(tx, accountId);
+  const earlier = await findDraft(tx, accountId);
+  if (earlier && hasChanges(earlier)) return earlier;
+  // Without changes it has no files of its own.
+  if (earlier) await discardDraft(tx, accountId);
 
-  const saved = await findSaved(tx, expenseId);
-  if (!saved) await requireRoomForExpense(tx, report.id);
+  const isNew = 'newId' in target;
+  const expenseId = isNew ? target.newId : target.savedId;
+  const saved = isNew ? null : await findSaved(tx, expenseId);
+  if (isNew) await requireRoomForExpense(tx, report.id);
+  // Under the id of an uploaded expense, the server would acknowledge a new one without storing it.
+  else if (!saved) throw new Refusal('This expense is no longer on this device.');
+
   const form = saved ? formOf(saved) : newForm(today(), await readPrefill(tx, accountId));
   await tx.insert(drafts).values({ accountId, expenseId, form, openedForm: form });
   if (saved) await replaceReceipts(tx, draftReceipts, expenseId, saved.receipts);
@@ -75,9 +76,8 @@ export async function commitDraft(
   accountId: number,
   form: ExpenseForm,
 ): Promise<DroppedFiles> {
-  const report = await readEditableReport(tx, accountId);
-  const draft = await findDraft(tx, accountId);
-  if (!draft) return [];
+  const report = await requireIdleReport(tx, accountId);
+  const draft = expectRow((await findDraft(tx, accountId)) ?? undefined);
 
   const listed = await findListValue(tx, accountId, 'expense-classes', form.classId ?? '');
   const { fields, errors } = checkDraft(
@@ -110,7 +110,7 @@ export async function discardDraft(tx: Tx, accountId: number): Promise<DroppedFi
 
 /** Deletes the expense that the draft was opened on, and the draft with it. */
 export async function deleteDraftedExpense(tx: Tx, accountId: number): Promise<DroppedFiles> {
-  await readEditableReport(tx, accountId);
+  await requireIdleReport(tx, accountId);
   const saved = (await findDraft(tx, accountId))?.saved;
   if (saved) await tx.delete(expenses).where(eq(expenses.id, saved.id));
   return [...(await discardDraft(tx, accountId)), ...fileNamesOf(saved?.receipts ?? [])];

@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { Refusal } from '@/libs/rules/refusal';
 
@@ -11,8 +11,8 @@ export type StoredReport = typeof reports.$inferSelect;
 export const readReport = async (tx: Tx, accountId: number): Promise<StoredReport> =>
   expectRow(await tx.select().from(reports).where(eq(reports.accountId, accountId)).get());
 
-/** Every edit starts here, so that none can change what an upload is sending. */
-export async function readEditableReport(tx: Tx, accountId: number): Promise<StoredReport> {
+/** Refuses while an upload runs, so that nothing changes what it is sending. */
+export async function requireIdleReport(tx: Tx, accountId: number): Promise<StoredReport> {
   const report = await readReport(tx, accountId);
   if (report.status === 'uploading') {
     throw new Refusal('Nothing can be changed until the upload has ended.');
@@ -33,16 +33,14 @@ export async function saveTripDescription(
   accountId: number,
   tripDescription: string,
 ): Promise<void> {
-  const isEditable = and(isNull(reports.serverDocId), ne(reports.status, 'uploading'));
-  await tx
-    .update(reports)
-    .set({ tripDescription })
-    .where(and(eq(reports.accountId, accountId), isEditable));
+  const { serverDocId } = await requireIdleReport(tx, accountId);
+  if (serverDocId !== null) throw new Refusal('The server already has this description.');
+  await updateReport(tx, accountId, { tripDescription });
 }
 
 /** Lets go of the server's document. Expenses that are left keep their ids and their description. */
 export async function startNewReport(tx: Tx, accountId: number, newId: string): Promise<void> {
-  const report = await readEditableReport(tx, accountId);
+  const report = await requireIdleReport(tx, accountId);
   const hasExpenses = (await countExpenses(tx, report.id)) > 0;
   await updateReport(tx, accountId, {
     id: newId,

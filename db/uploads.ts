@@ -7,7 +7,7 @@ import { findBlocker, type Blocker } from '@/libs/rules/upload-gate';
 
 import { baseCurrencyOf, readAccount } from './accounts';
 import type { Tx } from './database';
-import { keepOnlyChangedDraft } from './drafts';
+import { findDraft } from './drafts';
 import { listExpensesWithReceipts, updateExpense } from './expenses';
 import { listClasses } from './lists';
 import { fileNamesOf, type DroppedFiles } from './receipts';
@@ -27,7 +27,8 @@ export async function beginUpload(
   accountId: number,
   spareReportId: string,
 ): Promise<UploadPlan | Blocker> {
-  if (await keepOnlyChangedDraft(tx, accountId)) return { cause: 'draft' };
+  // A draft exists only while the editor is open, and its receipts' marks would go stale.
+  if (await findDraft(tx, accountId)) return { cause: 'draft' };
 
   const report = await readReport(tx, accountId);
   const tripDescription = report.tripDescription.trim();
@@ -67,10 +68,12 @@ export async function beginUpload(
   return { reportId, tripDescription, serverDocId: report.serverDocId, expenses: list };
 }
 
+export type ReceiptMark = Partial<Pick<Receipt, 'sendTried' | 'remoteKey'>>;
+
 export async function updateReceipt(
   tx: Tx,
   receiptId: string,
-  changes: Partial<Pick<Receipt, 'sendTried' | 'remoteKey'>>,
+  changes: ReceiptMark,
 ): Promise<void> {
   await tx.update(receipts).set(changes).where(eq(receipts.id, receiptId));
 }
@@ -100,8 +103,9 @@ export async function endUpload(
   return fileNamesOf(wiped);
 }
 
-/** Ends the uploads that a kill cut short. For start-up, before any can be running. */
-export async function endInterruptedUploads(tx: Tx, newId: () => string): Promise<void> {
+/** Ends the uploads that a kill or a full disk cut short, and counts them. None may be running. */
+export async function endInterruptedUploads(tx: Tx, newId: () => string): Promise<number> {
   const interrupted = await tx.select().from(reports).where(eq(reports.status, 'uploading'));
   for (const { accountId } of interrupted) await endUpload(tx, accountId, newId());
+  return interrupted.length;
 }

@@ -44,3 +44,47 @@ test('a second tab says why it cannot open', async ({ app, context }) => {
   await second.getByRole('button', { name: 'Try again' }).click();
   await expect(second.getByRole('heading', { name: 'Report' })).toBeVisible();
 });
+
+test('another user who signs in over an open sheet gets none of it, and their own draft back', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  async function signInFromPicker(picker, username) {
+    standIn.sessions.clear();
+    await app.picker(picker).click();
+    await app.tap('Sign in to refresh');
+    await app.submitSignIn(username);
+  }
+  await app.fillExpense({ amount: '45' });
+  await signInFromPicker('Expense class', 'colleague');
+  await app.expectTotals('0.00', '0.00');
+
+  await app.tap('Defaults');
+  await app.pick('CC', 'Sales');
+  await signInFromPicker('ENT', 'demo');
+  await expect(app.field('Amount')).toHaveValue('45');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await app.save();
+  await app.tap('Defaults');
+  await expect(app.picker('CC')).toHaveAccessibleName('CC, None');
+});
+
+test('a sign-in is not fooled by a refresh that set off with the old token', async ({
+  app,
+  context,
+  standIn,
+}) => {
+  standIn.sessions.clear();
+  await app.tap('Defaults');
+  await app.picker('Card').click();
+  await app.tap('Sign in to refresh');
+  standIn.faults.add({ id: '/cards', effect: 'delay', delayMs: 2000 });
+  standIn.company.cards.push({ id: 'card-3', label: 'New card' });
+  standIn.calls.length = 0;
+  await context.setOffline(true);
+  await context.setOffline(false);
+  await expect.poll(() => standIn.calls.map(({ id }) => id)).toContain('/cards');
+  await app.submitSignIn();
+  await expect(app.text('New card')).toBeVisible();
+});

@@ -230,3 +230,39 @@ test('going offline ends it, with the unsent expenses pending', async ({
   await app.tap('Retry failed');
   await expectAllSent(app);
 });
+
+test('the browser’s Back does not leave a running upload', async ({ app, page, standIn }) => {
+  await addExpenses(app, '10');
+  standIn.faults.add({ call: 'expense', effect: 'timeOut' });
+  await app.upload();
+  await expect(app.heading('Uploading')).toBeVisible();
+  await page.goBack();
+  await app.tap('Stop');
+  await expect(app.heading('Interrupted')).toBeVisible();
+});
+
+test('a double click does not also press what appears under it', async ({ app, page }) => {
+  await app.fillExpense({ amount: '10' });
+  await app.tap('Save');
+  await app.expectReport();
+  // Defaults is now where Save was.
+  await app.button('Defaults').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await app.upload();
+  await expectAllSent(app);
+});
+
+test('a finished upload’s rows are not carried into the next trip', async ({ app, standIn }) => {
+  await app.addExpense({ amount: '10', photos: 1 });
+  standIn.faults.add({ call: 'receipt', effect: 'refuse', status: 500 });
+  await app.upload();
+  await app.tap('Back to report');
+  await app.tap('Start a new report');
+  await app.answer('Start a new report');
+  await app.upload();
+  await app.tap('Back to report');
+  await addExpenses(app, '20');
+  await app.upload();
+  await expect(app.text('1 of 1 expense sent')).toBeVisible();
+});

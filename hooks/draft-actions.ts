@@ -6,6 +6,7 @@ import {
   commitDraft,
   deleteDraftedExpense,
   discardDraft,
+  findDraft,
   openDraft,
   saveDraftForm,
 } from '@/db/drafts';
@@ -18,8 +19,8 @@ import type { ServerCopy } from '@/libs/rules/model';
 
 import { blockerAtom, draftAtom } from './screen-state';
 import { workspaceAtom } from './services';
-import { confirmAtom } from './use-confirmation';
-import { offerNewReportAtom } from './use-report';
+import { confirmAtom, toDelete, toDiscard } from './use-confirmation';
+import { endStuckUploadAtom, offerNewReportAtom } from './use-report';
 import { reread } from './use-stored';
 
 const DELETE_WARNINGS: Record<ServerCopy, string> = {
@@ -31,12 +32,24 @@ const DELETE_WARNINGS: Record<ServerCopy, string> = {
 };
 
 /** Opens the editor on this expense, or on a new one. */
-export const editExpenseAtom = atom(null, async (get, set, expenseId?: string) => {
+export const editExpenseAtom = atom(null, async (get, set, savedId?: string) => {
   const { database, accountId, newId } = get(workspaceAtom);
-  const wantedId = expenseId ?? newId();
-  const draft = await database.write((tx) => openDraft(tx, accountId, wantedId));
+  const wantedId = savedId ?? newId();
+  const target = savedId ? { savedId } : { newId: wantedId };
+  await set(endStuckUploadAtom);
+  const draft = await database.write((tx) => openDraft(tx, accountId, target));
   set(blockerAtom, draft.expenseId === wantedId ? null : { cause: 'draft' });
   set(draftAtom, draft);
+  router.navigate('/expense');
+});
+
+/** Goes back to the stored draft, if there is one. */
+export const reopenDraftAtom = atom(null, async (get, set) => {
+  const { database, accountId } = get(workspaceAtom);
+  const draft = await database.read((tx) => findDraft(tx, accountId));
+  if (!draft) return;
+  // What is on screen is ahead of the database if a write has failed.
+  set(draftAtom, (shown) => shown ?? draft);
   router.navigate('/expense');
 });
 
@@ -73,28 +86,15 @@ export const saveDraftAtom = atom(null, async (get, set) => {
 export const cancelDraftAtom = atom(null, async (get, set) => {
   const draft = get(draftAtom);
   if (!draft) return;
-  const mayDiscard =
-    !hasChanges(draft) ||
-    (await set(confirmAtom, {
-      title: draft.saved ? 'Discard your changes?' : 'Discard this expense?',
-      message: 'What you entered and any new photos will be lost.',
-      yes: 'Discard',
-      no: 'Keep editing',
-      destructive: true,
-    }));
+  const question = toDiscard('What you entered and any new photos will be lost.');
+  const mayDiscard = !hasChanges(draft) || (await set(confirmAtom, question));
   if (mayDiscard) await set(closeDraftAtom, discardDraft);
 });
 
 export const deleteExpenseAtom = atom(null, async (get, set) => {
   const { database, accountId } = get(workspaceAtom);
-  const mayDelete = await set(confirmAtom, {
-    title: 'Delete this expense?',
-    message: DELETE_WARNINGS[get(draftAtom)?.saved?.serverCopy ?? 'none'],
-    yes: 'Delete',
-    no: 'Keep',
-    destructive: true,
-  });
-  if (!mayDelete) return;
+  const warning = DELETE_WARNINGS[get(draftAtom)?.saved?.serverCopy ?? 'none'];
+  if (!(await set(confirmAtom, toDelete('expense', warning)))) return;
   await set(closeDraftAtom, deleteDraftedExpense);
 
   const { id, serverDocId } = await database.read((tx) => readReport(tx, accountId));

@@ -35,3 +35,6 @@ export const workspaceAtom = atom((get): Workspace => {
   if (!session) throw new Error('No one is signed in.');
   return { ...servicesOf(get), ...session };
 });
+
+/** True from the tap on Upload until the machine has returned. */
+export const isUploadingAtom = atom(false);

@@ -10,6 +10,22 @@ export type Question = {
 
 export type OpenQuestion = Question & { answer: (isYes: boolean) => void };
 
+export const toDiscard = (message: string): Question => ({
+  title: 'Discard your changes?',
+  message,
+  yes: 'Discard',
+  no: 'Keep editing',
+  destructive: true,
+});
+
+export const toDelete = (subject: string, message: string): Question => ({
+  title: `Delete this ${subject}?`,
+  message,
+  yes: 'Delete',
+  no: 'Keep',
+  destructive: true,
+});
+
 const openQuestionAtom = atom<OpenQuestion | null>(null);
 
 /** Resolves to the user's answer. A double tap asks once. */

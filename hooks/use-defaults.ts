@@ -4,29 +4,18 @@ import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { toast } from 'sonner-native';
 
-import { readAccount, type Account } from '@/db/accounts';
+import { readAccount } from '@/db/accounts';
 import { isAnythingSent, saveDefaults } from '@/db/defaults';
 import { haptics } from '@/libs/device/haptics';
 import { parseCurrencyCode } from '@/libs/rules/currency';
-import type { Defaults } from '@/libs/rules/model';
 
+import { defaultsSheetAtom, type DefaultsForm, type DefaultsSheet } from './screen-state';
 import { workspaceAtom } from './services';
 import { useAction } from './use-action';
-import { confirmAtom } from './use-confirmation';
+import { confirmAtom, toDiscard } from './use-confirmation';
 import { refreshEveryList } from './use-list-refresh';
 import { signOutAtom } from './use-session';
 import { reread } from './use-stored';
-
-type DefaultsForm = Defaults & { currency: string };
-
-export type DefaultsSheet = {
-  account: Account;
-  isAnythingSent: boolean;
-  form: DefaultsForm;
-  openedForm: DefaultsForm;
-};
-
-export const defaultsSheetAtom = atom<DefaultsSheet | null>(null);
 
 const hasChanges = ({ form, openedForm }: DefaultsSheet): boolean =>
   JSON.stringify(form) !== JSON.stringify(openedForm);
@@ -55,17 +44,10 @@ const saveAtom = atom(null, async (get, set, { currency, ...defaults }: Defaults
 
 export const cancelDefaultsAtom = atom(null, async (get, set) => {
   const sheet = get(defaultsSheetAtom);
-  const mayDiscard =
-    !sheet ||
-    !hasChanges(sheet) ||
-    (await set(confirmAtom, {
-      title: 'Discard your changes?',
-      message: 'Your defaults will stay as they were.',
-      yes: 'Discard',
-      no: 'Keep editing',
-      destructive: true,
-    }));
-  if (mayDiscard) set(defaultsSheetAtom, null);
+  const isSafe = !sheet || !hasChanges(sheet);
+  if (isSafe || (await set(confirmAtom, toDiscard('Your defaults will stay as they were.')))) {
+    set(defaultsSheetAtom, null);
+  }
 });
 
 const askToSignOutAtom = atom(null, async (_get, set) => {
@@ -76,9 +58,7 @@ const askToSignOutAtom = atom(null, async (_get, set) => {
     yes: 'Sign out',
     no: 'Stay signed in',
   });
-  if (!maySignOut) return;
-  await set(signOutAtom);
-  set(defaultsSheetAtom, null);
+  if (maySignOut) await set(signOutAtom);
 });
 
 export const useOpenDefaults = (): (() => Promise<void>) => useSetAtom(openAtom);

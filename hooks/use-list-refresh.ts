@@ -40,8 +40,14 @@ const refreshQuery = (
 
 /** Resolves to whether every list is now fresh. */
 export async function refreshEveryList(get: Getter, session: Session): Promise<boolean> {
-  const refresh = (list: ListName): Promise<RefreshState> =>
-    get(queryClientAtom).fetchQuery(refreshQuery(get, session, list));
+  async function refresh(list: ListName): Promise<RefreshState> {
+    const queryClient = get(queryClientAtom);
+    const query = refreshQuery(get, session, list);
+    const isShared = queryClient.isFetching({ queryKey: query.queryKey }) > 0;
+    const state = await queryClient.fetchQuery(query);
+    // The shared refresh may have set off with the token from before a sign-in.
+    return isShared && state === 'signInNeeded' ? queryClient.fetchQuery(query) : state;
+  }
 
   async function refreshClassesAndElements(): Promise<RefreshState[]> {
     const state = await refresh('expense-classes');

@@ -3,11 +3,12 @@ import { atom, useSetAtom } from 'jotai';
 import { readAccount } from '@/db/accounts';
 import { listExpenseSummaries } from '@/db/expenses';
 import { readReport, saveTripDescription, startNewReport } from '@/db/reports';
+import { endInterruptedUploads } from '@/db/uploads';
 import type { ExpenseSummary, Report } from '@/libs/rules/model';
 import { sumTotals, type Totals } from '@/libs/rules/money';
 
-import { blockerAtom, uploadRunAtom } from './screen-state';
-import { queryClientAtom, workspaceAtom } from './services';
+import { blockerAtom, unsavedDescriptionAtom, uploadRunAtom } from './screen-state';
+import { isUploadingAtom, queryClientAtom, workspaceAtom } from './services';
 import { confirmAtom, type Question } from './use-confirmation';
 import { reread, storedKey, useStored } from './use-stored';
 
@@ -21,10 +22,21 @@ export const useReport = (): ReportView | undefined =>
     return { ...report, ...sumTotals(expenses, currency), currency, expenses };
   });
 
-const describeTripAtom = atom(null, async (get, set, tripDescription: string) => {
+/** A full disk can keep an upload from recording its end, which would refuse every edit. */
+export const endStuckUploadAtom = atom(null, async (get) => {
+  const { database, keeper, accountId, newId } = get(workspaceAtom);
+  const ended = await database.write(async (tx) =>
+    get(isUploadingAtom) ? 0 : endInterruptedUploads(tx, newId),
+  );
+  if (ended > 0) await Promise.all([keeper.sweep(), reread(get, accountId, 'report')]);
+});
+
+export const describeTripAtom = atom(null, async (get, set, tripDescription: string) => {
   const { database, accountId } = get(workspaceAtom);
   set(blockerAtom, null);
+  set(unsavedDescriptionAtom, tripDescription);
   await database.write((tx) => saveTripDescription(tx, accountId, tripDescription));
+  set(unsavedDescriptionAtom, (latest) => (latest === tripDescription ? null : latest));
   // Cheaper than reading every expense again on each keystroke.
   get(queryClientAtom).setQueryData<ReportView>(
     storedKey(accountId, ['report']),
@@ -38,6 +50,7 @@ export const offerNewReportAtom = atom(
     const { database, accountId, newId } = get(workspaceAtom);
     const question = { title: 'Start a new report?', yes: 'Start a new report', ...wording };
     if (!(await set(confirmAtom, question))) return;
+    await set(endStuckUploadAtom);
     await database.write((tx) => startNewReport(tx, accountId, newId()));
     set(uploadRunAtom, null);
     set(blockerAtom, null);
@@ -52,7 +65,7 @@ export function useStartNewReport(): (serverDocId: string) => Promise<void> {
   const offer = useSetAtom(offerNewReportAtom);
   return (serverDocId) =>
     offer({
-      message: `What was uploaded stays in document ${serverDocId}. Expenses that are still here move to the new report, and none is sent twice.`,
+      message: `Whatever the server already has stays in document ${serverDocId}. The rest goes into a new one, and nothing arrives twice.`,
       no: 'Cancel',
     });
 }

@@ -4,15 +4,14 @@ import { useAtomCallback } from 'jotai/utils';
 import * as z from 'zod';
 
 import { findAccount, findLatestAccount, recordSignIn } from '@/db/accounts';
-import { findDraft } from '@/db/drafts';
 import { readJson } from '@/libs/ap/answers';
 import { logInAt } from '@/libs/ap/sign-in';
 import { regionCurrency } from '@/libs/device/region';
 import { deleteSecret, readSecret, writeSecret } from '@/libs/device/secrets';
 import { Refusal } from '@/libs/rules/refusal';
 
-import { blockerAtom, draftAtom, uploadRunAtom } from './screen-state';
-import { servicesOf, sessionAtom, type Session } from './services';
+import { clearScreensAtom } from './screen-state';
+import { servicesOf, sessionAtom } from './services';
 import { refreshEveryList } from './use-list-refresh';
 import { reread } from './use-stored';
 
@@ -27,24 +26,13 @@ const storedSession = z.object({
   expiresAt: z.string().nullable(),
 });
 
-/** Nothing of one account's stays on screen for another. */
-const switchAccountAtom = atom(null, async (get, set, session: Session | null) => {
-  const { database } = servicesOf(get);
-  const draft = session && (await database.read((tx) => findDraft(tx, session.accountId)));
-  get(uploadRunAtom)?.controller.abort();
-  set(uploadRunAtom, null);
-  set(blockerAtom, null);
-  set(draftAtom, draft);
-  set(sessionAtom, session);
-});
-
 export const restoreSessionAtom = atom(null, async (get, set) => {
   const stored = readJson((await readSecret(SESSION_KEY)) ?? '', storedSession);
   // The keychain outlives a reinstall, so its account may be gone.
   const account = stored && (await servicesOf(get).database.read((tx) => findAccount(tx, stored)));
   if (!account) return;
   const session = { ...stored, accountId: account.id };
-  await set(switchAccountAtom, session);
+  set(sessionAtom, session);
   void refreshEveryList(get, session);
 });
 
@@ -61,19 +49,22 @@ const signInAtom = atom(null, async (get, set, credentials: Credentials): Promis
   );
   const stored = { serverUrl, userId, token, expiresAt };
   const session = { ...stored, accountId };
-  const hasEveryList = await refreshEveryList(get, session);
+  const isSameAccount = get(sessionAtom)?.accountId === accountId;
+  // An account that is already in use has its lists, and may have an upload waiting.
+  const refreshing = refreshEveryList(get, session);
+  const hasEveryList = isSameAccount || (await refreshing);
   await writeSecret(SESSION_KEY, JSON.stringify(stored));
   await Promise.all([reread(get, accountId, 'report'), reread(get, accountId, 'prefill')]);
 
-  const isSameAccount = get(sessionAtom)?.accountId === accountId;
-  if (isSameAccount) set(sessionAtom, session);
-  else await set(switchAccountAtom, session);
+  if (!isSameAccount) set(clearScreensAtom);
+  set(sessionAtom, session);
   return { isSameAccount, hasEveryList };
 });
 
 export const signOutAtom = atom(null, async (_get, set) => {
   await deleteSecret(SESSION_KEY);
-  await set(switchAccountAtom, null);
+  set(clearScreensAtom);
+  set(sessionAtom, null);
 });
 
 export const useAccountId = (): number | null => useAtomValue(sessionAtom)?.accountId ?? null;

@@ -8,7 +8,7 @@ import { Refusal } from '@/libs/rules/refusal';
 
 import { useAction } from './use-action';
 import { useLeaveWhen } from './use-leave';
-import { changeReceiptsAtom } from './use-receipts';
+import { changeReceiptsAtom } from './use-receipt-actions';
 
 // A camera that hangs raises no error.
 const CAMERA_PATIENCE_MS = 15_000;

@@ -1,12 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { toast } from 'sonner-native';
 
 import { normaliseServerUrl } from '@/libs/rules/server-url';
 
 import { useAction } from './use-action';
-import { useLeave } from './use-leave';
-import { useAccountId, useSignIn, type Credentials } from './use-session';
+import { useSignIn, type Credentials } from './use-session';
 import { useUpload } from './use-upload';
 
 export type SignInForm = {
@@ -20,10 +19,9 @@ export type SignInForm = {
 
 export function useSignInForm(remembered: Omit<Credentials, 'password'>): SignInForm {
   const { then } = useLocalSearchParams<{ then?: 'upload' }>();
-  const isSigningInAgain = useAccountId() !== null;
   const signIn = useSignIn();
   const upload = useUpload();
-  const leave = useLeave();
+  const navigation = useNavigation();
   const { run, isBusy, error } = useAction();
   const [typed, setTyped] = useState<Credentials>({ ...remembered, password: '' });
   const [wasSubmitted, setSubmitted] = useState(false);
@@ -38,12 +36,12 @@ export function useSignInForm(remembered: Omit<Credentials, 'password'>): SignIn
 
   async function signInAndGoOn(credentials: Credentials): Promise<void> {
     const { isSameAccount, hasEveryList } = await signIn(credentials);
-    if (!hasEveryList && !isSameAccount) {
+    if (!hasEveryList) {
       toast.warning('Some lists could not be loaded. They load again when you open a picker.');
     }
-    if (!isSigningInAgain) return;
-    if (!isSameAccount) return router.dismissTo('/');
-    leave();
+    // A user who has gone Back meanwhile is doing something else by now.
+    if (!isSameAccount || !navigation.isFocused()) return;
+    navigation.goBack();
     if (then === 'upload') upload('resume');
   }
 

@@ -14,7 +14,7 @@ export const storedKey = (accountId: number, key: StoredKey): unknown[] => [acco
 export function useStored<Value>(
   key: StoredKey,
   read: (tx: Tx, accountId: number) => Promise<Value>,
-  options?: Pick<UseQueryOptions<Value>, 'gcTime' | 'placeholderData' | 'enabled'>,
+  options?: Pick<UseQueryOptions<Value>, 'gcTime' | 'placeholderData'>,
 ): Value | undefined {
   const { database, accountId } = useAtomValue(workspaceAtom);
   return useQuery<Value>({

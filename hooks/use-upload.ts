@@ -2,7 +2,6 @@ import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 
-import { findDraft } from '@/db/drafts';
 import { createApClient } from '@/libs/ap/client';
 import { isOnlineNow } from '@/libs/device/connection';
 import { haptics } from '@/libs/device/haptics';
@@ -14,9 +13,11 @@ import { advance, NO_PROGRESS, type Ending, type UploadEvent } from '@/libs/rule
 import { runUpload } from '@/libs/upload/machine';
 import { createUploadStorage } from '@/libs/upload/storage';
 
-import { blockerAtom, draftAtom, uploadRunAtom, type UploadRun } from './screen-state';
-import { workspaceAtom } from './services';
+import { reopenDraftAtom } from './draft-actions';
+import { blockerAtom, unsavedDescriptionAtom, uploadRunAtom, type UploadRun } from './screen-state';
+import { isUploadingAtom, workspaceAtom } from './services';
 import { refreshEveryList } from './use-list-refresh';
+import { describeTripAtom } from './use-report';
 import { reread } from './use-stored';
 
 /** `resume` follows a sign-in that the upload itself asked for. */
@@ -26,13 +27,8 @@ const ACKNOWLEDGEMENTS: UploadEvent['kind'][] = ['document', 'expenseStored', 'r
 
 export const signInToUpload = (): void => router.navigate('/sign-in?then=upload');
 
-const isUploadingAtom = atom(false);
-
 const uploadAtom = atom(null, async (get, set, trigger: UploadTrigger) => {
-  if (get(isUploadingAtom)) {
-    if (get(uploadRunAtom)?.ending === null) router.navigate('/upload');
-    return;
-  }
+  if (get(isUploadingAtom)) return;
   const workspace = get(workspaceAtom);
   const { accountId, serverUrl, token } = workspace;
   const controller = new AbortController();
@@ -45,7 +41,8 @@ const uploadAtom = atom(null, async (get, set, trigger: UploadTrigger) => {
 
   function onEvent(event: UploadEvent): void {
     if (event.kind === 'began') {
-      const progress = get(uploadRunAtom)?.progress ?? NO_PROGRESS;
+      const last = get(uploadRunAtom);
+      const progress = last && last.ending?.kind !== 'complete' ? last.progress : NO_PROGRESS;
       set(uploadRunAtom, { controller, progress, ending: null, isSignInFutile: false });
       if (trigger === 'upload') router.navigate('/upload');
     }
@@ -71,6 +68,9 @@ const uploadAtom = atom(null, async (get, set, trigger: UploadTrigger) => {
   const stopIfOffline = (isOnline: boolean): void => void (isOnline || controller.abort());
   const stopWatchingConnection = onlineManager.subscribe(stopIfOffline);
   try {
+    const unsavedDescription = get(unsavedDescriptionAtom);
+    if (unsavedDescription !== null) await set(describeTripAtom, unsavedDescription);
+
     const onSilence = (): Promise<void> => isOnlineNow().then(stopIfOffline);
     const client = createApClient({ serverUrl, token, signal, onSilence });
     const storage = createUploadStorage(workspace, accountId);
@@ -88,13 +88,10 @@ const uploadAtom = atom(null, async (get, set, trigger: UploadTrigger) => {
   }
 });
 
-const showBlockerAtom = atom(null, async (get, set, blocker: Blocker) => {
-  const { database, accountId } = get(workspaceAtom);
+const showBlockerAtom = atom(null, async (_get, set, blocker: Blocker) => {
   haptics.error();
   set(blockerAtom, blocker);
-  if (blocker.cause !== 'draft') return;
-  set(draftAtom, await database.read((tx) => findDraft(tx, accountId)));
-  router.navigate('/expense');
+  if (blocker.cause === 'draft') await set(reopenDraftAtom);
 });
 
 export const useUpload = (): ((trigger: UploadTrigger) => void) => useSetAtom(uploadAtom);

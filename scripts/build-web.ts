@@ -13,7 +13,14 @@ const STAMP = join(APP_FOLDER, '.sources');
 const SERVICE_WORKER = 'libs/device/service-worker.web.ts';
 const SOURCES = [
   ...['app', 'assets', 'components', 'db', 'hooks', 'libs', 'public'],
-  ...['app.json', 'babel.config.js', 'index.ts', 'metro.config.js', 'npm-shrinkwrap.json'],
+  ...[
+    'app.json',
+    'app.config.js',
+    'babel.config.js',
+    'index.ts',
+    'metro.config.js',
+    'npm-shrinkwrap.json',
+  ],
 ];
 
 function digestOfSources(): string {

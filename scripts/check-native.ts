@@ -81,7 +81,7 @@ async function checkNative(scratch: string): Promise<void> {
   checkBundles(resolve('.cache/native-bundles'));
 
   // Prebuild rewrites package.json, so it works on a copy.
-  for (const path of ['app.json', 'package.json', 'assets']) {
+  for (const path of ['app.json', 'app.config.js', 'package.json', 'assets']) {
     cpSync(path, join(scratch, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'), 'junction');

@@ -14,6 +14,7 @@ import { createApClient, type ApClient, type ClientOptions } from '@/libs/ap/cli
 import type { ReceiptFolder, SqlConnection } from '@/libs/device/contracts';
 import { refreshList, type RefreshResult } from '@/libs/lists/refresh';
 import { createReceiptKeeper, type ReceiptKeeper } from '@/libs/receipts/keeper';
+import type { Draft } from '@/libs/rules/draft';
 import { withClass, withType, type ExpenseForm } from '@/libs/rules/expense-form';
 import type { ListName } from '@/libs/rules/lists';
 import type { ExpenseWithReceipts } from '@/libs/rules/model';
@@ -101,13 +102,17 @@ export class NodeApp {
   describe = (text: string): Promise<void> =>
     this.write((tx, id) => saveTripDescription(tx, id, text));
 
+  openDraft = (savedId?: string): Promise<Draft> =>
+    this.write((tx, id) => openDraft(tx, id, savedId ? { savedId } : { newId: this.newId() }));
+
   /** Opens the editor on this expense, or a new one, changes it and saves. Returns its id. */
   async saveExpense(
     changes: Partial<ExpenseForm>,
     photos: Uint8Array[] = [],
-    expenseId = this.newId(),
+    savedId?: string,
   ): Promise<string> {
-    const draft = await this.write((tx, id) => openDraft(tx, id, expenseId));
+    const draft = await this.openDraft(savedId);
+    const { expenseId } = draft;
     const prefill = await this.write(readPrefill);
     const classId = changes.classId ?? (draft.saved ? null : 'supplies');
     const picked = prefill.classes.find(({ id }) => id === classId);

@@ -3,7 +3,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { Provider } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -17,18 +16,17 @@ import { Navigator } from './navigator';
 
 void SplashScreen.preventAutoHideAsync();
 
+// No Jotai provider: Android can rebuild this tree while the database and an upload live on.
 export function AppRoot(): ReactElement {
   return (
-    <Provider>
-      <GestureHandlerRootView>
-        <KeyboardProvider>
-          <StatusBar style="auto" />
-          <Started />
-          <Confirmation />
-          <Toasts />
-        </KeyboardProvider>
-      </GestureHandlerRootView>
-    </Provider>
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StatusBar style="auto" />
+        <Started />
+        <Confirmation />
+        <Toasts />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
   );
 }
 

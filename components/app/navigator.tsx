@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { useListsKeptFresh } from '@/hooks/use-list-refresh';
+import { useGuardedScreens, useStartAtReport } from '@/hooks/use-navigation-rules';
 import { usePalette } from '@/hooks/use-palette';
 import { useAccountId } from '@/hooks/use-session';
-import { useBackIsCancel, useReopenDraft } from '@/hooks/use-unfinished-sheets';
 
 // In a browser only a transparent modal leaves the screen below laid out. Otherwise a covered
 // list would lose its place and render every row.
@@ -23,8 +23,8 @@ const FULL_SCREEN = {
 export function Navigator(): ReactElement {
   const accountId = useAccountId();
   useListsKeptFresh();
-  useReopenDraft(accountId);
-  useBackIsCancel();
+  useStartAtReport(accountId);
+  useGuardedScreens();
   const contentStyle = { backgroundColor: usePalette().page };
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle }}>

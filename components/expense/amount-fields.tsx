@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { AS_TYPED, TextField } from '@/components/ui/text-field';
 import type { Editor } from '@/hooks/use-editor';
 import { computeAmount } from '@/libs/rules/expense-check';
+import { rateOf } from '@/libs/rules/expense-form';
 import { kindOf } from '@/libs/rules/model';
 import { formatCents } from '@/libs/rules/money';
 
@@ -42,12 +43,14 @@ function TypedAmount({ editor: { form, errors, isLocked, change } }: Props): Rea
   );
 }
 
-function AmountAtRate({ editor: { form, errors, isLocked, change } }: Props): ReactElement {
-  const amount = computeAmount(form);
+function AmountAtRate({ editor }: Props): ReactElement {
+  const { form, errors, isLocked, change } = editor;
+  const rate = rateOf(form, editor.expenseClass);
+  const amount = computeAmount(form, rate);
   const rateHint =
-    form.rate === null
+    rate === null
       ? `In ${form.currency}. The expense class sets the rate.`
-      : `At a rate of ${form.rate} ${form.currency}`;
+      : `At a rate of ${rate} ${form.currency}`;
   return (
     <Columns>
       <TextField

@@ -8,9 +8,10 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { GUTTER, readableWidth, Screen } from '@/components/ui/screen';
 import { AS_TYPED, TextField } from '@/components/ui/text-field';
 import { TopBar } from '@/components/ui/top-bar';
+import type { PickerRequest } from '@/hooks/screen-state';
 import { useLeave, useScreenSubject } from '@/hooks/use-leave';
 import { useListSearch } from '@/hooks/use-lists';
-import { usePickerRequest, type PickerRequest } from '@/hooks/use-picker';
+import { usePickerRequest } from '@/hooks/use-picker';
 import { showsCodes, type ListValue } from '@/libs/rules/lists';
 
 import { PickerRow } from './picker-row';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { themedStyles } from '@/hooks/use-palette';
-import { useReceiptImage } from '@/hooks/use-receipts';
+import { useReceiptImage } from '@/hooks/use-receipt-image';
 import { MAX_RECEIPTS } from '@/libs/rules/limits';
 import type { Receipt } from '@/libs/rules/model';
 

@@ -11,7 +11,8 @@ import { Text } from '@/components/ui/text';
 import { TopBar } from '@/components/ui/top-bar';
 import { useDraft } from '@/hooks/use-draft';
 import { useLeave, useLeaveWhen } from '@/hooks/use-leave';
-import { useReceiptActions, useReceiptImage, type ReceiptActions } from '@/hooks/use-receipts';
+import { useReceiptActions, type ReceiptActions } from '@/hooks/use-receipt-actions';
+import { useReceiptImage } from '@/hooks/use-receipt-image';
 import { canRemove, canRotate, type Receipt } from '@/libs/rules/model';
 
 import { ReceiptPhoto } from './receipt-photo';

@@ -30,8 +30,8 @@ export function ExpenseRow({
   const paidByCard = type === 'rebilled' && cardId !== null ? ' · card' : '';
   const otherCurrency = baseCurrency && currency !== baseCurrency ? ` ${currency}` : '';
 
-  const content = (
-    <>
+  return (
+    <Touchable testID={testID} disabled={!onPress} onPress={onPress} style={styles.card}>
       <View style={styles.headline}>
         <Text variant="rowTitle" style={styles.className}>
           {expense.className}
@@ -60,16 +60,7 @@ export function ExpenseRow({
         </View>
       </View>
       {status}
-    </>
-  );
-  return onPress ? (
-    <Touchable testID={testID} onPress={onPress} style={styles.card}>
-      {content}
     </Touchable>
-  ) : (
-    <View testID={testID} accessible style={styles.card}>
-      {content}
-    </View>
   );
 }
 

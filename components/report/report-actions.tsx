@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { GUTTER } from '@/components/ui/screen';
+import { footer } from '@/components/ui/screen';
 import { UploadHoldups } from '@/components/upload/upload-holdups';
 import { useOnline } from '@/hooks/use-online';
 import { themedStyles } from '@/hooks/use-palette';
@@ -15,7 +15,7 @@ export function ReportActions({ failure, onEdit }: Props): ReactElement {
   const styles = useStyles();
   const upload = useUpload();
   return (
-    <View style={styles.footer}>
+    <View style={footer}>
       <Notice tone="danger" message={failure} />
       <UploadHoldups onEdit={onEdit} />
       <View style={styles.buttons}>
@@ -41,7 +41,6 @@ export function ReportActions({ failure, onEdit }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  footer: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 14 },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 12 },
   upload: { flex: 1, minHeight: 56, borderRadius: 28 },
   add: {

@@ -20,21 +20,19 @@ import { TotalCards } from './total-cards';
 import { TripDescription } from './trip-description';
 
 // A new expense appears at the top, and the list must not hold it out of sight.
-const FOLLOW_CHANGES = { disabled: true };
+const UNANCHORED = { disabled: true };
 
 export function ReportScreen(): ReactElement {
   const report = useReport();
-  const editExpense = useEditExpense();
   const openDefaults = useOpenDefaults();
   const startNewReport = useStartNewReport();
   const { run, error } = useAction();
+  const edit = useEditExpense(run);
   // Read ahead, so that the editor opens filled.
   useFormContext();
 
   if (!report) return <Screen />;
   const { serverDocId } = report;
-  const edit = (expenseId?: string): void =>
-    run('The expense could not be opened.', () => editExpense(expenseId));
 
   const header = (
     <View style={styles.header}>
@@ -80,11 +78,11 @@ export function ReportScreen(): ReactElement {
           )}
           ListHeaderComponent={header}
           ListEmptyComponent={
-            <EmptyState icon="file-text" message="No expenses yet – tap Add expense" />
+            <EmptyState icon="plus-circle" message="No expenses yet – tap Add expense" />
           }
           contentContainerStyle={styles.list}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={FOLLOW_CHANGES}
+          maintainVisibleContentPosition={UNANCHORED}
         />
         <ReportActions failure={error} onEdit={edit} />
       </View>

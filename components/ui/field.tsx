@@ -1,6 +1,7 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { themedStyles } from '@/hooks/use-palette';
 
 import { useErrorTarget } from './form-scroll';
@@ -26,6 +27,7 @@ type Props = FieldProps & { children: (control: Control) => ReactNode };
 export function Field({ label, error, warning, hint, readOnly, children }: Props): ReactElement {
   const styles = useStyles();
   const target = useErrorTarget(error !== undefined);
+  useAnnouncement(error && `${label}: ${error}`);
   const messageId = useId();
   const message = error ?? warning ?? hint;
   const tone = error ? 'danger' : warning ? 'caution' : 'quietInk';

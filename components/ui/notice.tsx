@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Button } from './button';
@@ -27,10 +28,7 @@ export function Notice({ tone, message, icon, action, style }: Props): ReactElem
   const palette = usePalette();
   const look = TONES[tone];
   const alert = tone === 'danger' ? message : null;
-  useEffect(() => {
-    // Phones do not read out an alert that appears.
-    if (alert && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(alert);
-  }, [alert]);
+  useAnnouncement(alert);
 
   if (!message) return null;
   return (

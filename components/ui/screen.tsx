@@ -11,6 +11,14 @@ export const GUTTER = 16;
 /** Keeps content at a readable width on a tablet. */
 export const readableWidth: ViewStyle = { width: '100%', maxWidth: 760, alignSelf: 'center' };
 
+/** The buttons under a list. */
+export const footer: ViewStyle = {
+  gap: 10,
+  paddingHorizontal: GUTTER,
+  paddingTop: 10,
+  paddingBottom: 14,
+};
+
 // A covered screen keeps its layout and scroll position, but is out of sight and reach.
 const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 

@@ -11,7 +11,13 @@ const FADE = { enter: FadeIn, exit: FadeOut };
 export function Toasts(): ReactElement {
   return (
     <View role="status" style={[StyleSheet.absoluteFill, styles.untouchable]}>
-      <Toaster position="bottom-center" offset={OFFSET} theme="system" animation={FADE} />
+      <Toaster
+        position="bottom-center"
+        offset={OFFSET}
+        theme="system"
+        fullWindowOverlay={false}
+        animation={FADE}
+      />
     </View>
   );
 }

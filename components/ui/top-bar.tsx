@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: GUTTER,
-    paddingVertical: 6,
+    minHeight: 56,
   },
   title: { flex: 1 },
   side: { minWidth: 60 },

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { ExpenseRow } from '@/components/report/expense-row';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { GUTTER, readableWidth, Screen } from '@/components/ui/screen';
+import { footer, GUTTER, readableWidth, Screen } from '@/components/ui/screen';
+import { TopBar } from '@/components/ui/top-bar';
 import { useAction } from '@/hooks/use-action';
 import { useEditExpense } from '@/hooks/use-draft';
 import { useLeave, useScreenSubject } from '@/hooks/use-leave';
@@ -24,8 +25,8 @@ export function UploadScreen(): ReactElement {
   const run = useScreenSubject(currentRun);
   const report = useReport();
   const upload = useUpload();
-  const editExpense = useEditExpense();
   const action = useAction();
+  const edit = useEditExpense(action.run);
   const leave = useLeave();
   const isOnline = useOnline();
   const isRunning = currentRun?.ending === null;
@@ -33,12 +34,15 @@ export function UploadScreen(): ReactElement {
 
   if (!run || !report) return <Screen />;
   const rows = isRunning ? run.progress.rows : rowsAsSaved(run.progress.rows, report.expenses);
-  const edit = (expenseId: string): void =>
-    action.run('The expense could not be opened.', () => editExpense(expenseId));
   const canGoOn = !isRunning && !rows.every(isUploaded);
 
   return (
     <Screen>
+      {/* Stop is far from where Upload was, so that a double tap cannot reach it. */}
+      <TopBar
+        title="Upload"
+        right={isRunning && <Button label="Stop" onPress={() => run.controller.abort()} />}
+      />
       <View style={[readableWidth, styles.fill]}>
         <FlashList
           data={rows}
@@ -60,7 +64,7 @@ export function UploadScreen(): ReactElement {
           maintainVisibleContentPosition={{ disabled: true }}
           tabIndex={0}
         />
-        <View style={styles.footer}>
+        <View style={footer}>
           <Notice tone="danger" message={action.error} />
           {canGoOn && <UploadHoldups onEdit={edit} />}
           {canGoOn &&
@@ -74,9 +78,7 @@ export function UploadScreen(): ReactElement {
                 onPress={() => upload('retry')}
               />
             ))}
-          {isRunning ? (
-            <Button key="stop" label="Stop" look="tinted" onPress={() => run.controller.abort()} />
-          ) : (
+          {!isRunning && (
             <Button label="Back to report" look={canGoOn ? 'tinted' : 'filled'} onPress={leave} />
           )}
         </View>
@@ -88,5 +90,4 @@ export function UploadScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { paddingHorizontal: GUTTER },
-  footer: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 14 },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { UploadRun } from '@/hooks/screen-state';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { themedStyles, type Colour } from '@/hooks/use-palette';
 import { countOf } from '@/libs/rules/text';
 import { isUploaded, shareDone } from '@/libs/rules/upload-progress';
@@ -60,6 +61,7 @@ function summarise({ ending, isSignInFutile, progress }: UploadRun): Summary {
 export function UploadSummary({ run }: { run: UploadRun }): ReactElement {
   const styles = useStyles();
   const { icon, colour, title, advice } = summarise(run);
+  useAnnouncement(title);
   const { rows, serverDocId } = run.progress;
   const percent = Math.floor(100 * shareDone(run.progress));
   return (
@@ -97,7 +99,7 @@ export function UploadSummary({ run }: { run: UploadRun }): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  summary: { gap: 8, paddingTop: 28, paddingBottom: 12 },
+  summary: { gap: 8, paddingTop: 8, paddingBottom: 12 },
   track: {
     height: 8,
     marginTop: 8,

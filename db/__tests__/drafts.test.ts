@@ -2,11 +2,11 @@ import { jpegOfSize } from '@/test-kit/disk-folder';
 import { app, standIn } from '@/test-kit/with-stand-in';
 
 import { readPrefill, saveDefaults } from '../defaults';
-import { commitDraft, findDraft, openDraft, saveDraftForm } from '../drafts';
+import { commitDraft, discardDraft, findDraft, openDraft, saveDraftForm } from '../drafts';
 import { insertExpense, listExpenseSummaries } from '../expenses';
 
 const NO_DEFAULTS = { cardId: null, customerId: null, glValues: {} };
-const open = (expenseId = app.newId()) => app.write((tx, id) => openDraft(tx, id, expenseId));
+const open = (savedId) => app.openDraft(savedId);
 const setCurrency = (code) => app.write((tx, id) => saveDefaults(tx, id, NO_DEFAULTS, code));
 
 test('a draft with changes survives a restart, and comes before any other expense', async () => {
@@ -20,13 +20,13 @@ test('a draft with changes survives a restart, and comes before any other expens
 
 test('saving three times at once saves one expense', async () => {
   const form = { ...(await open()).form, amount: '45', classId: 'supplies' };
-  await Promise.all([1, 2, 3].map(() => app.write((tx, id) => commitDraft(tx, id, form))));
+  await Promise.allSettled([1, 2, 3].map(() => app.write((tx, id) => commitDraft(tx, id, form))));
   expect(await app.expenses()).toMatchObject([{ amountCents: 4500 }]);
 });
 
 test('a write that fails is undone, and takes no other write with it', async () => {
   const failing = app.write(async (tx, id) => {
-    await openDraft(tx, id, app.newId());
+    await openDraft(tx, id, { newId: app.newId() });
     throw new Error('interrupted');
   });
   await Promise.allSettled([failing, app.describe('Denver')]);
@@ -78,8 +78,22 @@ test('the currency can be corrected only if the server sets none and nothing has
   expect(await app.expenses()).toMatchObject([{ amountCents: 4500, currency: 'EUR' }]);
   expect((await app.write(findDraft)).form.currency).toBe('EUR');
 
+  await app.write(discardDraft);
   await app.describe('Denver');
   standIn.faults.add({ call: 'expense', effect: 'loseReply' });
   await app.upload();
   await expect(setCurrency('GBP')).rejects.toThrow(/no longer be changed/);
+});
+
+test('Save never reports success without a draft to save', async () => {
+  const form = { ...(await open()).form, amount: '45', classId: 'supplies' };
+  app.sqlite.exec('delete from drafts');
+  await expect(app.write((tx, id) => commitDraft(tx, id, form))).rejects.toThrow(/missing/);
+});
+
+test('the id of an uploaded expense is never opened as a new one', async () => {
+  const savedId = await app.saveExpense({ amount: '45' });
+  await app.describe('Denver');
+  await app.upload();
+  await expect(open(savedId)).rejects.toThrow(/no longer on this device/);
 });

@@ -57,6 +57,8 @@ export function createApClient(options: ClientOptions): ApClient {
     allowAbsoluteUrls: false,
     // Phones share one cookie jar between accounts.
     withCredentials: false,
+    // They also cache on disk by URL alone, which would keep a password or another account's list.
+    headers: { 'Cache-Control': 'no-cache, no-store' },
     responseType: 'text',
     validateStatus: null,
     adapter,

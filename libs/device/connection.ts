@@ -7,5 +7,5 @@ configure({ reachabilityShouldRun: () => false });
 export const watchConnection = (onChange: (isOnline: boolean) => void): (() => void) =>
   addEventListener(({ isConnected }) => onChange(isConnected !== false));
 
-/** Asks the system now, since its events can lag behind a failed call. */
+/** The event can lag behind a failed call. Android and browsers answer afresh; iOS repeats its last. */
 export const isOnlineNow = async (): Promise<boolean> => (await refresh()).isConnected !== false;

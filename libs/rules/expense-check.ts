@@ -1,7 +1,7 @@
 import { otherCurrencyMessage, parseCurrencyCode, stripCurrencyMark } from './currency';
 import type { BaseCurrency } from './currency';
 import { isDay } from './days';
-import { needsCard, needsCustomer, type ExpenseForm } from './expense-form';
+import { needsCard, needsCustomer, rateOf, type ExpenseForm } from './expense-form';
 import { elementsInUse, pickGlValues } from './gl-values';
 import { MAX_AMOUNT_CENTS, MAX_DAYS, MAX_DISTANCE, MAX_NOTE_CHARACTERS } from './limits';
 import { kindOf, type Day, type ExpenseClass, type ExpenseFields } from './model';
@@ -43,8 +43,9 @@ export function checkExpense(
   const monetary = kindOf(form.type) === 'monetary';
   const elements = elementsInUse(expenseClass, form.glValues);
   const glValues = pickGlValues(elements, form.glValues);
+  const rate = monetary ? null : rateOf(form, expenseClass);
   const quantity = monetary ? null : checkQuantity(form);
-  const amount = monetary ? checkTypedAmount(form.amount, baseCurrency) : computeAmount(form);
+  const amount = monetary ? checkTypedAmount(form.amount, baseCurrency) : computeAmount(form, rate);
   const errors: FieldErrors = {};
 
   if (expenseClass?.requiresReceipt && context.receiptCount === 0) {
@@ -65,7 +66,7 @@ export function checkExpense(
   if (form.classId === null) errors.class = 'Pick an expense class.';
   else if (expenseClass && expenseClass.kind !== kindOf(form.type)) {
     errors.class = 'This class no longer fits this type of expense. Pick another.';
-  } else if (!monetary && form.rate === null) {
+  } else if (!monetary && rate === null) {
     errors.class = 'This class has no rate. Pick another, or ask your AP team.';
   }
 
@@ -93,7 +94,7 @@ export function checkExpense(
     amountCents: amount.value,
     currency: baseCurrency.code,
     quantity: quantity?.value ?? null,
-    rate: monetary ? null : form.rate,
+    rate,
     note: form.note,
     cardId: needsCard(form) ? form.cardId : null,
     customerId: needsCustomer(form) ? form.customerId : null,
@@ -103,11 +104,11 @@ export function checkExpense(
 }
 
 /** Quantity × rate in cents, or null while either is missing. */
-export function computeAmount(form: ExpenseForm): Checked<number> | null {
+export function computeAmount(form: ExpenseForm, rate: string | null): Checked<number> | null {
   const quantity = checkQuantity(form).value;
-  if (quantity === undefined || form.rate === null) return null;
-  const value = centsAtRate(quantity, form.rate);
-  const sum = `${quantity} × ${form.rate} is ${formatCents(value)}`;
+  if (quantity === undefined || rate === null) return null;
+  const value = centsAtRate(quantity, rate);
+  const sum = `${quantity} × ${rate} is ${formatCents(value)}`;
   if (value > MAX_AMOUNT_CENTS)
     return { error: `${sum}, over the amount limit of ${AMOUNT_LIMIT}.` };
   return value > 0 ? { value } : { error: `${sum}. The amount must be greater than 0.` };

@@ -14,7 +14,8 @@ export type ExpenseForm = {
   amount: string;
   currency: string;
   quantity: string;
-  rate: string | null;
+  /** A saved expense's rate. Null while the form follows its class's current rate. */
+  frozenRate: string | null;
   note: string;
   paidWithCard: boolean;
   cardId: string | null;
@@ -30,6 +31,9 @@ export const needsCard = (form: ExpenseForm): boolean =>
 
 export const needsCustomer = (form: ExpenseForm): boolean => form.type === 'rebilled';
 
+export const rateOf = (form: ExpenseForm, expenseClass: ExpenseClass | undefined): string | null =>
+  form.frozenRate ?? expenseClass?.rate ?? null;
+
 export function newForm(day: Day, prefill: Prefill): ExpenseForm {
   const form: ExpenseForm = {
     type: 'regular',
@@ -40,7 +44,7 @@ export function newForm(day: Day, prefill: Prefill): ExpenseForm {
     amount: '',
     currency: prefill.currency,
     quantity: '',
-    rate: null,
+    frozenRate: null,
     note: '',
     paidWithCard: false,
     cardId: null,
@@ -59,7 +63,7 @@ export const formOf = (expense: ExpenseFields): ExpenseForm => ({
   amount: expense.quantity === null ? centsToDecimal(expense.amountCents) : '',
   currency: expense.currency,
   quantity: expense.quantity ?? '',
-  rate: expense.rate,
+  frozenRate: expense.rate,
   note: expense.note,
   paidWithCard: expense.type === 'rebilled' && expense.cardId !== null,
   cardId: expense.cardId,
@@ -75,7 +79,8 @@ export const withClass = (
   ...form,
   classId: expenseClass.id,
   className: expenseClass.name,
-  ...(expenseClass.kind === 'monetary' ? { rate: null } : { rate: expenseClass.rate, currency }),
+  frozenRate: null,
+  currency: expenseClass.kind === 'monetary' ? form.currency : currency,
   glValues: pickGlValues(expenseClass.variableElements, form.glValues, defaults.glValues),
 });
 
@@ -83,7 +88,7 @@ export function withType(form: ExpenseForm, type: ExpenseType, prefill: Prefill)
   if (type === form.type) return form;
   const retyped = withPayer({ ...form, type, paidWithCard: false }, prefill);
   if (kindOf(type) === kindOf(form.type)) return retyped;
-  const cleared = { classId: null, className: '', amount: '', quantity: '', rate: null };
+  const cleared = { classId: null, className: '', amount: '', quantity: '', frozenRate: null };
   return withOnlyClass({ ...retyped, ...cleared, currency: prefill.currency }, prefill);
 }
 

@@ -6,9 +6,9 @@ export type Checked<Value> = { value: Value; error?: never } | { value?: never; 
 const DISK_FULL = /disk is full|no space|not enough space|isn.t enough space|ENOSPC|quota/i;
 
 function isDiskFull(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
+  const cause = (error as Error | undefined)?.cause;
   // Drizzle's wrapper quotes the user's text, so only the innermost error is read.
-  return error.cause ? isDiskFull(error.cause) : DISK_FULL.test(`${error.name} ${error.message}`);
+  return cause ? isDiskFull(cause) : DISK_FULL.test(String(error));
 }
 
 /** Words for a failed action. `failure` says what did not happen: "The photo was not saved." */
@@ -16,5 +16,5 @@ export function explainFailure(error: unknown, failure: string): string {
   if (error instanceof Refusal) return error.message;
   return isDiskFull(error)
     ? `${failure} This device’s storage is full. Free some space and try again.`
-    : `${failure} Check that this device has free storage, and try again.`;
+    : `${failure} Try again. If it keeps failing, restart the app and check the free storage.`;
 }

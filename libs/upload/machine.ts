@@ -11,7 +11,7 @@ import type { Ending, UploadEvent } from '@/libs/rules/upload-progress';
 
 import type { UploadStorage } from './storage';
 
-export const SERVER_UNAVAILABLE = 'server unavailable';
+const SERVER_UNAVAILABLE = 'server unavailable';
 
 type UploadParts = {
   storage: UploadStorage;

@@ -1,9 +1,15 @@
 import type { Database } from '@/db/database';
 import { updateExpense } from '@/db/expenses';
 import { updateReport } from '@/db/reports';
-import { beginUpload, endUpload, updateReceipt, type UploadPlan } from '@/db/uploads';
+import {
+  beginUpload,
+  endUpload,
+  updateReceipt,
+  type ReceiptMark,
+  type UploadPlan,
+} from '@/db/uploads';
 import type { ReceiptKeeper } from '@/libs/receipts/keeper';
-import type { Expense, Receipt } from '@/libs/rules/model';
+import type { Expense } from '@/libs/rules/model';
 import type { Blocker } from '@/libs/rules/upload-gate';
 
 export type ExpenseMark = Partial<Pick<Expense, 'serverCopy' | 'uploadStatus' | 'uploadError'>>;
@@ -13,7 +19,7 @@ export type UploadStorage = Pick<ReceiptKeeper, 'isIntact' | 'formPart'> & {
   begin(): Promise<UploadPlan | Blocker>;
   markDocument(serverDocId: string): Promise<void>;
   markExpense(expenseId: string, mark: ExpenseMark): Promise<void>;
-  markReceipt(id: string, mark: Partial<Pick<Receipt, 'sendTried' | 'remoteKey'>>): Promise<void>;
+  markReceipt(id: string, mark: ReceiptMark): Promise<void>;
   end(): Promise<void>;
 };
 

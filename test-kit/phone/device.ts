@@ -13,6 +13,8 @@ function newDevice() {
     keychain: new Map(),
     isKeychainBroken: false,
     isDiskFull: false,
+    /** Statements that match fail as on a full disk. */
+    failingSql: null,
     isConnected: true,
     connectionListeners: new Set(),
     appStateListeners: new Set(),

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { createStore, Provider } from 'jotai';
 import { createElement } from 'react';
 import { Alert } from 'react-native';
 
@@ -42,11 +43,19 @@ afterEach(() => {
 
 let unmount;
 
-// Not through renderRouter, which fakes timers: the database and the network here are real.
+let store;
+
+/** Builds the screens anew, as Android does when it recreates the activity of a living app. */
+export function rebuildScreens() {
+  unmount?.();
+  // Not through renderRouter, which fakes timers: the database and the network here are real.
+  const root = createElement(ExpoRoot, { context: getMockContext('./app'), location: '/' });
+  ({ unmount } = render(createElement(Provider, { store }, root)));
+}
+
 export function launch() {
-  ({ unmount } = render(
-    createElement(ExpoRoot, { context: getMockContext('./app'), location: '/' }),
-  ));
+  store = createStore();
+  rebuildScreens();
 }
 
 export function kill() {

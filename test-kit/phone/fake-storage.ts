@@ -67,6 +67,7 @@ export const sqlite = {
       execAsync: (script) => whileAlive(() => void database.exec(script)),
       prepareAsync: async (source) => ({
         async executeForRawResultAsync(parameters) {
+          if (device.failingSql?.test(source)) throw new Error('database or disk is full');
           const rows = await whileAlive(() => runStatement(database, source, parameters));
           return { getAllAsync: async () => rows };
         },

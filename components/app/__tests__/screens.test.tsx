@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 
 import { device } from '@/test-kit/phone/device';
 import * as user from '@/test-kit/phone/drive';
@@ -53,7 +54,7 @@ test('the editor takes a decimal comma and the calendar’s day, and Report show
   await user.start();
   await see('No expenses yet – tap Add expense');
   await user.fillExpense('2,55');
-  await tap(/^Date,/);
+  if (Platform.OS === 'android') await tap(/^Date,/);
   fireEvent(screen.getByTestId('calendar'), 'valueChange', {}, new Date(2026, 7, 1, 23, 30));
   await user.save();
   await expectTotals('2.55', '2.55');
@@ -142,4 +143,45 @@ test.each([
   await see(message);
   expect(readFileSync(databasePath()).equals(spoiled)).toBe(true);
   expect(user.filesIn('documents/receipts')).toHaveLength(1);
+});
+
+test('screens that Android rebuilds use the database that is already open', async () => {
+  await user.start();
+  await user.fillExpense('45');
+  user.rebuildScreens();
+  await user.save();
+  await expectTotals('45.00', '45.00');
+  expect(device.openDatabases).toHaveLength(1);
+});
+
+test('Back on an untouched editor drops its draft', async () => {
+  await user.start();
+  await tap('Add expense');
+  await button('Save');
+  act(() => router.back());
+  await tap('Upload');
+  await see(/Enter a trip description/);
+});
+
+test('after a full disk, the description on screen is the one sent, and nothing is stuck', async () => {
+  await user.start();
+  await user.fillExpense('45');
+  await user.save();
+  await user.type('Trip description', 'Den');
+  await user.server.change({ fault: { call: 'expense', effect: 'refuse' } });
+  device.failingSql = /^update "reports"/;
+  await user.type('Trip description', 'Denver');
+  await see(/The description was not saved.*storage is full/);
+
+  // The upload can now begin, but not record its end.
+  device.failingSql = /^delete from "receipts"/;
+  await tap('Upload');
+  await see(/could not save its progress.*storage is full/);
+  expect(user.server.ledger().documents).toMatchObject([{ tripDescription: 'Denver' }]);
+
+  device.failingSql = null;
+  await tap('Back to report');
+  await user.fillExpense('5');
+  await user.save();
+  await expectTotals('50.00', '50.00');
 });

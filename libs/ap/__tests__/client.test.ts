@@ -54,6 +54,7 @@ test('a call keeps the server’s path, escapes ids and carries the token and th
   expect(received.headers).toMatchObject({
     authorization: 'Bearer secret',
     'idempotency-key': 'e-1',
+    'cache-control': 'no-cache, no-store',
   });
 });
 

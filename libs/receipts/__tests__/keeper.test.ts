@@ -1,14 +1,14 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { commitDraft, deleteDraftedExpense, discardDraft, findDraft, openDraft } from '@/db/drafts';
+import { commitDraft, deleteDraftedExpense, discardDraft, findDraft } from '@/db/drafts';
 import { explainFailure } from '@/libs/rules/refusal';
 import { jpegOfSize, pictureSavingAs } from '@/test-kit/disk-folder';
 import { app } from '@/test-kit/with-stand-in';
 
 import { receiptSizeFor } from '../shrink';
 
-const open = (expenseId = app.newId()) => app.write((tx, id) => openDraft(tx, id, expenseId));
+const open = (savedId) => app.openDraft(savedId);
 const attach = (draft, bytes = jpegOfSize(1000)) =>
   app.keeper.attach(draft.expenseId, pictureSavingAs(bytes));
 const drop = (write, ...rest) => app.keeper.drop((tx) => write(tx, app.accountId, ...rest));

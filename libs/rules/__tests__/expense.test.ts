@@ -49,9 +49,9 @@ describe('limits', () => {
     ['currency', /Only USD.*Defaults screen/, meal({ currency: 'EUR' })],
     ['quantity', /at most 5,000/, drive({ quantity: '5000.01' })],
     ['quantity', /at most 366/, formFor('perDiem', 'per-diem', { quantity: '367' })],
-    ['quantity', /over the amount limit/, drive({ quantity: '5000', rate: '250' })],
-    ['quantity', /greater than 0/, drive({ quantity: '0.01', rate: '0.10' })],
-    ['class', /no rate/, drive({ rate: null })],
+    ['quantity', /over the amount limit/, drive({ quantity: '5000', frozenRate: '250' })],
+    ['quantity', /greater than 0/, drive({ quantity: '0.01', frozenRate: '0.10' })],
+    ['class', /no rate/, drive({ classId: 'delisted' })],
     ['class', /Pick an expense class/, meal({ classId: null })],
     ['class', /no longer fits/, meal({ classId: 'mileage' })],
     ['date', /future/, meal({ date: '2027-01-07' })],
@@ -86,26 +86,30 @@ test('a new class keeps the values it shares, drops the others and fills the res
   expect(glAccountOf('5400-{ENT}-{JOB}-{CC}', glValues)).toBe('5400-02-4100-{CC}');
 });
 
-test('a saved rate stays frozen until a class is picked', () => {
+test('a rate follows its class until Save, and is then frozen until a class is picked', () => {
   const raised = { ...classNamed('van'), rate: '0.80' };
+  expect(check(drive(), { expenseClass: raised }).fields.rate).toBe('0.80');
   const saved = formOf(check(drive()).fields);
   expect(check(saved, { expenseClass: raised }).fields).toMatchObject({
     rate: '0.725',
     amountCents: 943,
   });
-  expect(check(withClass(saved, raised, prefill)).fields).toMatchObject({
+  expect(check(withClass(saved, raised, prefill), { expenseClass: raised }).fields).toMatchObject({
     rate: '0.80',
     amountCents: 1040,
   });
 });
 
 test('a new type clears what it does not use', () => {
-  expect(withType(drive(), 'regular', prefill)).toMatchObject({
+  expect(withType(drive({ frozenRate: '1' }), 'regular', prefill)).toMatchObject({
     quantity: '',
-    rate: null,
+    frozenRate: null,
     classId: null,
   });
-  expect(withType(drive(), 'perDiem', prefill)).toMatchObject({ quantity: '', rate: '68.00' });
+  expect(withType(drive(), 'perDiem', prefill)).toMatchObject({
+    quantity: '',
+    classId: 'per-diem',
+  });
   expect(withType(meal(), 'companyCard', prefill)).toMatchObject({
     amount: '45',
     classId: 'meals',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { centsAtRate, centsToDecimal, formatCents, normaliseRate, sumTotals } from '../money';
 import { parseHundredths } from '../typed-number';

@@ -1,8 +1,8 @@
 import { rmSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { commitDraft, deleteDraftedExpense, openDraft } from '@/db/drafts';
+import { commitDraft, deleteDraftedExpense } from '@/db/drafts';
 import { startNewReport } from '@/db/reports';
 import { canRemove, canRotate, isLocked } from '@/libs/rules/model';
 import { jpegOfSize } from '@/test-kit/disk-folder';
@@ -115,7 +115,7 @@ class Employee {
       await app.describe((this.description = `Trip ${++this.rewordings}`));
     }
     if (kind === 'delete' && list.length > 1) {
-      await app.write((tx, id) => openDraft(tx, id, expense.id));
+      await app.openDraft(expense.id);
       await app.keeper.drop((tx) => deleteDraftedExpense(tx, app.accountId));
       this.entered.delete(expense.note);
       if (!isLocked(expense)) this.neverToArrive.push(expense.note);
@@ -130,7 +130,7 @@ class Employee {
   private async changePhoto({ id: expenseId, note, receipts }, index, rotates) {
     const { app } = this;
     const { photos } = this.entered.get(note);
-    const { form } = await app.write((tx, id) => openDraft(tx, id, expenseId));
+    const { form } = await app.openDraft(expenseId);
     photos.delete(await hexOf(app, receipts[index]));
     const changed = await app.keeper[rotates ? 'rotate' : 'detach'](expenseId, receipts[index]);
     if (rotates) photos.add(await hexOf(app, changed[index]));

@@ -1,7 +1,7 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { commitDraft, openDraft, saveDraftForm } from '@/db/drafts';
+import { commitDraft } from '@/db/drafts';
 import { startNewReport } from '@/db/reports';
 import { PATIENCE } from '@/libs/ap/deadlines';
 import { jpegOfSize } from '@/test-kit/disk-folder';
@@ -11,7 +11,7 @@ import { app, callsOf, standIn } from '@/test-kit/with-stand-in';
 const photos = (count, size = 2000) => Array.from({ length: count }, () => jpegOfSize(size));
 const add = (photoCount = 0, changes = {}) =>
   app.saveExpense({ amount: '45', ...changes }, photos(photoCount));
-const open = (expenseId) => app.write((tx, id) => openDraft(tx, id, expenseId));
+const open = (savedId) => app.openDraft(savedId);
 const classNamed = (wanted) => standIn.company.classes.find(({ id }) => id === wanted);
 const COMPLETE = { kind: 'complete' };
 
@@ -35,12 +35,12 @@ describe('the gate', () => {
     expect(await app.upload()).toMatchObject({ cause: 'empty' });
   });
 
-  test('refuses a draft with changes, and drops one without', async () => {
-    const { expenseId, form } = await open(await add());
-    await app.write((tx) => saveDraftForm(tx, expenseId, { ...form, amount: '46' }));
+  test('refuses while the editor is open, and leaves its draft alone', async () => {
+    const { form } = await open(await add());
     expect(await app.upload()).toEqual({ cause: 'draft' });
-    await app.write((tx) => saveDraftForm(tx, expenseId, form));
-    expect(await app.upload()).toEqual(COMPLETE);
+    await app.write((tx, id) => commitDraft(tx, id, { ...form, amount: '46' }));
+    await app.upload();
+    expect(standIn.ledger.expenses).toMatchObject([{ amount: '46.00' }]);
   });
 
   test('names an expense that its class now makes invalid, unless it is locked', async () => {
@@ -170,7 +170,7 @@ test('nothing is edited while it runs, and Stop leaves the rest pending', async 
     uploading = app.upload({ signal: controller.signal, onEvent });
   });
   await expect(open(first)).rejects.toThrow(/until the upload has ended/);
-  await app.describe('Elsewhere');
+  await expect(app.describe('Elsewhere')).rejects.toThrow(/until the upload has ended/);
   controller.abort();
 
   expect(await uploading).toEqual({ kind: 'stopped' });

@@ -1,14 +1,12 @@
-import { atom, useAtomValue, useSetAtom } from 'jotai';
-import { useEffect, useState } from 'react';
+import { atom, useSetAtom } from 'jotai';
 
-import type { DisplayedFile } from '@/libs/device/contracts';
 import type { ReceiptKeeper } from '@/libs/receipts/keeper';
 import type { Receipt } from '@/libs/rules/model';
 
 import { draftAtom } from './screen-state';
 import { workspaceAtom } from './services';
 import { useAction, type ActionRunner } from './use-action';
-import { useConfirm } from './use-confirmation';
+import { toDelete, useConfirm } from './use-confirmation';
 
 type ReceiptChange = (keeper: ReceiptKeeper, expenseId: string) => Promise<Receipt[]>;
 
@@ -36,36 +34,9 @@ export function useReceiptActions(): ReceiptActions {
       ),
     remove: (receipt) =>
       run('The receipt was not deleted.', async () => {
-        const mayDelete = await confirm({
-          title: 'Delete this receipt?',
-          message: 'The photo will be removed from this expense.',
-          yes: 'Delete',
-          no: 'Keep',
-          destructive: true,
-        });
-        if (mayDelete) {
+        if (await confirm(toDelete('receipt', 'The photo will be removed from this expense.'))) {
           await changeReceipts((keeper, expenseId) => keeper.detach(expenseId, receipt));
         }
       }),
   };
-}
-
-export type ReceiptImage = { uri: string } | 'missing' | 'loading';
-
-export function useReceiptImage({ fileName, sizeBytes }: Receipt): ReceiptImage {
-  const { keeper } = useAtomValue(workspaceAtom);
-  const [loaded, setLoaded] = useState<{ fileName: string; file: DisplayedFile | null }>();
-
-  useEffect(() => {
-    const loading = keeper.display({ fileName, sizeBytes }).catch(() => null);
-    let isWanted = true;
-    void loading.then((file) => isWanted && setLoaded({ fileName, file }));
-    return () => {
-      isWanted = false;
-      void loading.then((file) => file?.release());
-    };
-  }, [keeper, fileName, sizeBytes]);
-
-  if (loaded?.fileName !== fileName) return 'loading';
-  return loaded.file ? { uri: loaded.file.uri } : 'missing';
 }
