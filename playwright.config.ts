@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
