@@ -5,6 +5,8 @@ import { tourScreens } from './support/tour';
 
 test.describe.configure({ timeout: 240_000 });
 
+const RELAYOUT_MS = 100;
+
 /** Runs in the page. A browser has no text-size setting that reaches pixel sizes, so it sets them. */
 function scaleText(factor) {
   for (const element of document.querySelectorAll('[data-scaled]'))
@@ -29,9 +31,7 @@ function findLayoutFaults() {
     );
   const name = (element) => element.ariaLabel ?? element.textContent;
   const controls = shown('button, input, textarea, [role=radio], [role=switch]');
-  const texts = shown('[dir=auto]').filter(
-    (element) => getComputedStyle(element).textOverflow !== 'ellipsis',
-  );
+  const texts = shown('[dir=auto]');
 
   const isSmall = (element) => Math.min(element.offsetWidth, element.offsetHeight) < 44;
   function isClipped(element) {
@@ -64,6 +64,9 @@ for (const [colorScheme, width, height] of [
         const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
         expect.soft(found, screen).toEqual([]);
         for (const factor of [2, 1]) {
+          // Twice, since the first can make a screen draw new text.
+          await page.evaluate(scaleText, factor);
+          await page.waitForTimeout(RELAYOUT_MS);
           await page.evaluate(scaleText, factor);
           expect.soft(await page.evaluate(findLayoutFaults), `${screen} × ${factor}`).toEqual([]);
         }

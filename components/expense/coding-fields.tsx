@@ -7,17 +7,15 @@ import { SwitchField } from '@/components/ui/switch-field';
 import { Text } from '@/components/ui/text';
 import type { Editor } from '@/hooks/use-editor';
 import { today } from '@/libs/rules/days';
-import { needsCard, needsCustomer, withClass, withPaidWithCard } from '@/libs/rules/expense-form';
+import { needsCard, needsCustomer, withPaidWithCard } from '@/libs/rules/expense-form';
 import { elementsInUse, glAccountOf, withGlValue } from '@/libs/rules/gl-values';
 import { elementList } from '@/libs/rules/lists';
-import { kindOf } from '@/libs/rules/model';
 
-/** When the expense arose, who paid, and where it is booked. */
+/** When the expense arose, who paid, and the elements of its GL account. */
 export function CodingFields({ editor }: { editor: Editor }): ReactElement {
   const { form, context, expenseClass, errors, isLocked, change } = editor;
   // A locked expense is shown as it was sent, whatever its class has become.
   const elements = elementsInUse(isLocked ? undefined : expenseClass, form.glValues);
-  const isRarelyRepaid = expenseClass?.reimbursableDefault === false;
   return (
     <>
       <Columns>
@@ -28,19 +26,6 @@ export function CodingFields({ editor }: { editor: Editor }): ReactElement {
           readOnly={isLocked}
           error={errors.date}
           onChange={(date) => change({ date, dateSetOn: today() })}
-        />
-        <ListField
-          label="Expense class"
-          list="expense-classes"
-          kind={kindOf(form.type)}
-          code={form.classId}
-          lastKnownLabel={form.className}
-          readOnly={isLocked}
-          error={errors.class}
-          hint={isRarelyRepaid ? 'This class is not usually reimbursed.' : undefined}
-          onPick={({ expenseClass: picked }) =>
-            picked && change((old) => withClass(old, picked, context))
-          }
         />
         {needsCustomer(form) && (
           <ListField

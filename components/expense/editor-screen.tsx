@@ -15,6 +15,7 @@ import { withType } from '@/libs/rules/expense-form';
 import { TYPE_LABELS } from '@/libs/rules/model';
 
 import { AmountFields } from './amount-fields';
+import { ClassField } from './class-field';
 import { CodingFields } from './coding-fields';
 import { EditorNotices } from './editor-notices';
 
@@ -49,6 +50,8 @@ function Editor({ draft, context }: { draft: Draft; context: FormContext }): Rea
         readOnly={isLocked}
         onChange={(type) => change((old) => withType(old, type, context))}
       />
+      {/* Above the amount: it sets the rate, and below it the keyboard would cover it. */}
+      <ClassField editor={editor} />
       <AmountFields editor={editor} />
       <CodingFields editor={editor} />
       <TextField
