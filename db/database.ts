@@ -34,7 +34,10 @@ export async function openDatabase(
       'Your expenses were saved by a newer version of this app. Update the app to open them.',
     );
   }
-  await connection.execute('pragma secure_delete = on; pragma cache_size = -16000');
+  // A truncated journal keeps no wiped data, and is cheaper than a new file for every write.
+  await connection.execute(
+    'pragma secure_delete = on; pragma journal_mode = truncate; pragma cache_size = -16000',
+  );
   if (applied < migrations.length) {
     // Off while migrating: rebuilding a table would otherwise cascade into its receipts.
     await connection.execute('pragma foreign_keys = off');

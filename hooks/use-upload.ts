@@ -23,6 +23,8 @@ import { reread } from './use-stored';
 /** `resume` follows a sign-in that the upload itself asked for. */
 export type UploadTrigger = 'upload' | 'retry' | 'resume';
 
+// Drawing shares a thread with the upload, so a redraw for every event would slow it.
+const REDRAW_MS = 150;
 const ACKNOWLEDGEMENTS: UploadEvent['kind'][] = ['document', 'expenseStored', 'receiptStored'];
 
 export const signInToUpload = (): void => router.navigate('/sign-in?then=upload');
@@ -36,26 +38,35 @@ const uploadAtom = atom(null, async (get, set, trigger: UploadTrigger) => {
   let wasTokenAccepted = false;
   let metStaleValue = false;
 
-  const changeRun = (change: (run: UploadRun) => UploadRun): void =>
-    set(uploadRunAtom, (run) => (run?.controller === controller ? change(run) : run));
+  const last = get(uploadRunAtom);
+  let progress = last && last.ending?.kind !== 'complete' ? last.progress : NO_PROGRESS;
+  let redraw: ReturnType<typeof setTimeout> | undefined;
+
+  function show(changes?: Partial<UploadRun>): void {
+    clearTimeout(redraw);
+    redraw = undefined;
+    set(uploadRunAtom, (run) =>
+      run?.controller === controller ? { ...run, progress, ...changes } : run,
+    );
+  }
 
   function onEvent(event: UploadEvent): void {
-    if (event.kind === 'began') {
-      const last = get(uploadRunAtom);
-      const progress = last && last.ending?.kind !== 'complete' ? last.progress : NO_PROGRESS;
-      set(uploadRunAtom, { controller, progress, ending: null, isSignInFutile: false });
-      if (trigger === 'upload') router.navigate('/upload');
-    }
+    progress = advance(progress, event);
     wasTokenAccepted ||= ACKNOWLEDGEMENTS.includes(event.kind);
     metStaleValue ||=
       event.kind === 'expenseFailed' && event.reason.toLowerCase().includes(STALE_VALUE_REASON);
-    changeRun((run) => ({ ...run, progress: advance(run.progress, event) }));
+    if (event.kind === 'began') {
+      set(uploadRunAtom, { controller, progress, ending: null, isSignInFutile: false });
+      if (trigger === 'upload') router.navigate('/upload');
+    } else {
+      redraw ??= setTimeout(show, REDRAW_MS);
+    }
   }
 
   function showEnding(ending: Ending): void {
     const needsSignIn = ending.kind === 'signInNeeded';
     const isSignInFutile = needsSignIn && trigger === 'resume' && !wasTokenAccepted;
-    changeRun((run) => ({ ...run, ending, isSignInFutile }));
+    show({ ending, isSignInFutile });
     if (ending.kind === 'complete') haptics.success();
     else if (needsSignIn && !isSignInFutile && !signal.aborted) signInToUpload();
     else haptics.error();

@@ -23,7 +23,7 @@ type UploadParts = {
 
 /**
  * draft → uploading → wiped, or partiallyUploaded. What the server may hold is written before each
- * request leaves, and its answer before the next step, so the app can be killed between any two lines.
+ * request leaves, and nothing is wiped before its answer is, so the app can be killed at any line.
  */
 export async function runUpload(parts: UploadParts): Promise<Blocker | Ending> {
   const plan = await parts.storage.begin();
@@ -57,22 +57,22 @@ class Upload {
   }
 
   private async sendAll(): Promise<void> {
-    const { expenses } = this.plan;
+    const haveFiles = await Promise.all(this.plan.expenses.map((each) => this.checkFiles(each)));
+    const expenses = this.plan.expenses.filter((_each, index) => haveFiles[index]);
     const needsDocument = expenses.some(({ serverCopy }) => serverCopy !== 'stored');
     const serverDocId = this.plan.serverDocId ?? (needsDocument ? await this.sendReport() : null);
 
-    const receiptsUnderWay: Promise<void>[] = [];
+    const completing: Promise<void>[] = [];
     try {
       for (const expense of expenses) {
         if (!this.mayGoOn) break;
-        if (!(await this.checkFiles(expense))) continue;
         const isStored =
           expense.serverCopy === 'stored' ||
           (serverDocId !== null && (await this.sendExpense(serverDocId, expense)));
-        if (isStored) receiptsUnderWay.push(this.haltOnFault(this.sendReceipts(expense)));
+        if (isStored) completing.push(this.haltOnFault(this.complete(expense)));
       }
     } finally {
-      await Promise.all(receiptsUnderWay);
+      await Promise.all(completing);
     }
   }
 
@@ -106,16 +106,11 @@ class Upload {
   private async sendExpense(serverDocId: string, expense: ExpenseWithReceipts): Promise<boolean> {
     const { client, storage, onEvent } = this.parts;
     const expenseId = expense.id;
-    if (!this.mayGoOn) return false;
     await storage.markExpense(expenseId, { serverCopy: 'maybe' });
     onEvent({ kind: 'expenseSending', expenseId });
 
     const answer = await client.sendExpense(serverDocId, expense);
-    if (answer.kind === 'accepted') {
-      await storage.markExpense(expenseId, { serverCopy: 'stored' });
-      onEvent({ kind: 'expenseStored', expenseId });
-      return true;
-    }
+    if (answer.kind === 'accepted') return true;
     if (answer.kind !== 'unclear') {
       // Only a 422 shows that an earlier, unclear try was not stored either.
       const settles = answer.kind === 'refused' && answer.status === 422;
@@ -126,7 +121,12 @@ class Upload {
     return false;
   }
 
-  private async sendReceipts(expense: ExpenseWithReceipts): Promise<void> {
+  /** For an expense that the server has. Runs beside the next expense's call. */
+  private async complete(expense: ExpenseWithReceipts): Promise<void> {
+    if (expense.serverCopy !== 'stored') {
+      await this.parts.storage.markExpense(expense.id, { serverCopy: 'stored' });
+      this.parts.onEvent({ kind: 'expenseStored', expenseId: expense.id });
+    }
     const unsent = expense.receipts.filter(({ remoteKey }) => remoteKey === null);
     const reasons: string[] = [];
     let acknowledged = 0;

@@ -1,4 +1,4 @@
-import type { Database } from '@/db/database';
+import type { Database, Tx } from '@/db/database';
 import { updateExpense } from '@/db/expenses';
 import { updateReport } from '@/db/reports';
 import {
@@ -23,16 +23,37 @@ export type UploadStorage = Pick<ReceiptKeeper, 'isIntact' | 'formPart'> & {
   end(): Promise<void>;
 };
 
-export const createUploadStorage = (
+type Mark = (tx: Tx) => Promise<void>;
+
+/** A commit waits for the disk, so marks that are waiting at the same time share one. */
+function batchMarks(database: Database): (mark: Mark) => Promise<void> {
+  let waiting: { marks: Mark[]; written: Promise<void> } | null = null;
+  return (mark) => {
+    if (!waiting) {
+      const marks: Mark[] = [];
+      const written = database.write(async (tx) => {
+        waiting = null;
+        for (const each of marks) await each(tx);
+      });
+      waiting = { marks, written };
+    }
+    waiting.marks.push(mark);
+    return waiting.written;
+  };
+}
+
+export function createUploadStorage(
   { database, keeper, newId }: { database: Database; keeper: ReceiptKeeper; newId: () => string },
   accountId: number,
-): UploadStorage => ({
-  begin: () => database.write((tx) => beginUpload(tx, accountId, newId())),
-  markDocument: (serverDocId) =>
-    database.write((tx) => updateReport(tx, accountId, { serverDocId })),
-  markExpense: (expenseId, mark) => database.write((tx) => updateExpense(tx, expenseId, mark)),
-  markReceipt: (receiptId, mark) => database.write((tx) => updateReceipt(tx, receiptId, mark)),
-  end: () => keeper.drop((tx) => endUpload(tx, accountId, newId())),
-  isIntact: keeper.isIntact,
-  formPart: keeper.formPart,
-});
+): UploadStorage {
+  const write = batchMarks(database);
+  return {
+    begin: () => database.write((tx) => beginUpload(tx, accountId, newId())),
+    markDocument: (serverDocId) => write((tx) => updateReport(tx, accountId, { serverDocId })),
+    markExpense: (expenseId, mark) => write((tx) => updateExpense(tx, expenseId, mark)),
+    markReceipt: (receiptId, mark) => write((tx) => updateReceipt(tx, receiptId, mark)),
+    end: () => keeper.drop((tx) => endUpload(tx, accountId, newId())),
+    isIntact: keeper.isIntact,
+    formPart: keeper.formPart,
+  };
+}
