@@ -35,6 +35,11 @@ test('a long list loads more as it scrolls', async ({ app, page, standIn }) => {
     await page.mouse.wheel(0, 3000);
     await expect(app.text('Client 199')).toBeInViewport({ timeout: 200 });
   }).toPass();
+
+  await app.field('Search').click();
+  await page.keyboard.type('client 42', { delay: 50 });
+  await expect(app.shown('picker-row')).toHaveCount(2);
+  await expect(app.field('Search')).toBeFocused();
 });
 
 test('with an expired token, a picker offers to sign in, and the draft waits', async ({

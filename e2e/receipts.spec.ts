@@ -2,7 +2,7 @@ import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 
 import { App } from './support/app';
-import { feedOf, launchOptionsFor, PHONE } from './support/browser';
+import { feedOf, launchOptionsFor, PHONE, USUAL_FRAME } from './support/browser';
 import { expect, test } from './support/fixtures';
 
 async function withCamera(feed, standIn, work) {
@@ -65,11 +65,13 @@ test('the guide spans the frame, a double tap takes one photo, and the camera is
   ];
   expect(guide.height / frame.height).toBeGreaterThan(0.9);
 
+  const player = await video.elementHandle();
   const track = await video.evaluateHandle((element) => element.srcObject.getTracks()[0]);
   await app.button('Take photo').evaluate((shutter) => [shutter.click(), shutter.click()]);
   await expect(app.button('Receipt 3')).toBeVisible();
   expect(await app.storedFileCount()).toBe(3);
   await expect.poll(() => track.evaluate(({ readyState }) => readyState)).toBe('ended');
+  expect(await player.evaluate(({ srcObject }) => srcObject)).toBeNull();
 });
 
 test('a class that requires a receipt is not saved without one', async ({ app }) => {
@@ -158,7 +160,7 @@ test('Rotate turns the photo a quarter clockwise', async ({ app, standIn }) => {
 
   const pixelsOf = (image) => image.resize(160, 120).greyscale().raw().toBuffer();
   const arrived = await pixelsOf(await uploadedPhoto(app, standIn));
-  const feed = await feedOf({ width: 1350, height: 1800 });
+  const feed = await feedOf(USUAL_FRAME);
   async function distanceFrom(degrees) {
     const turned = await pixelsOf(sharp(feed).rotate(degrees));
     return turned.reduce((sum, pixel, index) => sum + (pixel - arrived[index]) ** 2, 0);

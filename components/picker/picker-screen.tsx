@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
@@ -75,7 +75,8 @@ function Picker({ title, list, kind, pickedCode, onPick }: PickerRequest): React
           onEndReached={showMore}
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER }}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          // Not keyboardDismissMode, which in a browser also acts on the scroll that typing causes.
+          onScrollBeginDrag={Keyboard.dismiss}
           maintainVisibleContentPosition={{ disabled: true }}
         />
       </View>

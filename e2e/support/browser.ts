@@ -13,6 +13,8 @@ export const PHONE: BrowserContextOptions = {
   serviceWorkers: 'block',
 };
 
+export const USUAL_FRAME: Size = { width: 1350, height: 1800 };
+
 /** Chromium plays the JPEG as its camera. Without one, it has no camera at all. */
 export const launchOptionsFor = (feed: string | null): LaunchOptions => ({
   executablePath: requireChromium(),

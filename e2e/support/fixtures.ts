@@ -4,7 +4,7 @@ import { APP_FOLDER } from '@/scripts/build-web';
 import { startStandIn, type StandIn } from '@/stand-in/server';
 
 import { App } from './app';
-import { feedOf, launchOptionsFor, PHONE } from './browser';
+import { feedOf, launchOptionsFor, PHONE, USUAL_FRAME } from './browser';
 
 type Fixtures = {
   standIn: StandIn;
@@ -22,7 +22,7 @@ export const test = base.extend<Fixtures>({
     serviceWorkers: PHONE.serviceWorkers,
   },
   launchOptions: [
-    async ({}, provide) => provide(launchOptionsFor(await feedOf({ width: 1350, height: 1800 }))),
+    async ({}, provide) => provide(launchOptionsFor(await feedOf(USUAL_FRAME))),
     { scope: 'worker' },
   ],
   async standIn({}, provide, { outputDir }) {

@@ -20,17 +20,23 @@ export function CameraPreview({ torch, onReady, onFault }: CameraPreviewProps): 
   const reportFault = useEffectEvent(onFault);
 
   useEffect(() => {
+    const element = video.current as HTMLVideoElement;
     const starting = navigator.mediaDevices.getUserMedia({ video: LARGEST_BACK_CAMERA }).then(
       (stream) => {
         const [started] = stream.getVideoTracks();
         started?.addEventListener('ended', () => reportFault('failed'));
-        if (video.current) video.current.srcObject = stream;
+        element.srcObject = stream;
         setTrack(started);
         return started;
       },
       (error: DOMException) => reportFault(error.name === 'NotFoundError' ? 'missing' : 'failed'),
     );
-    return () => void starting.then((started) => started?.stop());
+    return () =>
+      void starting.then((started) => {
+        started?.stop();
+        // Or the player lives on, holding its last frame.
+        element.srcObject = null;
+      });
   }, []);
 
   const hasTorch = Boolean((track?.getCapabilities() as { torch?: boolean } | undefined)?.torch);
