@@ -1,2 +1,2 @@
-import '@/libs/device/start-at-home';
+import '@/libs/device/back-button';
 import 'expo-router/entry';

@@ -143,3 +143,23 @@ test('the trip description is saved as it is typed, and held to 200 characters',
   await page.reload();
   await expect(app.field('Trip description')).toHaveValue('Zürich & back');
 });
+
+test('a browser that is slow to move through its history closes no screen', async ({
+  newApp: app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { go } = History.prototype;
+    History.prototype.go = (steps) => setTimeout(() => go.call(history, steps), 400);
+  });
+  await app.start();
+  await app.fillExpense({ amount: '45' });
+  await app.picker('Expense class').click();
+  await page.waitForTimeout(1000);
+  await expect(app.field('Search')).toBeVisible();
+});
+
+test('an inner screen’s address opens the Report screen', async ({ app, page }) => {
+  await page.goto(`${app.serverUrl}/camera`);
+  await app.expectReport();
+});

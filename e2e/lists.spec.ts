@@ -12,12 +12,13 @@ test('a picker searches, refreshes on opening, and keeps its cache when that fai
   await expect(app.shown('picker-row')).toHaveText([/Denver.*4100/]);
   await app.tap('Close');
 
-  standIn.faults.add({ id: '/lookups/JOB', effect: 'proxyPage' });
+  standIn.faults.add({ id: '/lookups/JOB', effect: 'proxyPage', times: 9 });
   await app.picker('JOB').click();
   await expect(app.text(/could not be read\. Last refreshed/)).toBeVisible();
   await expect(app.shown('picker-row')).toHaveCount(3);
   await app.tap('Close');
 
+  standIn.faults.clear();
   standIn.company.lookups.JOB = [];
   await app.picker('JOB').click();
   await expect(app.text('No values available')).toBeVisible();

@@ -201,6 +201,7 @@ test('the gate leads to its cause, and a double tap starts one upload', async ({
   standIn.company.classes.find(({ id }) => id === 'supplies').variableElements = ['JOB'];
   await app.tap('Defaults');
   await app.tap('Cancel');
+  // Elements are fetched once the classes are stored.
   await expect.poll(() => standIn.calls.filter(({ id }) => id === '/lookups/JOB').length).toBe(2);
   await app.tap('Upload');
   await app.tap('Open expense');

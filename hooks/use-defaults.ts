@@ -13,7 +13,7 @@ import { defaultsSheetAtom, type DefaultsForm, type DefaultsSheet } from './scre
 import { workspaceAtom } from './services';
 import { useAction } from './use-action';
 import { confirmAtom, toDiscard } from './use-confirmation';
-import { refreshEveryList } from './use-list-refresh';
+import { refreshEveryListAtom } from './use-list-refresh';
 import { signOutAtom } from './use-session';
 import { reread } from './use-stored';
 
@@ -30,7 +30,7 @@ const openAtom = atom(null, async (get, set) => {
   const form = { ...stored.account.defaults, currency: stored.account.currency };
   set(defaultsSheetAtom, { ...stored, form, openedForm: form });
   router.navigate('/defaults');
-  void refreshEveryList(get, workspace);
+  void set(refreshEveryListAtom, workspace);
 });
 
 const saveAtom = atom(null, async (get, set, { currency, ...defaults }: DefaultsForm) => {

@@ -1,5 +1,6 @@
-import { onlineManager, useQuery, type FetchQueryOptions } from '@tanstack/react-query';
-import { useAtomValue, useStore, type Getter } from 'jotai';
+import { onlineManager } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
+import { atom, useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -10,44 +11,54 @@ import { refreshList, type RefreshResult } from '@/libs/lists/refresh';
 import { allElements } from '@/libs/rules/gl-values';
 import { elementList, type ListName } from '@/libs/rules/lists';
 
-import { queryClientAtom, servicesOf, sessionAtom, workspaceAtom, type Session } from './services';
+import { servicesOf, sessionAtom, workspaceAtom, type Session } from './services';
 import { reread } from './use-stored';
 
 export type RefreshState = RefreshResult | 'refreshing' | 'offline' | 'notStored';
 
-/** As a query, so that callers who ask at the same time share one refresh. */
-const refreshQuery = (
-  get: Getter,
-  session: Session,
-  list: ListName,
-): FetchQueryOptions<RefreshState> => ({
-  queryKey: [session.accountId, 'refresh', list],
-  networkMode: 'always',
-  async queryFn() {
-    if (!onlineManager.isOnline()) return 'offline';
-    const { accountId, serverUrl, token } = session;
-    const { database } = servicesOf(get);
-    const client = createApClient({ serverUrl, token });
-    const result = await refreshList({ database, client, digestOf }, accountId, list).catch(
-      () => 'notStored' as const,
-    );
-    if (result === 'refreshed') {
-      await Promise.all([reread(get, accountId, 'list', list), reread(get, accountId, 'prefill')]);
-    }
-    return result;
-  },
+type Queue = { mutex: Mutex; session: Session; waiting: Promise<RefreshState> | null };
+
+const keyOf = ({ accountId }: Session, list: ListName): string => `${accountId} ${list}`;
+const queuesAtom = atom(() => new Map<string, Queue>());
+const statesAtom = atom<Record<string, RefreshState>>({});
+
+const refreshNowAtom = atom(null, async (get, _set, session: Session, list: ListName) => {
+  if (!onlineManager.isOnline()) return 'offline';
+  const { accountId, serverUrl, token } = session;
+  const parts = { ...servicesOf(get), client: createApClient({ serverUrl, token }), digestOf };
+  const result = await refreshList(parts, accountId, list).catch(() => 'notStored' as const);
+  if (result === 'refreshed') {
+    await Promise.all([reread(get, accountId, 'list', list), reread(get, accountId, 'prefill')]);
+  }
+  return result;
+});
+
+/**
+ * A refresh under way may have set off with an old token, or before the list changed. So callers
+ * wait for it, and then share one more.
+ */
+const refreshAtom = atom(null, (get, set, session: Session, list: ListName) => {
+  const key = keyOf(session, list);
+  const queue = get(queuesAtom).get(key) ?? { mutex: new Mutex(), session, waiting: null };
+  get(queuesAtom).set(key, queue);
+  const show = (state: RefreshState): RefreshState => {
+    set(statesAtom, (states) => ({ ...states, [key]: state }));
+    return state;
+  };
+
+  show('refreshing');
+  queue.session = session;
+  queue.waiting ??= queue.mutex.runExclusive(async () => {
+    queue.waiting = null;
+    const state = await set(refreshNowAtom, queue.session, list);
+    return queue.waiting ? state : show(state);
+  });
+  return queue.waiting;
 });
 
 /** Resolves to whether every list is now fresh. */
-export async function refreshEveryList(get: Getter, session: Session): Promise<boolean> {
-  async function refresh(list: ListName): Promise<RefreshState> {
-    const queryClient = get(queryClientAtom);
-    const query = refreshQuery(get, session, list);
-    const isShared = queryClient.isFetching({ queryKey: query.queryKey }) > 0;
-    const state = await queryClient.fetchQuery(query);
-    // The shared refresh may have set off with the token from before a sign-in.
-    return isShared && state === 'signInNeeded' ? queryClient.fetchQuery(query) : state;
-  }
+export const refreshEveryListAtom = atom(null, async (get, set, session: Session) => {
+  const refresh = (list: ListName): Promise<RefreshState> => set(refreshAtom, session, list);
 
   async function refreshClassesAndElements(): Promise<RefreshState[]> {
     const state = await refresh('expense-classes');
@@ -60,26 +71,23 @@ export async function refreshEveryList(get: Getter, session: Session): Promise<b
     refresh('customers'),
   ]);
   return states.flat().every((state) => state === 'refreshed');
-}
+});
 
-/** Refreshes the list when its picker opens, and when the connection returns. */
+/** Refreshes the list when its picker opens. */
 export function useListRefresh(list: ListName): RefreshState {
-  const { get } = useStore();
-  const { data, isFetching } = useQuery({
-    ...refreshQuery(get, useAtomValue(workspaceAtom), list),
-    refetchOnReconnect: true,
-    refetchOnWindowFocus: false,
-  });
-  return isFetching || !data ? 'refreshing' : data;
+  const workspace = useAtomValue(workspaceAtom);
+  const refresh = useSetAtom(refreshAtom);
+  useEffect(() => void refresh(workspace, list), [refresh, workspace, list]);
+  return useAtomValue(statesAtom)[keyOf(workspace, list)] ?? 'refreshing';
 }
 
 /** Refreshes every list when the connection returns, or the app comes to the front. */
 export function useListsKeptFresh(): void {
-  const { get } = useStore();
+  const store = useStore();
   useEffect(() => {
     function refresh(): void {
-      const session = get(sessionAtom);
-      if (session && onlineManager.isOnline()) void refreshEveryList(get, session);
+      const session = store.get(sessionAtom);
+      if (session && onlineManager.isOnline()) void store.set(refreshEveryListAtom, session);
     }
     const stopWatchingConnection = onlineManager.subscribe(refresh);
     const appState = AppState.addEventListener(
@@ -90,5 +98,5 @@ export function useListsKeptFresh(): void {
       stopWatchingConnection();
       appState.remove();
     };
-  }, [get]);
+  }, [store]);
 }

@@ -2,14 +2,16 @@ import { router, usePathname } from 'expo-router';
 import { useStore } from 'jotai';
 import { useEffect, useRef } from 'react';
 
+import { connectBackButton } from '@/libs/device/back-button';
+
 import { cancelDraftAtom, reopenDraftAtom } from './draft-actions';
-import { defaultsSheetAtom, draftAtom, uploadRunAtom } from './screen-state';
+import { uploadRunAtom } from './screen-state';
 import { cancelDefaultsAtom } from './use-defaults';
 
-const SHEETS = [
-  { path: '/expense', contentAtom: draftAtom, cancelAtom: cancelDraftAtom },
-  { path: '/defaults', contentAtom: defaultsSheetAtom, cancelAtom: cancelDefaultsAtom },
-];
+const CANCEL_ATOMS = new Map([
+  ['/expense', cancelDraftAtom],
+  ['/defaults', cancelDefaultsAtom],
+]);
 const SCREENS_BELOW_SHEETS = ['/', '/upload'];
 
 /** An account starts at its Report screen, with the draft that it last had open on top. */
@@ -21,27 +23,23 @@ export function useStartAtReport(accountId: number | null): void {
     previousId.current = accountId;
     if (accountId === null) return;
     if (followsAnother) router.dismissTo('/');
-    void store.set(reopenDraftAtom);
+    // Android can rebuild the screens in mid-upload.
+    if (store.get(uploadRunAtom)?.ending === null) router.navigate('/upload');
+    else void store.set(reopenDraftAtom);
   }, [store, accountId]);
 }
 
-/**
- * Leaving a sheet by Back or a swipe is Cancel, and a running upload stays in front. A phone can
- * hold a screen in place, but nothing holds a browser's Back, so there the screen reopens.
- */
-export function useGuardedScreens(): void {
+/** Leaving a sheet by Back or a swipe is Cancel. One with changes holds itself in place to ask. */
+export function useBackIsCancel(): void {
   const store = useStore();
   const path = usePathname();
   const previousPath = useRef(path);
-
+  useEffect(() => connectBackButton(router), []);
   useEffect(() => {
-    const left = SHEETS.find((sheet) => sheet.path === previousPath.current);
+    const cancelAtom = CANCEL_ATOMS.get(previousPath.current);
     previousPath.current = path;
-    if (path === '/' && store.get(uploadRunAtom)?.ending === null) router.navigate('/upload');
-    if (!left || !SCREENS_BELOW_SHEETS.includes(path)) return;
-    const reopenIfKept = (): void => {
-      if (store.get<unknown>(left.contentAtom)) router.navigate(left.path);
-    };
-    store.set(left.cancelAtom).then(reopenIfKept, reopenIfKept);
+    // A draft that could not be dropped is reopened by whatever comes next.
+    if (cancelAtom && SCREENS_BELOW_SHEETS.includes(path))
+      store.set(cancelAtom).catch(() => undefined);
   }, [store, path]);
 }

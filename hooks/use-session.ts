@@ -12,7 +12,7 @@ import { Refusal } from '@/libs/rules/refusal';
 
 import { clearScreensAtom } from './screen-state';
 import { servicesOf, sessionAtom } from './services';
-import { refreshEveryList } from './use-list-refresh';
+import { refreshEveryListAtom } from './use-list-refresh';
 import { reread } from './use-stored';
 
 export type Credentials = { serverUrl: string; username: string; password: string };
@@ -33,7 +33,7 @@ export const restoreSessionAtom = atom(null, async (get, set) => {
   if (!account) return;
   const session = { ...stored, accountId: account.id };
   set(sessionAtom, session);
-  void refreshEveryList(get, session);
+  void set(refreshEveryListAtom, session);
 });
 
 const signInAtom = atom(null, async (get, set, credentials: Credentials): Promise<SignedIn> => {
@@ -51,7 +51,7 @@ const signInAtom = atom(null, async (get, set, credentials: Credentials): Promis
   const session = { ...stored, accountId };
   const isSameAccount = get(sessionAtom)?.accountId === accountId;
   // An account that is already in use has its lists, and may have an upload waiting.
-  const refreshing = refreshEveryList(get, session);
+  const refreshing = set(refreshEveryListAtom, session);
   const hasEveryList = isSameAccount || (await refreshing);
   await writeSecret(SESSION_KEY, JSON.stringify(stored));
   await Promise.all([reread(get, accountId, 'report'), reread(get, accountId, 'prefill')]);

@@ -16,7 +16,7 @@ import { createUploadStorage } from '@/libs/upload/storage';
 import { reopenDraftAtom } from './draft-actions';
 import { blockerAtom, unsavedDescriptionAtom, uploadRunAtom, type UploadRun } from './screen-state';
 import { isUploadingAtom, workspaceAtom } from './services';
-import { refreshEveryList } from './use-list-refresh';
+import { refreshEveryListAtom } from './use-list-refresh';
 import { describeTripAtom } from './use-report';
 import { reread } from './use-stored';
 
@@ -70,7 +70,7 @@ const uploadAtom = atom(null, async (get, set, trigger: UploadTrigger) => {
     if (ending.kind === 'complete') haptics.success();
     else if (needsSignIn && !isSignInFutile && !signal.aborted) signInToUpload();
     else haptics.error();
-    if (metStaleValue) void refreshEveryList(get, workspace);
+    if (metStaleValue) void set(refreshEveryListAtom, workspace);
   }
 
   set(isUploadingAtom, true);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { useListsKeptFresh } from '@/hooks/use-list-refresh';
-import { useGuardedScreens, useStartAtReport } from '@/hooks/use-navigation-rules';
+import { useBackIsCancel, useStartAtReport } from '@/hooks/use-navigation-rules';
 import { usePalette } from '@/hooks/use-palette';
 import { useAccountId } from '@/hooks/use-session';
 
@@ -24,7 +24,7 @@ export function Navigator(): ReactElement {
   const accountId = useAccountId();
   useListsKeptFresh();
   useStartAtReport(accountId);
-  useGuardedScreens();
+  useBackIsCancel();
   const contentStyle = { backgroundColor: usePalette().page };
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle }}>

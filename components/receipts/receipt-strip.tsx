@@ -46,7 +46,12 @@ export function ReceiptStrip({ receipts, isRequired, error }: Props): ReactEleme
             style={[box as ViewStyle[], styles.add, isEmpty ? styles.wide : styles.beside]}
           >
             <Icon name="camera" colour={colour} size={22} />
-            <Text variant={isEmpty ? 'headline' : 'tag'} colour={colour} centred>
+            <Text
+              variant={isEmpty ? 'headline' : 'tag'}
+              colour={colour}
+              centred
+              style={styles.addLabel}
+            >
               Add photo
             </Text>
           </Touchable>
@@ -88,7 +93,8 @@ function Thumbnail({ receipt, number }: { receipt: Receipt; number: number }): R
 
 const useStyles = themedStyles((palette) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  add: { alignItems: 'center', justifyContent: 'center', gap: 8 },
+  add: { maxWidth: '100%', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  addLabel: { flexShrink: 1 },
   wide: { flexGrow: 1, flexDirection: 'row', minHeight: 60 },
   beside: { minHeight: 104, paddingHorizontal: 8 },
   thumbnail: {

@@ -37,7 +37,7 @@ export function ReportScreen(): ReactElement {
   const header = (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="largeTitle">
+        <Text role="heading" variant="largeTitle" style={styles.title}>
           Report
         </Text>
         <Button
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { paddingHorizontal: GUTTER },
   header: { gap: 14, paddingTop: 12, paddingBottom: 16 },
+  title: { maxWidth: '100%' },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

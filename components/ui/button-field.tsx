@@ -29,7 +29,7 @@ export function ButtonField({ value, onPress, onClear, ...props }: Props): React
             {...states}
             disabled={field.readOnly}
             onPress={() => onPress()}
-            style={[box as ViewStyle[], styles.row, styles.grow]}
+            style={[box as ViewStyle[], styles.row, styles.button]}
           >
             <Text colour={value === null ? 'quietInk' : 'ink'} style={styles.grow}>
               {shown}
@@ -53,5 +53,6 @@ export function ButtonField({ value, onPress, onClear, ...props }: Props): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  grow: { flex: 1 },
+  button: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });

@@ -23,6 +23,8 @@ export function Text({ variant = 'body', colour = 'ink', ...props }: Props): Rea
   const color = usePalette()[colour];
   return (
     <NativeText
+      // As with the system's own titles, which would otherwise break in mid-word.
+      maxFontSizeMultiplier={variant === 'largeTitle' ? 1.5 : undefined}
       {...rest}
       style={[variants[variant], { color }, centred && { textAlign: 'center' }, style]}
     />

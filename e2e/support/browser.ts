@@ -15,11 +15,26 @@ export const PHONE: BrowserContextOptions = {
 
 export const USUAL_FRAME: Size = { width: 1350, height: 1800 };
 
+const UNWANTED_FEATURES = [
+  // Chromium would render its address bar's pop-ups for every test, at a second of CPU each.
+  ...[
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'InitialWebUI',
+    'WebUIReloadButton',
+    'PreloadTopChromeWebUI',
+  ],
+  // This list replaces Playwright's, so it repeats those that use the network or delay a page.
+  ...['AimEnabled', 'HttpsUpgrades', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying'],
+  ...['OptimizationHints', 'PaintHolding', 'PreconnectToSearch', 'DestroyProfileOnBrowserClose'],
+];
+
 /** Chromium plays the JPEG as its camera. Without one, it has no camera at all. */
 export const launchOptionsFor = (feed: string | null): LaunchOptions => ({
   executablePath: requireChromium(),
   args: [
     '--disable-quic',
+    `--disable-features=${UNWANTED_FEATURES}`,
     ...(feed
       ? ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${feed}`]
       : ['--use-fake-device-for-media-stream=device-count=0']),

@@ -45,3 +45,5 @@ export type CameraPreviewProps = {
   onReady(camera: ReadyCamera): void;
   onFault(fault: CameraFault): void;
 };
+
+export type BackTarget = { canGoBack(): boolean; back(): void };

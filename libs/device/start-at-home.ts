@@ -1,2 +1,0 @@
-// Phones do this in app/+native-intent.ts.
-export {};
