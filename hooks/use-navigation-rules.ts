@@ -39,7 +39,8 @@ export function useBackIsCancel(): void {
     const cancelAtom = CANCEL_ATOMS.get(previousPath.current);
     previousPath.current = path;
     // A draft that could not be dropped is reopened by whatever comes next.
-    if (cancelAtom && SCREENS_BELOW_SHEETS.includes(path))
+    if (cancelAtom && SCREENS_BELOW_SHEETS.includes(path)) {
       store.set(cancelAtom).catch(() => undefined);
+    }
   }, [store, path]);
 }

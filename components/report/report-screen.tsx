@@ -66,7 +66,6 @@ export function ReportScreen(): ReactElement {
       <View style={[readableWidth, styles.fill]}>
         <FlashList
           data={report.expenses}
-
           renderItem={({ item }) => (
             <ExpenseRow
               testID="expense-row"

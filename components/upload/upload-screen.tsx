@@ -47,7 +47,6 @@ export function UploadScreen(): ReactElement {
         <FlashList
           data={rows}
           extraData={isRunning}
-
           renderItem={({ item }) => (
             <ExpenseRow
               testID="upload-row"

@@ -9,7 +9,7 @@ const CURRENCIES_BY_SYMBOL: Record<string, string[]> = {
   '¥': ['JPY', 'CNY'],
   '₹': ['INR'],
 };
-const CURRENCY_MARK = /^\s*([$€£¥₹]|[a-z]{3}(?=\s*\d))|([$€£¥₹]|[a-z]{3})\s*$/i;
+const CURRENCY_MARK = /^\s*([$€£¥₹]|[a-z]{3}(?=\s*\d))|([$€£¥₹]|(?<![a-z])[a-z]{3})\s*$/i;
 
 export function parseCurrencyCode(typed: string): Checked<string> {
   const value = typed.trim().toUpperCase();

@@ -109,8 +109,9 @@ export function computeAmount(form: ExpenseForm, rate: string | null): Checked<n
   if (quantity === undefined || rate === null) return null;
   const value = centsAtRate(quantity, rate);
   const sum = `${quantity} × ${rate} is ${formatCents(value)}`;
-  if (value > MAX_AMOUNT_CENTS)
+  if (value > MAX_AMOUNT_CENTS) {
     return { error: `${sum}, over the amount limit of ${AMOUNT_LIMIT}.` };
+  }
   return value > 0 ? { value } : { error: `${sum}. The amount must be greater than 0.` };
 }
 

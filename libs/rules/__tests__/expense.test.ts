@@ -46,6 +46,7 @@ describe('limits', () => {
     ['amount', /at most 999,999.99/, meal({ amount: '1000000' })],
     ['amount', /Only USD/, meal({ amount: '45 €' })],
     ['amount', /Only USD/, meal({ amount: 'CAD 45' })],
+    ['amount', /not a number/, meal({ amount: '45 dollars' })],
     ['currency', /Only USD.*Defaults screen/, meal({ currency: 'EUR' })],
     ['quantity', /at most 5,000/, drive({ quantity: '5000.01' })],
     ['quantity', /at most 366/, formFor('perDiem', 'per-diem', { quantity: '367' })],
