@@ -91,7 +91,7 @@ test('a 401 pauses the upload, and it resumes after Sign-in', async ({ app, stan
   await app.upload();
   await expect(app.field('Server URL')).toHaveValue(standIn.url);
   await app.tap('Cancel');
-  await expect(app.shown('upload-row')).toHaveText([/Pending/, /Uploaded/]);
+  await expect(app.shown('upload-row')).toHaveText([/Uploaded/, /Pending/]);
   await app.tap('Sign in to continue');
   await app.submitSignIn();
   await expectAllSent(app);

@@ -106,12 +106,11 @@ function advanceRow(row: ExpenseProgress, event: ExpenseEvent): ExpenseProgress 
   }
 }
 
-/** After an upload, what is left can be edited or deleted. Those rows come first, as now saved. */
+/** After an upload, what is left can be edited or deleted. No row moves under the user's finger. */
 export function rowsAsSaved(rows: ExpenseProgress[], saved: ExpenseSummary[]): ExpenseProgress[] {
   const savedById = new Map(saved.map((expense) => [expense.id, expense]));
-  const left = rows.flatMap((row) => {
-    const expense = isUploaded(row) ? undefined : savedById.get(row.expense.id);
+  return rows.flatMap((row) => {
+    const expense = isUploaded(row) ? row.expense : savedById.get(row.expense.id);
     return expense ? [{ ...row, expense }] : [];
   });
-  return [...left, ...rows.filter(isUploaded)];
 }
