@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { atom, type Getter } from 'jotai';
 
 import type { Database } from '@/db/database';
-import type { ReceiptKeeper } from '@/libs/receipts/keeper';
+import type { ReceiptKeeper } from '@/services/receipts/keeper';
 
 export type Services = { database: Database; keeper: ReceiptKeeper; newId: () => string };
 

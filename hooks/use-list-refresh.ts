@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 import { listClasses } from '@/db/lists';
 import { createApClient } from '@/libs/ap/client';
 import { digestOf } from '@/libs/device/crypto';
-import { refreshList, type RefreshResult } from '@/libs/lists/refresh';
+import { refreshList, type RefreshResult } from '@/services/lists/refresh';
 import { allElements } from '@/libs/rules/gl-values';
 import { elementList, type ListName } from '@/libs/rules/lists';
 

@@ -1,6 +1,6 @@
 import { atom, useSetAtom } from 'jotai';
 
-import type { ReceiptKeeper } from '@/libs/receipts/keeper';
+import type { ReceiptKeeper } from '@/services/receipts/keeper';
 import type { Receipt } from '@/libs/rules/model';
 
 import { draftAtom } from './screen-state';

@@ -12,7 +12,7 @@ import { newId } from '@/libs/device/crypto';
 import { loadTurnedPicture } from '@/libs/device/picture';
 import { receiptFolder } from '@/libs/device/receipt-folder';
 import { connectToSqlite } from '@/libs/device/sqlite';
-import { createReceiptKeeper } from '@/libs/receipts/keeper';
+import { createReceiptKeeper } from '@/services/receipts/keeper';
 import { explainFailure } from '@/libs/rules/refusal';
 
 import { queryClientAtom, servicesAtom } from './services';

@@ -10,8 +10,8 @@ import { STALE_VALUE_REASON } from '@/libs/rules/lists';
 import { explainFailure } from '@/libs/rules/refusal';
 import type { Blocker } from '@/libs/rules/upload-gate';
 import { advance, NO_PROGRESS, type Ending, type UploadEvent } from '@/libs/rules/upload-progress';
-import { runUpload } from '@/libs/upload/machine';
-import { createUploadStorage } from '@/libs/upload/storage';
+import { runUpload } from '@/services/upload/machine';
+import { createUploadStorage } from '@/services/upload/storage';
 
 import { reopenDraftAtom } from './draft-actions';
 import { blockerAtom, unsavedDescriptionAtom, uploadRunAtom, type UploadRun } from './screen-state';

@@ -12,14 +12,14 @@ import { readReport, saveTripDescription, type StoredReport } from '@/db/reports
 import { endInterruptedUploads } from '@/db/uploads';
 import { createApClient, type ApClient, type ClientOptions } from '@/libs/ap/client';
 import type { ReceiptFolder, SqlConnection } from '@/libs/device/contracts';
-import { refreshList, type RefreshResult } from '@/libs/lists/refresh';
-import { createReceiptKeeper, type ReceiptKeeper } from '@/libs/receipts/keeper';
+import { refreshList, type RefreshResult } from '@/services/lists/refresh';
+import { createReceiptKeeper, type ReceiptKeeper } from '@/services/receipts/keeper';
 import type { Draft } from '@/libs/rules/draft';
 import { withClass, withType, type ExpenseForm } from '@/libs/rules/expense-form';
 import type { ListName } from '@/libs/rules/lists';
 import type { ExpenseWithReceipts } from '@/libs/rules/model';
-import { runUpload } from '@/libs/upload/machine';
-import { createUploadStorage, type UploadStorage } from '@/libs/upload/storage';
+import { runUpload } from '@/services/upload/machine';
+import { createUploadStorage, type UploadStorage } from '@/services/upload/storage';
 
 import { diskFolder, jpegOfSize, pictureSavingAs, scratchFolder } from './disk-folder';
 import { connectionTo, readMigrations } from './sqlite';

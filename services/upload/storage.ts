@@ -8,7 +8,7 @@ import {
   type ReceiptMark,
   type UploadPlan,
 } from '@/db/uploads';
-import type { ReceiptKeeper } from '@/libs/receipts/keeper';
+import type { ReceiptKeeper } from '@/services/receipts/keeper';
 import type { Expense } from '@/libs/rules/model';
 import type { Blocker } from '@/libs/rules/upload-gate';
 
