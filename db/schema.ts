@@ -1,7 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import {
   check,
-  index,
   integer,
   sqliteTable,
   text,
@@ -11,9 +10,8 @@ import {
 
 import type { ExpenseForm } from '@/libs/rules/expense-form';
 import { MAX_AMOUNT_CENTS, MAX_RECEIPT_BYTES, MAX_RECEIPTS } from '@/libs/rules/limits';
-import type { ListName } from '@/libs/rules/lists';
 import { EXPENSE_TYPES, REPORT_STATUSES, SERVER_COPIES, UPLOAD_STATUSES } from '@/libs/rules/model';
-import type { Defaults, ExpenseClass, GlValues } from '@/libs/rules/model';
+import type { Defaults, GlValues } from '@/libs/rules/model';
 
 const fromOneTo = (column: SQLiteColumn, limit: number): SQL =>
   sql`${column} between 1 and ${sql.raw(String(limit))}`;
@@ -117,48 +115,3 @@ const receiptTable = (name: string, owner: () => SQLiteColumn) =>
 
 export const receipts = receiptTable('receipts', () => expenses.id);
 export const draftReceipts = receiptTable('draft_receipts', () => drafts.expenseId);
-
-export const listVersions = sqliteTable('list_versions', {
-  id: integer('id').primaryKey({ autoIncrement: true }),
-  accountId: integer('account_id')
-    .notNull()
-    .references(() => accounts.id),
-  list: text('list').$type<ListName>().notNull(),
-  digest: text('digest').notNull(),
-  /** Null while a version is being filled or removed. Readers never see such a version. */
-  refreshedAt: integer('refreshed_at'),
-});
-
-/** A version is written, searched and removed a batch of values at a time. */
-export const listBatches = sqliteTable(
-  'list_batches',
-  {
-    id: integer('id').primaryKey({ autoIncrement: true }),
-    versionId: integer('version_id')
-      .notNull()
-      .references(() => listVersions.id),
-    /** Each word of its values, once, so that a search can skip the batch unread. */
-    searchText: text('search_text').notNull(),
-  },
-  (table) => [index('list_batches_version').on(table.versionId)],
-);
-
-export const listValues = sqliteTable(
-  'list_values',
-  {
-    /** Rises in the server's order. */
-    id: integer('id').primaryKey(),
-    versionId: integer('version_id').notNull(),
-    batchId: integer('batch_id')
-      .notNull()
-      .references(() => listBatches.id, { onDelete: 'cascade' }),
-    searchText: text('search_text').notNull(),
-    code: text('code').notNull(),
-    label: text('label').notNull(),
-    expenseClass: text('expense_class', { mode: 'json' }).$type<ExpenseClass>(),
-  },
-  (table) => [
-    index('list_values_batch').on(table.batchId),
-    uniqueIndex('list_values_code').on(table.versionId, table.code),
-  ],
-);
