@@ -2,18 +2,30 @@ import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlValue } from '@/libs/device/contracts';
+import { innermost, logFault, loggedAs } from '@/libs/log';
 import { Refusal } from '@/libs/rules/refusal';
+
+import { isListDamage, rebuildListTables } from './list-repair';
 
 export type Tx = SqliteRemoteDatabase;
 type Access = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
 
-/** Work runs in the order asked for. `write` commits all of its work or none. */
+/**
+ * Work runs in the order asked for. `write` commits all of its work or none. Work that meets damage
+ * in the cached lists runs a second time, after they have been emptied.
+ */
 export type Database = { read: Access; write: Access };
+
+export type DatabaseOptions = {
+  /** Every account's lists are gone and need fetching. May be called before the database is open. */
+  onListsRebuilt?: () => void;
+};
 
 /** `migrations` are SQL scripts in order. SQLite's `user_version` counts those applied. */
 export async function openDatabase(
   connection: SqlConnection,
   migrations: string[],
+  { onListsRebuilt }: DatabaseOptions = {},
 ): Promise<Database> {
   async function inTransaction<Result>(work: () => Promise<Result>): Promise<Result> {
     await connection.execute('begin');
@@ -22,9 +34,30 @@ export async function openDatabase(
       await connection.execute('commit');
       return result;
     } catch (error) {
-      // On a full disk SQLite has already rolled back, and says so with a second error.
-      await connection.execute('rollback').catch(() => undefined);
+      await connection.execute('rollback').catch((rollbackError: unknown) => {
+        // On a full disk SQLite has already rolled back, and says so with this error.
+        if (String(innermost(rollbackError)).includes('no transaction is active')) return;
+        logFault('database.rollback', rollbackError);
+      });
       throw error;
+    }
+  }
+
+  async function repairLists(error: unknown): Promise<boolean> {
+    if (!(await isListDamage(connection, error))) return false;
+    await inTransaction(() => rebuildListTables(connection));
+    logFault('database.listsRebuilt', error);
+    await connection.execute('vacuum').catch(loggedAs('database.vacuum'));
+    return true;
+  }
+
+  async function repairing<Result>(work: () => Promise<Result>): Promise<Result> {
+    try {
+      return await work();
+    } catch (error) {
+      if (!(await repairLists(error).catch(loggedAs('database.repair')))) throw error;
+      onListsRebuilt?.();
+      return work();
     }
   }
 
@@ -41,10 +74,11 @@ export async function openDatabase(
   if (applied < migrations.length) {
     // Off while migrating: rebuilding a table would otherwise cascade into its receipts.
     await connection.execute('pragma foreign_keys = off');
-    await inTransaction(async () => {
+    const migrate = async (): Promise<void> => {
       for (const script of migrations.slice(applied)) await connection.execute(script);
       await connection.execute(`pragma user_version = ${migrations.length}`);
-    });
+    };
+    await repairing(() => inTransaction(migrate));
   }
   await connection.execute('pragma foreign_keys = on');
 
@@ -56,8 +90,8 @@ export async function openDatabase(
   // There is one connection, so work beside a transaction would be rolled back with it.
   const mutex = new Mutex();
   return {
-    read: (work) => mutex.runExclusive(() => work(tx)),
-    write: (work) => mutex.runExclusive(() => inTransaction(() => work(tx))),
+    read: (work) => mutex.runExclusive(() => repairing(() => work(tx))),
+    write: (work) => mutex.runExclusive(() => repairing(() => inTransaction(() => work(tx)))),
   };
 }
 

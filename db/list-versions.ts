@@ -1,75 +1,85 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 
-import type { ListName, ListValue } from '@/libs/rules/lists';
-import { foldForSearch, wordsOf } from '@/libs/rules/text';
+import { searchFormOf, shownCodeOf, type ListName, type ListValue } from '@/libs/rules/lists';
+import { wordsOf } from '@/libs/rules/text';
 
-import { expectRow, type Database, type Tx } from './database';
-import { versionsOf } from './lists';
-import { listBatches, listValues, listVersions } from './schema';
+import { expectRow, type Tx } from './database';
+import { listBatches, listValues, listVersions } from './list-schema';
+import { versionsOf, type ListVersion } from './lists';
 
-/** Small enough that a search or a keystroke waiting behind one batch does not feel it. */
-export const VALUES_PER_BATCH = 500;
+export type NewVersion = Pick<ListVersion, 'accountId' | 'list' | 'digest' | 'etag'>;
 
-export async function beginVersion(
-  tx: Tx,
-  version: { accountId: number; list: ListName; digest: string },
-): Promise<number> {
+export class VersionLostError extends Error {
+  constructor() {
+    super('The cached lists were rebuilt during the refresh.');
+  }
+}
+
+async function expectVersion(tx: Tx, versionId: number): Promise<void> {
+  const { id } = listVersions;
+  const found = await tx.select({ id }).from(listVersions).where(eq(id, versionId)).get();
+  if (!found) throw new VersionLostError();
+}
+
+export async function beginVersion(tx: Tx, version: NewVersion): Promise<ListVersion> {
   const [created] = await tx.insert(listVersions).values(version).returning();
-  return expectRow(created).id;
+  return expectRow(created);
 }
 
 /** One JSON parameter leaves the per-row work to SQLite's thread. A repeated code is dropped. */
-export async function addBatch(tx: Tx, versionId: number, values: ListValue[]): Promise<void> {
-  const texts = values.map(({ code, label }) => foldForSearch(`${code} ${label}`));
-  const searchText = [...new Set(texts.flatMap(wordsOf))].join(' ');
-  const [batch] = await tx
-    .insert(listBatches)
-    .values({ versionId, searchText })
-    .returning({ id: listBatches.id });
-
-  const rows = values.map((value, index) => [
-    texts[index],
+export async function addBatch(tx: Tx, version: ListVersion, values: ListValue[]): Promise<void> {
+  const { id: versionId, list } = version;
+  await expectVersion(tx, versionId);
+  const rows = values.map((value) => [
+    searchFormOf(list, shownCodeOf(list, value)),
+    searchFormOf(list, value.label),
     value.code,
     value.label,
     value.expenseClass,
   ]);
+  const words = wordsOf(rows.map(([code, label]) => `${code} ${label}`).join(' '));
+  const [batch] = await tx
+    .insert(listBatches)
+    .values({ versionId, searchText: [...new Set(words)].join(' ') })
+    .returning({ id: listBatches.id });
+
   await tx.run(sql`
     insert or ignore into ${listValues}
-      (version_id, batch_id, search_text, code, label, expense_class)
-    select ${versionId}, ${expectRow(batch).id}, value ->> 0, value ->> 1, value ->> 2, value ->> 3
+      (version_id, batch_id, search_code, search_label, code, label, expense_class)
+    select ${versionId}, ${expectRow(batch).id},
+      value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
     from json_each(${JSON.stringify(rows)})`);
 }
 
 /** Makes this version the one that readers see, as refreshed now. */
-export async function publishVersion(
+export async function publishVersion(tx: Tx, version: ListVersion): Promise<void> {
+  const { id, accountId, list, etag, skippedCount } = version;
+  await expectVersion(tx, id);
+  await tx
+    .update(listVersions)
+    .set({ refreshedAt: null })
+    .where(and(versionsOf(accountId, list), ne(listVersions.id, id)));
+  await tx
+    .update(listVersions)
+    .set({ refreshedAt: Date.now(), etag, skippedCount })
+    .where(eq(listVersions.id, id));
+}
+
+/** Removes one batch of the versions that no reader sees. With none left: false, and they go too. */
+export async function removeUnpublishedBatch(
   tx: Tx,
   accountId: number,
   list: ListName,
-  versionId: number,
-): Promise<void> {
-  await tx
-    .update(listVersions)
-    .set({ refreshedAt: sql`case when ${listVersions.id} = ${versionId} then ${Date.now()} end` })
-    .where(versionsOf(accountId, list));
-}
-
-export async function purgeUnpublishedVersions(
-  database: Database,
-  accountId: number,
-  list: ListName,
-): Promise<void> {
+): Promise<boolean> {
   const unpublished = and(versionsOf(accountId, list), isNull(listVersions.refreshedAt));
-  const versions = await database.read((tx) => tx.select().from(listVersions).where(unpublished));
-  for (const version of versions) {
-    const batches = await database.read((tx) =>
-      tx
-        .select({ id: listBatches.id })
-        .from(listBatches)
-        .where(eq(listBatches.versionId, version.id)),
-    );
-    for (const { id } of batches) {
-      await database.write((tx) => tx.delete(listBatches).where(eq(listBatches.id, id)));
-    }
-    await database.write((tx) => tx.delete(listVersions).where(eq(listVersions.id, version.id)));
-  }
+  const versionIds = tx.select({ id: listVersions.id }).from(listVersions).where(unpublished);
+  const batch = await tx
+    .select({ id: listBatches.id })
+    .from(listBatches)
+    .where(inArray(listBatches.versionId, versionIds))
+    .limit(1)
+    .get();
+  if (batch) await tx.delete(listBatches).where(eq(listBatches.id, batch.id));
+  else await tx.delete(listVersions).where(unpublished);
+  return batch !== undefined;
 }

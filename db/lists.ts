@@ -1,23 +1,72 @@
-import { and, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, gte, isNotNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import * as z from 'zod';
 
-import { MAX_LIST_VALUES } from '@/libs/rules/limits';
-import type { ListName, ListValue } from '@/libs/rules/lists';
-import type { ClassKind, ExpenseClass } from '@/libs/rules/model';
-import { foldForSearch, wordsOf } from '@/libs/rules/text';
+import { readJson } from '@/libs/ap/json';
+import { searchFormOf, type ListName, type ListValue } from '@/libs/rules/lists';
+import { CLASS_KINDS, type ClassKind, type ExpenseClass } from '@/libs/rules/model';
+import { wordsOf } from '@/libs/rules/text';
 
 import type { Tx } from './database';
-import { listBatches, listValues, listVersions } from './schema';
+import { DamagedListError } from './list-repair';
+import { listBatches, listValues, listVersions } from './list-schema';
 
 export type ListVersion = typeof listVersions.$inferSelect;
 
+/** The last value of a page. */
+export type ListCursor = { versionId: number; rank: number; batchId: number; valueId: number };
+export type ListSearch = {
+  list: ListName;
+  kind?: ClassKind;
+  typed: string;
+  cursor?: ListCursor | null;
+};
+export type ListPage = { values: ListValue[]; nextCursor: ListCursor | null };
+
+type StoredValue = [code: string, label: string, classJson: string | null];
+type Match = [versionId: number, rank: number, batchId: number, valueId: number, ...StoredValue];
+
+const VALUES_PER_PAGE = 60;
 const MOST_SEARCH_WORDS = 10;
-const { code, label, expenseClass } = listValues;
+const { code, label, expenseClass, searchCode, searchLabel } = listValues;
+const classKind = sql`${expenseClass} ->> 'kind'`;
+
+const storedClass: z.ZodType<ExpenseClass> = z.object({
+  id: z.string(),
+  name: z.string(),
+  glMask: z.string(),
+  variableElements: z.array(z.string()),
+  kind: z.enum(CLASS_KINDS),
+  rate: z
+    .string()
+    .regex(/^\d+\.\d+$/)
+    .nullable(),
+  reimbursableDefault: z.boolean(),
+  requiresReceipt: z.boolean(),
+});
+
+function readClass(json: string): ExpenseClass {
+  const parsed = readJson(json, storedClass);
+  if (!parsed) throw new DamagedListError();
+  return parsed;
+}
+
+const readValue = (...[code, label, classJson]: StoredValue): ListValue => ({
+  code,
+  label,
+  expenseClass: classJson === null ? null : readClass(classJson),
+});
 
 export const versionsOf = (accountId: number, list: ListName): SQL | undefined =>
   and(eq(listVersions.accountId, accountId), eq(listVersions.list, list));
 
 const currentVersionOf = (accountId: number, list: ListName): SQL | undefined =>
   and(versionsOf(accountId, list), isNotNull(listVersions.refreshedAt));
+
+const currentVersionId = (accountId: number, list: ListName): SQL =>
+  sql`(select ${listVersions.id} from ${listVersions} where ${currentVersionOf(accountId, list)})`;
+
+const valuesOf = (accountId: number, list: ListName): SQL =>
+  eq(listValues.versionId, currentVersionId(accountId, list));
 
 export const findCurrentVersion = (
   tx: Tx,
@@ -26,53 +75,108 @@ export const findCurrentVersion = (
 ): Promise<ListVersion | undefined> =>
   tx.select().from(listVersions).where(currentVersionOf(accountId, list)).get();
 
-const currentVersionId = (tx: Tx, accountId: number, list: ListName): SQLWrapper =>
-  tx.select({ id: listVersions.id }).from(listVersions).where(currentVersionOf(accountId, list));
-
-export const findListValue = (
+export async function findListValue(
   tx: Tx,
   accountId: number,
   list: ListName,
   wanted: string,
-): Promise<ListValue | undefined> =>
-  tx
-    .select({ code, label, expenseClass })
-    .from(listValues)
-    .where(and(eq(listValues.versionId, currentVersionId(tx, accountId, list)), eq(code, wanted)))
-    .get();
+): Promise<ListValue | undefined> {
+  const [row] = await tx.values<StoredValue>(sql`
+    select ${code}, ${label}, ${expenseClass} from ${listValues}
+    where ${valuesOf(accountId, list)} and ${code} = ${wanted}`);
+  return row && readValue(...row);
+}
 
-export type ListSearch = { list: ListName; kind?: ClassKind; typed: string; limit: number };
+export const findClass = async (
+  tx: Tx,
+  accountId: number,
+  classId: string,
+): Promise<ExpenseClass | undefined> =>
+  (await findListValue(tx, accountId, 'expense-classes', classId))?.expenseClass ?? undefined;
 
-/** Values that hold every typed word, in the server's order, after the one with that very code. */
+/** The class of each kind that has exactly one. */
+export async function findSoleClasses(
+  tx: Tx,
+  accountId: number,
+): Promise<Partial<Record<ClassKind, ExpenseClass>>> {
+  const rows = await tx.values<[string]>(sql`
+    select ${expenseClass} from ${listValues} where ${valuesOf(accountId, 'expense-classes')}
+    group by ${classKind} having count(*) = 1`);
+  return Object.fromEntries(rows.map(([json]) => readClass(json)).map((sole) => [sole.kind, sole]));
+}
+
+/** The elements of all classes, in the order in which the server first names them. */
+export async function listElements(tx: Tx, accountId: number): Promise<string[]> {
+  const rows = await tx.values<[string]>(sql`
+    select element.value from (
+      select ${expenseClass} -> 'variableElements' as elements, min(${listValues.id}) as first_id
+      from ${listValues} where ${valuesOf(accountId, 'expense-classes')} group by elements
+    ), json_each(elements) as element
+    group by element.value order by min((first_id << 16) + element.key)`);
+  return rows.map(([element]) => element);
+}
+
+/** What a value must be to match, best rank first. No value has two ranks. */
+function ranksOf(phrase: string): (SQL | undefined)[] {
+  if (phrase === '') return [undefined];
+  const words = wordsOf(phrase).slice(0, MOST_SEARCH_WORDS);
+  const holdWords = (...texts: SQLWrapper[]): SQL | undefined =>
+    and(...words.map((word) => or(...texts.map((text) => sql`instr(${text}, ${word})`))));
+  return [
+    eq(searchCode, phrase),
+    and(eq(searchLabel, phrase), ne(searchCode, phrase)),
+    and(
+      holdWords(listBatches.searchText),
+      holdWords(searchLabel, searchCode),
+      ne(searchCode, phrase),
+      ne(searchLabel, phrase),
+    ),
+  ];
+}
+
+/**
+ * The values with that very code, then with that very label, then with every typed word, each in
+ * the server's order. A cursor into a version that has been replaced gives an empty last page.
+ */
 export async function searchList(
   tx: Tx,
   accountId: number,
-  { list, kind, typed, limit }: ListSearch,
-): Promise<ListValue[]> {
-  const words = wordsOf(foldForSearch(typed)).slice(0, MOST_SEARCH_WORDS);
-  const hasWords = (text: SQLWrapper): SQL | undefined =>
-    and(...words.map((word) => sql`instr(${text}, ${word})`));
-  const matches = await tx
-    .select({ code, label, expenseClass })
-    .from(listBatches)
-    .innerJoin(listValues, eq(listValues.batchId, listBatches.id))
-    .where(
-      and(
-        eq(listBatches.versionId, currentVersionId(tx, accountId, list)),
-        hasWords(listBatches.searchText),
-        hasWords(listValues.searchText),
-        kind && sql`${expenseClass} ->> 'kind' = ${kind}`,
-      ),
-    )
-    .orderBy(listBatches.id, listValues.id)
-    .limit(limit);
+  { list, kind, typed, cursor }: ListSearch,
+): Promise<ListPage> {
+  const selects = ranksOf(searchFormOf(list, typed)).flatMap((isOfRank, rank) => {
+    if (cursor && rank < cursor.rank) return [];
+    const conditions = and(
+      eq(listBatches.versionId, currentVersionId(accountId, list)),
+      cursor ? eq(listBatches.versionId, cursor.versionId) : undefined,
+      cursor?.rank === rank
+        ? and(gte(listBatches.id, cursor.batchId), gt(listValues.id, cursor.valueId))
+        : undefined,
+      isOfRank,
+      kind && sql`${classKind} = ${kind}`,
+    );
+    // A cross join makes SQLite go batch by batch, which the indexes and the order rely on.
+    return sql`select * from (
+      select ${listBatches.versionId}, ${rank} as rank, ${listValues.batchId},
+        ${listValues.id} as value_id, ${code}, ${label}, ${expenseClass}
+      from ${listBatches} cross join ${listValues} on ${listValues.batchId} = ${listBatches.id}
+      where ${conditions}
+      order by ${listBatches.id}, ${listValues.id} limit ${VALUES_PER_PAGE + 1})`;
+  });
+  const matches = await tx.values<Match>(
+    sql`${sql.join(selects, sql` union all `)} order by rank, value_id limit ${VALUES_PER_PAGE + 1}`,
+  );
 
-  const exact = words.length > 0 && (await findListValue(tx, accountId, list, typed.trim()));
-  if (!exact || (kind && exact.expenseClass?.kind !== kind)) return matches;
-  return [exact, ...matches.filter((value) => value.code !== exact.code)];
+  const page = matches.slice(0, VALUES_PER_PAGE);
+  const values = page.map(([, , , , ...stored]) => readValue(...stored));
+  const last = page.at(-1);
+  if (!last || matches.length === page.length) return { values, nextCursor: null };
+  const [versionId, rank, batchId, valueId] = last;
+  return { values, nextCursor: { versionId, rank, batchId, valueId } };
 }
 
 export async function listClasses(tx: Tx, accountId: number): Promise<ExpenseClass[]> {
-  const all = { list: 'expense-classes', typed: '', limit: MAX_LIST_VALUES } as const;
-  return (await searchList(tx, accountId, all)).flatMap((value) => value.expenseClass ?? []);
+  const rows = await tx.values<[string]>(sql`
+    select ${expenseClass} from ${listValues} where ${valuesOf(accountId, 'expense-classes')}
+    order by ${listValues.id}`);
+  return rows.map(([json]) => readClass(json));
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import * as listItems from '@/libs/ap/list-items';
 import * as schemas from '@/libs/ap/schemas';
 import { MAX_LIST_VALUES, MAX_RECEIPT_BYTES } from '@/libs/rules/limits';
 
@@ -99,12 +100,12 @@ export const openApiDocument = (): object => ({
         },
       },
     },
-    '/expense-classes': list('listExpenseClasses', schemas.expenseClassItem),
-    '/lookups/{elementCode}': list('listElementValues', schemas.lookupItem, [
+    '/expense-classes': list('listExpenseClasses', listItems.expenseClassItem),
+    '/lookups/{elementCode}': list('listElementValues', listItems.lookupItem, [
       inPath('elementCode'),
     ]),
-    '/cards': list('listCards', schemas.cardItem),
-    '/customers': list('listCustomers', schemas.customerItem),
+    '/cards': list('listCards', listItems.cardItem),
+    '/customers': list('listCustomers', listItems.customerItem),
     '/expense-reports': upload(
       'Report',
       [],

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import type { cardItem, customerItem, lookupItem } from '@/libs/ap/schemas';
+import type { cardItem, customerItem, lookupItem } from '@/libs/ap/list-items';
 import type { ExpenseClass } from '@/libs/rules/model';
 
 export type Company = {

@@ -12,11 +12,11 @@ import { readReport, saveTripDescription, type StoredReport } from '@/db/reports
 import { endInterruptedUploads } from '@/db/uploads';
 import { createApClient, type ApClient, type ClientOptions } from '@/libs/ap/client';
 import type { ReceiptFolder, SqlConnection } from '@/libs/device/contracts';
-import { refreshList, type RefreshResult } from '@/services/lists/refresh';
+import { createListRefresher } from '@/services/lists/refresh';
 import { createReceiptKeeper, type ReceiptKeeper } from '@/services/receipts/keeper';
 import type { Draft } from '@/libs/rules/draft';
 import { withClass, withType, type ExpenseForm } from '@/libs/rules/expense-form';
-import type { ListName } from '@/libs/rules/lists';
+import type { ListName, RefreshOutcome } from '@/libs/rules/lists';
 import type { ExpenseWithReceipts } from '@/libs/rules/model';
 import { runUpload } from '@/services/upload/machine';
 import { createUploadStorage, type UploadStorage } from '@/services/upload/storage';
@@ -88,10 +88,11 @@ export class NodeApp {
   client = (options?: Partial<ClientOptions>): ApClient =>
     createApClient({ ...this.server, ...options });
 
-  refresh(list: ListName, client = this.client()): Promise<RefreshResult> {
+  refresh(list: ListName): Promise<RefreshOutcome> {
     const digestOf = async (text: string): Promise<string> =>
       createHash('sha256').update(text).digest('hex');
-    return refreshList({ database: this.database, client, digestOf }, this.accountId, list);
+    const refresh = createListRefresher({ database: this.database, digestOf });
+    return refresh({ ...this.server, accountId: this.accountId }, list);
   }
 
   report = (): Promise<StoredReport> => this.write(readReport);

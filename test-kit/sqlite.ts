@@ -21,7 +21,11 @@ export function runStatement(
   return [];
 }
 
-export const connectionTo = (sqlite: BetterSqlite.Database): SqlConnection => ({
-  execute: async (script) => void sqlite.exec(script),
-  query: async (source, parameters) => runStatement(sqlite, source, parameters),
-});
+export function connectionTo(sqlite: BetterSqlite.Database): SqlConnection {
+  // Like expo-sqlite, which leaves SQLite's defensive mode off.
+  sqlite.unsafeMode(true);
+  return {
+    execute: async (script) => void sqlite.exec(script),
+    query: async (source, parameters) => runStatement(sqlite, source, parameters),
+  };
+}

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 
 import { MAX_DESCRIPTION_CHARACTERS, MAX_NOTE_CHARACTERS } from '@/libs/rules/limits';
-import { CLASS_KINDS, EXPENSE_TYPES } from '@/libs/rules/model';
-import { normaliseRate } from '@/libs/rules/money';
+import { EXPENSE_TYPES } from '@/libs/rules/model';
 import { characterCount } from '@/libs/rules/text';
 
 // z.int() refuses a number too large for JSON to have kept its digits.
@@ -28,29 +27,6 @@ export const loginReply = z.object({
     .nullish()
     .describe('ISO 4217. Without it, the employee sets the currency.'),
 });
-
-export const expenseClassItem = z
-  .object({
-    id: identifier,
-    name: wording,
-    glMask: wording.nullish().describe('For example 6100-{ENT}-{CC}.'),
-    variableElements: z.array(identifier).nullish(),
-    kind: z.enum(CLASS_KINDS),
-    rate: z.union([decimal, z.number().nonnegative()]).transform(normaliseRate).nullish(),
-    reimbursableDefault: z.boolean().nullish(),
-    requiresReceipt: z.boolean().nullish(),
-  })
-  .transform((item) => ({
-    ...item,
-    glMask: item.glMask ?? '',
-    variableElements: [...new Set(item.variableElements)],
-    rate: item.rate ?? null,
-    reimbursableDefault: item.reimbursableDefault ?? true,
-    requiresReceipt: item.requiresReceipt ?? false,
-  }));
-export const lookupItem = z.object({ code: identifier, label: wording });
-export const cardItem = z.object({ id: identifier, label: wording, last4: wording.nullish() });
-export const customerItem = z.object({ id: identifier, name: wording });
 
 export const reportRequest = z.strictObject({
   tripDescription: textUpTo(MAX_DESCRIPTION_CHARACTERS).min(1),

@@ -1,9 +1,25 @@
 import type { ExpenseClass } from './model';
+import { foldForSearch, wordsOf } from './text';
 
 /** A server list is named by its path. */
 export type ListName = 'expense-classes' | 'cards' | 'customers' | `lookups/${string}`;
 
 export type ListValue = { code: string; label: string; expenseClass: ExpenseClass | null };
+
+/** After any but the first two, the cached list is as it was. */
+export type RefreshOutcome =
+  | 'changed'
+  | 'unchanged'
+  | 'signInNeeded'
+  | 'unreachable'
+  | 'malformed'
+  | 'wrapped'
+  | 'paged'
+  | 'tooLong'
+  | 'tooLarge';
+
+/** Of a list's reply, once decompressed. */
+export const MAX_LIST_BYTES = 20_000_000;
 
 export const elementList = (element: string): ListName => `lookups/${encodeURIComponent(element)}`;
 
@@ -11,3 +27,18 @@ export const elementList = (element: string): ListName => `lookups/${encodeURICo
 export const showsCodes = (list: ListName): boolean => list.startsWith('lookups/');
 
 export const STALE_VALUE_REASON = 'value no longer valid';
+
+const PLACEHOLDER = /\{([^{}]+)\}/g;
+
+export const elementsOfMask = (glMask: string): string[] =>
+  Array.from(glMask.match(PLACEHOLDER) ?? [], (placeholder) => placeholder.slice(1, -1));
+
+/** Typed and stored text both take this form. A placeholder would match nearly every class. */
+export const searchFormOf = (list: ListName, text: string): string =>
+  wordsOf(foldForSearch(list === 'expense-classes' ? text.replace(PLACEHOLDER, ' ') : text)).join(
+    ' ',
+  );
+
+/** What the picker shows beside a value's label. */
+export const shownCodeOf = (list: ListName, { code, expenseClass }: ListValue): string =>
+  showsCodes(list) ? code : (expenseClass?.glMask ?? '');

@@ -1,77 +1,91 @@
-import * as z from 'zod';
-
 import type { Database } from '@/db/database';
-import {
-  addBatch,
-  beginVersion,
-  publishVersion,
-  purgeUnpublishedVersions,
-  VALUES_PER_BATCH,
-} from '@/db/list-versions';
+import { publishVersion, VersionLostError } from '@/db/list-versions';
 import { findCurrentVersion } from '@/db/lists';
-import { readJson } from '@/libs/ap/answers';
-import type { ApClient } from '@/libs/ap/client';
-import { cardItem, customerItem, expenseClassItem, lookupItem } from '@/libs/ap/schemas';
-import { MAX_LIST_VALUES } from '@/libs/rules/limits';
-import type { ListName, ListValue } from '@/libs/rules/lists';
+import type { Endpoint } from '@/libs/ap/http';
+import { downloadList } from '@/libs/ap/list-download';
+import { logEvent, logFault } from '@/libs/log';
+import type { ListName, RefreshOutcome } from '@/libs/rules/lists';
 
-export type RefreshResult = 'refreshed' | 'signInNeeded' | 'unreachable' | 'malformed' | 'tooLong';
+import { createPacer, type GiveWay } from './pace';
+import { sliceList } from './slices';
+import { removeUnpublished, storeList, type ListTarget } from './store';
+import { createTurns } from './turns';
 
-type RefreshParts = {
-  database: Database;
-  client: ApClient;
-  digestOf: (text: string) => Promise<string>;
-};
+type RefresherParts = { database: Database; digestOf: (text: string) => Promise<string> };
 
-const plain = (code: string, label: string): ListValue => ({ code, label, expenseClass: null });
-const lookups = z.array(lookupItem.transform(({ code, label }) => plain(code, label)));
-const NAMED_LISTS: Partial<Record<ListName, z.ZodType<ListValue[]>>> = {
-  'expense-classes': z.array(
-    expenseClassItem.transform((item) => ({ ...plain(item.id, item.name), expenseClass: item })),
-  ),
-  cards: z.array(
-    cardItem.transform(({ id, label, last4 }) =>
-      plain(id, last4 ? `${label} •••• ${last4.padStart(4, '0')}` : label),
-    ),
-  ),
-  customers: z.array(customerItem.transform(({ id, name }) => plain(id, name))),
-};
-// The items are checked later, a batch at a time.
-const anyArray = z.custom<unknown[]>(Array.isArray);
-
-/**
- * Fills a new version of the list beside the cached one, a batch at a time so that typing goes on,
- * and shows it only when it is whole. Run one refresh of a list at a time.
- */
-export async function refreshList(
-  { database, client, digestOf }: RefreshParts,
-  accountId: number,
+/** Rejects on a device fault, and with an `AbortError` once `signal` aborts. */
+export type RefreshList = (
+  session: Endpoint & { accountId: number },
   list: ListName,
-): Promise<RefreshResult> {
-  const answer = await client.fetchList(list);
-  if (answer.kind === 'unauthorised') return 'signInNeeded';
-  if (answer.kind !== 'accepted') return 'unreachable';
+  options?: { signal?: AbortSignal; isUrgent?: boolean },
+) => Promise<RefreshOutcome>;
 
-  const publish = async (versionId: number): Promise<RefreshResult> => {
-    await database.write((tx) => publishVersion(tx, accountId, list, versionId));
-    await purgeUnpublishedVersions(database, accountId, list);
-    return 'refreshed';
-  };
-  const digest = await digestOf(answer.value);
-  const cached = await database.read((tx) => findCurrentVersion(tx, accountId, list));
-  if (cached?.digest === digest) return publish(cached.id);
+const CHARACTERS_PER_DIGEST = 1_000_000;
+const REFUSALS: RefreshOutcome[] = ['malformed', 'wrapped', 'paged', 'tooLong', 'tooLarge'];
 
-  const items = readJson(answer.value, anyArray);
-  if (!items) return 'malformed';
-  if (items.length > MAX_LIST_VALUES) return 'tooLong';
+/** Make one for a database: it is what keeps each list to one writer. */
+export function createListRefresher({ database, digestOf }: RefresherParts): RefreshList {
+  const takeTurn = createTurns();
+  const pacedBy = createPacer();
 
-  await purgeUnpublishedVersions(database, accountId, list);
-  const schema = NAMED_LISTS[list] ?? lookups;
-  const versionId = await database.write((tx) => beginVersion(tx, { accountId, list, digest }));
-  for (let start = 0; start < items.length; start += VALUES_PER_BATCH) {
-    const values = schema.safeParse(items.slice(start, start + VALUES_PER_BATCH)).data;
-    if (!values) return 'malformed';
-    await database.write((tx) => addBatch(tx, versionId, values));
+  async function digestInParts(text: string, giveWay: GiveWay): Promise<string> {
+    let digest = '';
+    for (let start = 0; start < text.length;) {
+      // Cut at a comma, and so never inside a surrogate pair.
+      const end = text.indexOf(',', start + CHARACTERS_PER_DIGEST) + 1 || text.length;
+      digest = await digestOf(digest + text.slice(start, end));
+      start = end;
+      await giveWay();
+    }
+    return digest;
   }
-  return publish(versionId);
+
+  async function update(
+    endpoint: Endpoint,
+    target: ListTarget,
+    signal: AbortSignal,
+  ): Promise<RefreshOutcome> {
+    const { accountId, list, giveWay } = target;
+    const cached = await database.read((tx) => findCurrentVersion(tx, accountId, list));
+    const keepCached = async (etag: string | null): Promise<RefreshOutcome> => {
+      if (cached) await database.write((tx) => publishVersion(tx, { ...cached, etag }));
+      return 'unchanged';
+    };
+
+    const cachedEtag = cached?.etag ?? null;
+    const body = await downloadList(endpoint, list, { etag: cachedEtag, signal });
+    if (body === 'unchanged') return keepCached(cachedEtag);
+    if (typeof body === 'string') return body;
+
+    const { text, etag, totalCount } = body;
+    // The same first page may now be one of two.
+    const digest = `${await digestInParts(text, giveWay)}/${totalCount}`;
+    if (cached?.digest === digest) return keepCached(etag);
+
+    const sliced = await sliceList(text, giveWay);
+    if (typeof sliced === 'string') return sliced;
+    if (totalCount > sliced.itemCount) return 'paged';
+    await removeUnpublished(target);
+    return storeList(target, sliced, { digest, etag });
+  }
+
+  return (session, list, { signal: callersSignal, isUrgent = false } = {}) => {
+    const { accountId } = session;
+    const request = {
+      key: `${accountId} ${list}`,
+      isUrgent: isUrgent || list === 'expense-classes',
+      signal: callersSignal,
+    };
+    return takeTurn(request, async (signal) => {
+      const target = { database, accountId, list, giveWay: pacedBy(signal) };
+      const outcome = await update(session, target, signal).catch((error: unknown) => {
+        if (!(error instanceof VersionLostError)) throw error;
+        logFault('lists.store', error);
+        return update(session, target, signal);
+      });
+      if (REFUSALS.includes(outcome)) logEvent('lists.refused', `${list}: ${outcome}`);
+      await removeUnpublished(target);
+      return outcome;
+    });
+  };
 }

@@ -1,0 +1,82 @@
+import * as z from 'zod';
+
+import type { Database } from '@/db/database';
+import {
+  addBatch,
+  beginVersion,
+  publishVersion,
+  removeUnpublishedBatch,
+  type NewVersion,
+} from '@/db/list-versions';
+import { readJson } from '@/libs/ap/json';
+import { valueSchemaOf } from '@/libs/ap/list-items';
+import { logEvent } from '@/libs/log';
+import type { ListName, ListValue } from '@/libs/rules/lists';
+
+import { isAbort, type GiveWay } from './pace';
+import type { SlicedList } from './slices';
+
+export type ListTarget = {
+  database: Database;
+  accountId: number;
+  list: ListName;
+  giveWay: GiveWay;
+};
+
+const MOST_NAMED_ITEMS = 5;
+const LONGEST_NAME = 24;
+const anyArray = z.custom<unknown[]>(Array.isArray);
+
+/** As `#3 "adv" (kind)`: its place, its id and its first unreadable field. */
+function nameOf(item: unknown, place: number, error: z.ZodError): string {
+  const { id, code } = Object(item) as Record<string, unknown>;
+  const name = JSON.stringify(id ?? code ?? null).slice(0, LONGEST_NAME);
+  return `#${place} ${name} (${String(error.issues[0]?.path[0] ?? 'not an object')})`;
+}
+
+/** Removes replaced and half-filled versions. What an abort leaves, the next refresh removes. */
+export async function removeUnpublished(target: ListTarget): Promise<void> {
+  const { database, accountId, list, giveWay } = target;
+  try {
+    while (await database.write((tx) => removeUnpublishedBatch(tx, accountId, list))) {
+      await giveWay();
+    }
+  } catch (error) {
+    if (!isAbort(error)) throw error;
+  }
+}
+
+/** Fills a new version beside the cached one, a batch at a time, and shows it only when whole. */
+export async function storeList(
+  { database, accountId, list, giveWay }: ListTarget,
+  { slices, itemCount }: SlicedList,
+  origin: Pick<NewVersion, 'digest' | 'etag'>,
+): Promise<'changed' | 'malformed'> {
+  const schema = valueSchemaOf(list);
+  const version = await database.write((tx) => beginVersion(tx, { accountId, list, ...origin }));
+  const namedItems: string[] = [];
+  let place = 0;
+  let skippedCount = 0;
+
+  for (const slice of slices) {
+    const items = readJson(`[${slice}]`, anyArray);
+    if (!items) return 'malformed';
+    const values: ListValue[] = [];
+    for (const item of items) {
+      place++;
+      const read = schema.safeParse(item);
+      if (read.success) values.push(read.data);
+      else if (skippedCount++ < MOST_NAMED_ITEMS) namedItems.push(nameOf(item, place, read.error));
+    }
+    await database.write((tx) => addBatch(tx, version, values));
+    await giveWay();
+  }
+
+  if (skippedCount > 0) {
+    logEvent('lists.skipped', `${list}: ${skippedCount} of ${itemCount}: ${namedItems.join(', ')}`);
+    // With nothing readable this is some other list, and no reason to empty the cached one.
+    if (skippedCount === itemCount) return 'malformed';
+  }
+  await database.write((tx) => publishVersion(tx, { ...version, skippedCount }));
+  return 'changed';
+}
