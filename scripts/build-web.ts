@@ -12,7 +12,7 @@ export const APP_FOLDER = 'dist';
 const STAMP = join(APP_FOLDER, '.sources');
 const SERVICE_WORKER = 'libs/device/service-worker.web.ts';
 const SOURCES = [
-  ...['app', 'assets', 'components', 'db', 'hooks', 'libs', 'public'],
+  ...['app', 'assets', 'components', 'db', 'hooks', 'libs', 'public', 'services'],
   ...[
     'app.json',
     'app.config.js',
@@ -25,7 +25,7 @@ const SOURCES = [
 
 function digestOfSources(): string {
   const hash = createHash('sha256');
-  for (const file of SOURCES.flatMap(filesAt)) {
+  for (const file of SOURCES.filter(existsSync).flatMap(filesAt)) {
     if (!file.includes('__tests__')) hash.update(file).update(readFileSync(file));
   }
   return hash.digest('hex');

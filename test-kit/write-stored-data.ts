@@ -6,11 +6,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { saveDefaults } from '@/db/defaults';
 import { saveDraftForm } from '@/db/drafts';
-import { drawFrame } from '@/e2e/support/browser';
 import { version } from '@/package.json';
 import { startStandIn } from '@/stand-in/server';
 
 import { pictureSavingAs, scratchFolder } from './disk-folder';
+import { drawFrame } from './draw-frame';
 import { NodeApp } from './node-app';
 
 const TARGET = `db/__tests__/stored/${version}`;

@@ -2,14 +2,14 @@
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 
-import { App } from '@/e2e/support/app';
-import { feedOf, launchOptionsFor, PHONE, USUAL_FRAME } from '@/e2e/support/browser';
-import { tourScreens } from '@/e2e/support/tour';
+import { APP_FOLDER, buildWebApp } from '@/scripts/build-web';
 import { startStandIn } from '@/stand-in/server';
 import { scratchFolder } from '@/test-kit/disk-folder';
 import makeScratchRoot from '@/test-kit/scratch-root';
 
-import { APP_FOLDER, buildWebApp } from './build-web';
+import { App } from './support/app';
+import { feedOf, launchOptionsFor, PHONE, USUAL_FRAME } from './support/browser';
+import { tourScreens } from './support/tour';
 
 const WANTED = ['report', 'editor', 'camera', 'upload-complete'];
 const SETTLE_MS = 500;
