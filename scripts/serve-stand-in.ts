@@ -1,3 +1,4 @@
+import { habitsFrom } from '@/stand-in/habits';
 import { startStandIn, type StandIn } from '@/stand-in/server';
 
 /** Starts the stand-in as the environment asks, and says how to reach it under `shownHost`. */
@@ -15,14 +16,14 @@ export async function serveStandIn(
     console.error(`Port ${port} cannot be used. Set PORT to a free one, such as 8090.`);
     process.exit(1);
   });
-  standIn.ignoresIdempotencyKey = process.env.IGNORE_IDEMPOTENCY_KEY === '1';
+  Object.assign(standIn, habitsFrom(process.env));
 
   const url = `http://${shownHost}:${standIn.port}`;
   const lines = [
     options.appFolder && `Open the app:    ${url}`,
     `Server URL:      ${url}`,
     ...standIn.company.users.map((user) => `Sign in as:      ${user.username} / ${user.password}`),
-    `What it holds:   ${url}/received`,
+    `What it holds:   http://localhost:${standIn.port}/received`,
   ];
   console.log(`\n${lines.filter(Boolean).join('\n')}\n`);
   return standIn;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import * as z from 'zod';
@@ -7,35 +8,48 @@ import * as z from 'zod';
 import { expenseRequest, loginRequest, reportRequest } from '@/libs/ap/schemas';
 import { MAX_RECEIPT_BYTES } from '@/libs/rules/limits';
 
+import { counted } from './bodies';
 import { demoCompany, type Company } from './company';
+import { play } from './effects';
 import { Faults, type CallName } from './faults';
+import { USUAL_HABITS, type Habits } from './habits';
 import { reasonToRefuse } from './judge';
 import { Ledger } from './ledger';
+import { listReply } from './list-reply';
 
 const TOKEN_LIFE_MS = 8 * 60 * 60 * 1000;
 
+export type Call = {
+  call: CallName;
+  /** An expense's id, for its own call and its receipts'; or a list's path. */
+  id: string;
+  /** Null until it is answered, and for good if it never is. */
+  status: number | null;
+  /** How much of a list's body has left so far. */
+  bodyBytes: number;
+};
+
 /** Everything that the stand-in knows. A test may change any of it between calls. */
-export type StandInState = {
+export type StandInState = Habits & {
   company: Company;
   ledger: Ledger;
   faults: Faults;
   sessions: Map<string, { userId: string; expiresAt: number }>;
   closedDocuments: Set<string>;
-  ignoresIdempotencyKey: boolean;
-  calls: { call: CallName; id: string }[];
+  calls: Call[];
 };
 
 export const createState = (folder: string): StandInState => ({
+  ...USUAL_HABITS,
   company: demoCompany(),
   ledger: new Ledger(folder),
   faults: new Faults(),
   sessions: new Map(),
   closedDocuments: new Set(),
-  ignoresIdempotencyKey: false,
   calls: [],
 });
 
-function refuse(status: 401 | 404 | 422, reason: string): never {
+function refuse(status: 401 | 404 | 409 | 422, reason: string): never {
   throw new HTTPException(status, { res: Response.json({ reason }, { status }) });
 }
 
@@ -51,8 +65,15 @@ export function createApi(state: StandInState): Hono {
     (call: CallName, idOf?: (context: Context) => unknown): MiddlewareHandler =>
     async (context, next) => {
       const id = String((await idOf?.(context)) ?? '');
-      state.calls.push({ call, id });
-      return state.faults.apply(call, id, context, next);
+      const record: Call = { call, id, status: null, bodyBytes: 0 };
+      state.calls.push(record);
+      const reply = await play(state.faults, state.faults.take(call, id), context, next);
+      record.status = reply?.status ?? null;
+      const sent =
+        reply && call === 'list' ? counted(reply, (bytes) => (record.bodyBytes += bytes)) : reply;
+      // Hono copies the headers of the reply that it holds over those of the next.
+      context.res.headers.delete('Content-Length');
+      context.res = sent ?? RESPONSE_ALREADY_SENT;
     };
   const asList = as('list', ({ req }) => req.path);
   const asExpense = as('expense', async ({ req }) => (await req.json().catch(() => null))?.id);
@@ -70,7 +91,7 @@ export function createApi(state: StandInState): Hono {
     (read: (context: Context) => unknown[] | undefined) =>
     (context: Context): Response => {
       userOf(context);
-      return context.json(read(context) ?? []);
+      return listReply(read(context) ?? [], context.req, state);
     };
 
   return new Hono()
@@ -125,14 +146,18 @@ export function createApi(state: StandInState): Hono {
       if (!isOwnDocument(userOf(context), serverDocId)) refuse(404, 'there is no such document');
       const expense = await readBody(context, expenseRequest);
       // A stored id is answered before any rule: a 422 tells the app that it was never stored.
-      if (!ledger.expenses.some(({ id }) => id === expense.id)) {
+      if (ledger.expenses.some(({ id }) => id === expense.id)) {
+        if (state.answersRepeatsWith409) refuse(409, 'an expense with this id already exists');
+      } else {
         const reason = state.closedDocuments.has(serverDocId)
           ? 'the document is closed'
           : reasonToRefuse(expense, state.company);
         if (reason) refuse(422, reason);
         ledger.addExpense({ ...expense, serverDocId });
       }
-      return context.json({ id: expense.id }, 201);
+      return state.answersExpensesWith204
+        ? context.body(null, 204)
+        : context.json({ id: expense.id }, 201);
     })
 
     .post('/expenses/:id/receipts', asReceipt, async (context) => {

@@ -1,16 +1,24 @@
-import type * as z from 'zod';
+import type { CLASS_KINDS } from '@/libs/rules/model';
 
-import type { cardItem, customerItem, lookupItem } from '@/libs/ap/schemas';
-import type { ExpenseClass } from '@/libs/rules/model';
+type ExpenseClass = {
+  id: string;
+  name: string;
+  glMask: string;
+  variableElements: string[];
+  kind: (typeof CLASS_KINDS)[number];
+  rate: string | null;
+  reimbursableDefault: boolean;
+  requiresReceipt: boolean;
+};
 
 export type Company = {
   /** Left out, the server does only what the API requires. */
   baseCurrency?: string;
   users: { userId: string; username: string; password: string }[];
   classes: ExpenseClass[];
-  lookups: Record<string, z.output<typeof lookupItem>[]>;
-  cards: z.output<typeof cardItem>[];
-  customers: z.output<typeof customerItem>[];
+  lookups: Record<string, { code: string; label: string }[]>;
+  cards: { id: string; label: string; last4?: string | null }[];
+  customers: { id: string; name: string }[];
 };
 
 const expenseClass = (

@@ -1,65 +1,88 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { EventEmitter } from 'node:events';
 
-import type { HttpBindings } from '@hono/node-server';
-import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
-import type { Context, Next } from 'hono';
 import * as z from 'zod';
 
 const callName = z.enum(['login', 'list', 'report', 'expense', 'receipt']);
 export type CallName = z.infer<typeof callName>;
 
-export const faultSchema = z.strictObject({
-  /** Without one, any call meets the fault. */
-  call: callName.optional(),
-  /** An expense's id, for its own call and its receipts'; or a list's path. */
-  id: z.string().optional(),
-  /** Matching calls to let through first. */
-  skip: z.int().nonnegative().default(0),
-  times: z.number().positive().default(1),
-  effect: z.enum(['refuse', 'timeOut', 'loseReply', 'proxyPage', 'delay']),
-  status: z.int().min(400).max(599).default(422),
-  reason: z.string().optional(),
-  delayMs: z.int().nonnegative().default(1_000),
-});
-type Fault = z.output<typeof faultSchema>;
+const BODILESS_STATUSES = [204, 205, 304];
 
-export class Faults {
+export const faultSchema = z
+  .strictObject({
+    /** Without one, any call meets the fault. */
+    call: callName.optional(),
+    /** An expense's id, for its own call and its receipts'; or a list's path. */
+    id: z.string().optional(),
+    /** Matching calls to let through first. */
+    skip: z.int().nonnegative().default(0),
+    times: z.number().positive().default(1),
+    effect: z.enum([
+      'reply',
+      'refuse',
+      'proxyPage',
+      'delay',
+      'timeOut',
+      'reset',
+      'loseReply',
+      'goDown',
+      'trickle',
+      'flood',
+    ]),
+    /** The server does the call's work first, and only its answer is spoiled. */
+    afterStoring: z.boolean().default(false),
+
+    status: z.int().min(200).max(599).optional(),
+    headers: z.record(z.string().regex(/^[\w-]+$/), z.string().regex(/^[ -~]*$/)).optional(),
+    /** A string goes as it is, and anything else as JSON. */
+    body: z.unknown().optional(),
+    reason: z.string().optional(),
+    delayMs: z.int().nonnegative().default(1_000),
+    /** What becomes of every call while the server is down. */
+    connections: z.enum(['refused', 'reset', 'dropped']).default('refused'),
+    /** Without it, the server stays down until the faults are cleared. */
+    forMs: z.int().positive().optional(),
+    bitsPerSecond: z.number().positive().default(100_000),
+    stallAfterBytes: z.int().nonnegative().optional(),
+    /** Without it, a flood never ends. */
+    bytes: z.int().min(100).optional(),
+    announcesLength: z.boolean().default(false),
+  })
+  .refine(
+    ({ effect, status = 0, body }) =>
+      !BODILESS_STATUSES.includes(status) || (effect === 'reply' && body === undefined),
+    'This status has no body',
+  )
+  .refine(({ announcesLength, bytes }) => bytes || !announcesLength, 'A length needs `bytes`');
+
+export type Fault = z.output<typeof faultSchema>;
+
+/** Which calls go wrong. Emits `outage` when the server goes down, and when it comes back. */
+export class Faults extends EventEmitter {
+  outage: Fault | undefined;
   private pending: Fault[] = [];
+  private recovery: NodeJS.Timeout | undefined;
 
   add(fault: z.input<typeof faultSchema>): void {
     this.pending.push(faultSchema.parse(fault));
   }
 
+  /** Also brings back a server that is down. */
   clear(): void {
     this.pending = [];
+    this.setOutage(undefined);
   }
 
-  /** Runs the call, or does to it what the first matching fault says. */
-  async apply(call: CallName, id: string, context: Context, next: Next): Promise<Response | void> {
-    const fault = this.take(call, id);
-    switch (fault?.effect) {
-      case undefined:
-        return next();
-      case 'refuse':
-        return Response.json({ reason: fault.reason }, { status: fault.status });
-      case 'proxyPage':
-        return context.html('<!doctype html><title>Guest Wi-Fi</title><p>Sign in to go online.');
-      case 'delay':
-        await sleep(fault.delayMs);
-        return next();
-      case 'timeOut':
-        return RESPONSE_ALREADY_SENT;
-      case 'loseReply': {
-        await next();
-        // A few bytes go first, or a browser would repeat the request on its own.
-        const { outgoing } = context.env as HttpBindings;
-        outgoing.writeHead(200, { 'Content-Length': 100 }).write('{', () => outgoing.destroy());
-        context.res = RESPONSE_ALREADY_SENT;
-      }
-    }
+  setOutage(outage: Fault | undefined): void {
+    if (outage === this.outage) return;
+    this.outage = outage;
+    clearTimeout(this.recovery);
+    if (outage?.forMs) this.recovery = setTimeout(() => this.setOutage(undefined), outage.forMs);
+    this.emit('outage');
   }
 
-  private take(call: CallName, id: string): Fault | undefined {
+  /** The first fault that is due for this call. */
+  take(call: CallName, id: string): Fault | undefined {
+    if (this.outage) return { ...this.outage, afterStoring: false };
     const matching = this.pending.filter(
       (fault) => fault.times > 0 && (fault.call ?? call) === call && (fault.id ?? id) === id,
     );
