@@ -48,6 +48,12 @@ function checkIos(project: string): void {
   assert.match(plist, /NSCameraUsageDescription<\/key><string>[^<]*photograph the receipts/);
   assert.deepEqual(plist.match(/\w+UsageDescription/g), ['NSCameraUsageDescription']);
 
+  // Built with Xcode 27, an app without scenes crashes at launch.
+  assert.match(plist, /UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</);
+  const appDelegate = readFileSync(join(project, 'Expenses/AppDelegate.swift'), 'utf8');
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /UIWindow\(|startReactNative/);
+
   const images = filesAt(join(project, 'Expenses/Images.xcassets')).join();
   assert.match(images, /AppIcon\.appiconset.[^,]*\.png/);
   assert.match(images, /SplashScreenLogo/);

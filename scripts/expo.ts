@@ -1,13 +1,14 @@
 import { execFileSync } from 'node:child_process';
 
-/** The Expo CLI needs no account here, and is kept from calling its makers' servers. */
-export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 export const EXPO_CLI = require.resolve('expo/bin/cli');
+export const ONLINE_ENV = { ...process.env, EXPO_NO_TELEMETRY: '1' };
+/** Building needs no account, so the Expo CLI is kept from calling its makers' servers. */
+export const OFFLINE_ENV = { ...ONLINE_ENV, EXPO_OFFLINE: '1' };
 
 export function runExpo(commandLine: string[], cwd?: string): void {
   execFileSync(process.execPath, [EXPO_CLI, ...commandLine], {
     cwd,
-    env: EXPO_ENV,
+    env: OFFLINE_ENV,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -28,7 +28,8 @@ export async function play(
   if (!fault) return handle();
   if (fault.afterStoring) await handle();
 
-  const { incoming, outgoing } = context.env as HttpBindings;
+  // Missing where a test calls the API without a socket.
+  const node: HttpBindings = context.env;
   switch (fault.effect) {
     case 'reply':
       return replyOf(fault);
@@ -46,15 +47,15 @@ export async function play(
     case 'timeOut':
       return null;
     case 'reset':
-      incoming.socket.resetAndDestroy();
+      node.incoming.socket.resetAndDestroy();
       return null;
     case 'loseReply':
       await handle();
       // A few bytes go first, or a browser would repeat the request on its own.
-      outgoing.writeHead(200, { 'Content-Length': 100 }).write('{', () => outgoing.destroy());
+      node.outgoing.writeHead(200, { 'Content-Length': 100 }).write('{', () => node.outgoing.destroy());
       return null;
     case 'goDown':
-      if (fault.connections !== 'dropped') incoming.socket.resetAndDestroy();
+      if (fault.connections !== 'dropped') node.incoming.socket.resetAndDestroy();
       if (!faults.outage) faults.setOutage(fault);
       return null;
   }
