@@ -21,13 +21,12 @@ module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
   globalSetup: '<rootDir>/test-kit/scratch-root.js',
-  projects: [
-    {
-      ...shared,
-      displayName: 'node',
-      testMatch: ['**/__tests__/*.test.ts'],
-    },
-    phone('ios'),
-    phone('android'),
-  ],
+  // Only `npm run check:proxy` makes a certificate.
+  projects: process.env.PROXY_CERTIFICATE_FOLDER
+    ? [{ ...shared, displayName: 'proxy', testMatch: ['**/__tests__/*.proxy.ts'] }]
+    : [
+        { ...shared, displayName: 'node', testMatch: ['**/__tests__/*.test.ts'] },
+        phone('ios'),
+        phone('android'),
+      ],
 };
