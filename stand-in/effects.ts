@@ -52,7 +52,9 @@ export async function play(
     case 'loseReply':
       await handle();
       // A few bytes go first, or a browser would repeat the request on its own.
-      node.outgoing.writeHead(200, { 'Content-Length': 100 }).write('{', () => node.outgoing.destroy());
+      node.outgoing
+        .writeHead(200, { 'Content-Length': 100 })
+        .write('{', () => node.outgoing.destroy());
       return null;
     case 'goDown':
       if (fault.connections !== 'dropped') node.incoming.socket.resetAndDestroy();
