@@ -1,31 +1,43 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-// Top to bottom. A layer imports only from those below it.
-const LAYERS = [
+// Top to bottom. A floor imports only from those below it.
+const FLOORS = [
+  ['bench'],
+  ['e2e'],
+  ['test-kit'],
+  ['scripts'],
+  ['stand-in'],
   ['app'],
   ['components'],
   ['hooks'],
-  ['libs/upload', 'libs/lists'],
-  ['libs/receipts'],
-  ['db', 'libs/ap'],
-  ['libs/device'],
+  ['services'],
+  ['db'],
+  ['libs/ap', 'libs/device'],
+  ['libs/scan'],
   ['libs/rules'],
+  ['libs/log.ts'],
 ];
-const TOOLING = ['stand-in', 'scripts', 'bench', 'e2e', 'test-kit'];
-const EFFECTS = ['db', 'libs/ap', 'libs/lists', 'libs/receipts', 'libs/upload'];
+// These also run under plain Node.
+const PLAIN = ['services', 'db', 'libs/ap', 'libs/scan', 'libs/rules'];
 
-const zones = LAYERS.flatMap((layer, depth) =>
-  layer.map((folder) => ({
+const zones = FLOORS.flatMap((floor, depth) =>
+  floor.map((folder) => ({
     target: folder,
-    from: [
-      ...TOOLING,
-      ...LAYERS.slice(0, depth).flat(),
-      ...layer.filter((peer) => peer !== folder),
-    ],
+    from: [...FLOORS.slice(0, depth).flat(), ...floor.filter((peer) => peer !== folder)],
   })),
-);
-zones.push({ target: ['app', 'components'], from: EFFECTS, message: 'Go through a hook.' });
+).filter(({ from }) => from.length > 0);
+zones.push({
+  target: ['app', 'components'],
+  from: ['services', 'db', 'libs/ap'],
+  message: 'Go through a hook.',
+});
+zones.push({
+  target: 'hooks',
+  from: 'db',
+  except: ['bundled-migrations.ts'],
+  message: 'Go through a service.',
+});
 
 const TESTS = ['**/__tests__/**', 'e2e/**', 'test-kit/**'];
 
@@ -44,14 +56,32 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['**/__tests__/**'],
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['components/**', 'app/**'],
     ignores: TESTS,
     rules: {
-      'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'expo-router',
+          importNames: ['router', 'useRouter'],
+          message: 'Navigate in a hook.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: TESTS,
+    rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
   {
-    files: ['libs/rules/**', ...EFFECTS.map((folder) => `${folder}/**`)],
+    files: PLAIN.map((folder) => `${folder}/**`),
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [
@@ -59,7 +89,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(@?react|@?expo|@/libs/device/(?!contracts$))',
+              regex: '^(@?react|@?expo|@tanstack|jotai|@/libs/device/(?!contracts$))',
               message: 'This code also runs under plain Node. Have it handed what it needs.',
             },
           ],

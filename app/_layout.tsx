@@ -1,2 +1,2 @@
-export { AppRoot as default } from '@/components/app/app-root';
+export { Shell as default } from '@/components/app/shell';
 export { ErrorBoundary } from '@/components/app/breakdown';

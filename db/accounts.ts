@@ -47,7 +47,7 @@ export async function recordSignIn(
     currencySetByServer: serverCurrency !== null,
   };
   if (known) {
-    await tx.update(accounts).set(latest).where(eq(accounts.id, known.id));
+    await updateAccount(tx, known.id, latest);
     return known.id;
   }
   const [created] = await tx
@@ -57,4 +57,12 @@ export async function recordSignIn(
   const accountId = expectRow(created).id;
   await tx.insert(reports).values({ id: newReportId, accountId, createdAt: Date.now() });
   return accountId;
+}
+
+export async function updateAccount(
+  tx: Tx,
+  accountId: number,
+  changes: Partial<Account>,
+): Promise<void> {
+  await tx.update(accounts).set(changes).where(eq(accounts.id, accountId));
 }

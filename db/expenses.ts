@@ -1,6 +1,5 @@
 import { desc, eq, getTableColumns, max } from 'drizzle-orm';
 
-import { MAX_EXPENSES } from '@/libs/rules/limits';
 import type {
   Expense,
   ExpenseFields,
@@ -8,22 +7,27 @@ import type {
   ExpenseWithReceipts,
   Receipt,
 } from '@/libs/rules/model';
-import { Refusal } from '@/libs/rules/refusal';
-import { groupThousands } from '@/libs/rules/text';
 
 import type { Tx } from './database';
+import { fileNamesOf, readReceipts, type DroppedFiles } from './receipts';
 import { expenses, receipts } from './schema';
 
 const { reportId: _reportId, position: _position, ...expenseColumns } = getTableColumns(expenses);
 
-export const findExpense = (tx: Tx, expenseId: string): Promise<Expense | undefined> =>
-  tx.select(expenseColumns).from(expenses).where(eq(expenses.id, expenseId)).get();
+export async function findExpense(tx: Tx, expenseId: string): Promise<ExpenseWithReceipts | null> {
+  const row = await tx
+    .select(expenseColumns)
+    .from(expenses)
+    .where(eq(expenses.id, expenseId))
+    .get();
+  return row ? { ...row, receipts: await readReceipts(tx, receipts, expenseId) } : null;
+}
 
 /** Newest first. */
 export function listExpenseSummaries(tx: Tx, reportId: string): Promise<ExpenseSummary[]> {
-  const { classId, quantity, rate, customerId, glValues, ...shown } = expenseColumns;
+  const receiptCount = tx.$count(receipts, eq(receipts.expenseId, expenses.id));
   return tx
-    .select({ ...shown, receiptCount: tx.$count(receipts, eq(receipts.expenseId, expenses.id)) })
+    .select({ ...expenseColumns, receiptCount })
     .from(expenses)
     .where(eq(expenses.reportId, reportId))
     .orderBy(desc(expenses.date), desc(expenses.position));
@@ -53,21 +57,12 @@ export async function listExpensesWithReceipts(
 export const countExpenses = async (tx: Tx, reportId: string): Promise<number> =>
   tx.$count(expenses, eq(expenses.reportId, reportId));
 
-export async function requireRoomForExpense(tx: Tx, reportId: string): Promise<void> {
-  if ((await countExpenses(tx, reportId)) >= MAX_EXPENSES) {
-    throw new Refusal(
-      `A report can hold ${groupThousands(MAX_EXPENSES)} expenses. Upload this one, then add more.`,
-    );
-  }
-}
-
 export async function insertExpense(
   tx: Tx,
   reportId: string,
   id: string,
   fields: ExpenseFields,
 ): Promise<void> {
-  await requireRoomForExpense(tx, reportId);
   const [last] = await tx
     .select({ position: max(expenses.position) })
     .from(expenses)
@@ -83,4 +78,13 @@ export async function updateExpense(
   changes: Partial<Expense>,
 ): Promise<void> {
   await tx.update(expenses).set(changes).where(eq(expenses.id, expenseId));
+}
+
+export async function removeExpense(tx: Tx, expense: ExpenseWithReceipts): Promise<DroppedFiles> {
+  await tx.delete(expenses).where(eq(expenses.id, expense.id));
+  return fileNamesOf(expense.receipts);
+}
+
+export async function relabelExpenses(tx: Tx, reportId: string, currency: string): Promise<void> {
+  await tx.update(expenses).set({ currency }).where(eq(expenses.reportId, reportId));
 }

@@ -1,11 +1,11 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { MAX_RECEIPTS } from '@/libs/rules/limits';
 import type { Receipt } from '@/libs/rules/model';
 import { Refusal } from '@/libs/rules/refusal';
 
 import type { Tx } from './database';
-import { draftReceipts, receipts } from './schema';
+import { draftReceipts, knownFiles, receipts } from './schema';
 
 type ReceiptTable = typeof receipts;
 
@@ -34,13 +34,33 @@ export async function replaceReceipts(
   await tx
     .insert(table)
     .values(list.map((receipt, index) => ({ ...receipt, expenseId, position: index + 1 })));
+  await tx
+    .insert(knownFiles)
+    .values(list.map(({ fileName }) => ({ fileName })))
+    .onConflictDoNothing();
 }
 
-/** Those of these files that no row of any account names. */
-export async function findUnnamedFiles(tx: Tx, fileNames: string[]): Promise<string[]> {
-  const unnamed = await tx.values<[string]>(sql`
-    select value from json_each(${JSON.stringify(fileNames)})
-    where value not in (select ${receipts.fileName} from ${receipts})
-      and value not in (select ${draftReceipts.fileName} from ${draftReceipts})`);
-  return unnamed.map(([fileName]) => fileName);
+export type ReceiptMark = Partial<Pick<Receipt, 'sendTried' | 'remoteKey'>>;
+
+export async function updateReceipt(tx: Tx, receiptId: string, mark: ReceiptMark): Promise<void> {
+  await tx.update(receipts).set(mark).where(eq(receipts.id, receiptId));
 }
+
+const among = (fileNames: string[]): SQL =>
+  sql`(select value from json_each(${JSON.stringify(fileNames)}))`;
+
+const IS_UNNAMED = sql`${knownFiles.fileName} not in (select file_name from ${receipts})
+  and ${knownFiles.fileName} not in (select file_name from ${draftReceipts})`;
+
+/** Files that a row once named, and that no row of any account names now. */
+export async function findSpareFiles(tx: Tx, candidates?: string[]): Promise<string[]> {
+  const isCandidate = candidates && sql`${knownFiles.fileName} in ${among(candidates)}`;
+  return fileNamesOf(await tx.select().from(knownFiles).where(and(isCandidate, IS_UNNAMED)));
+}
+
+export async function forgetFiles(tx: Tx, fileNames: string[]): Promise<void> {
+  await tx.delete(knownFiles).where(sql`${knownFiles.fileName} in ${among(fileNames)}`);
+}
+
+export const listKnownFiles = async (tx: Tx): Promise<string[]> =>
+  fileNamesOf(await tx.select().from(knownFiles));

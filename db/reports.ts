@@ -1,24 +1,13 @@
-import { eq } from 'drizzle-orm';
-
-import { Refusal } from '@/libs/rules/refusal';
+import { and, eq, ne } from 'drizzle-orm';
 
 import { expectRow, type Tx } from './database';
 import { countExpenses } from './expenses';
-import { reports } from './schema';
+import { expenses, reports } from './schema';
 
 export type StoredReport = typeof reports.$inferSelect;
 
 export const readReport = async (tx: Tx, accountId: number): Promise<StoredReport> =>
   expectRow(await tx.select().from(reports).where(eq(reports.accountId, accountId)).get());
-
-/** Refuses while an upload runs, so that nothing changes what it is sending. */
-export async function requireIdleReport(tx: Tx, accountId: number): Promise<StoredReport> {
-  const report = await readReport(tx, accountId);
-  if (report.status === 'uploading') {
-    throw new Refusal('Nothing can be changed until the upload has ended.');
-  }
-  return report;
-}
 
 export async function updateReport(
   tx: Tx,
@@ -28,26 +17,20 @@ export async function updateReport(
   await tx.update(reports).set(changes).where(eq(reports.accountId, accountId));
 }
 
-export async function saveTripDescription(
-  tx: Tx,
-  accountId: number,
-  tripDescription: string,
-): Promise<void> {
-  const { serverDocId } = await requireIdleReport(tx, accountId);
-  if (serverDocId !== null) throw new Refusal('The server already has this description.');
-  await updateReport(tx, accountId, { tripDescription });
+/** Whether the server has, or may have, part of this report. */
+export async function isAnythingSent(tx: Tx, report: StoredReport): Promise<boolean> {
+  const locked = and(eq(expenses.reportId, report.id), ne(expenses.serverCopy, 'none'));
+  return report.serverDocId !== null || (await tx.$count(expenses, locked)) > 0;
 }
 
 /** Lets go of the server's document. Expenses that are left keep their ids and their description. */
-export async function startNewReport(tx: Tx, accountId: number, newId: string): Promise<void> {
-  const report = await requireIdleReport(tx, accountId);
+export async function renewReport(tx: Tx, report: StoredReport, newId: string): Promise<void> {
   const hasExpenses = (await countExpenses(tx, report.id)) > 0;
-  await updateReport(tx, accountId, {
+  await updateReport(tx, report.accountId, {
     id: newId,
     tripDescription: hasExpenses ? report.tripDescription : '',
     sentDescription: null,
     createdAt: Date.now(),
-    status: 'draft',
     serverDocId: null,
   });
 }

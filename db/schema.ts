@@ -2,16 +2,24 @@ import { sql, type SQL } from 'drizzle-orm';
 import {
   check,
   integer,
+  primaryKey,
   sqliteTable,
   text,
   uniqueIndex,
   type SQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
+import * as z from 'zod';
 
-import type { ExpenseForm } from '@/libs/rules/expense-form';
+import { formSchema, glValuesSchema } from '@/libs/rules/expense-form';
+import { failureSchema } from '@/libs/rules/failure';
 import { MAX_AMOUNT_CENTS, MAX_RECEIPT_BYTES, MAX_RECEIPTS } from '@/libs/rules/limits';
-import { EXPENSE_TYPES, REPORT_STATUSES, SERVER_COPIES, UPLOAD_STATUSES } from '@/libs/rules/model';
-import type { Defaults, GlValues } from '@/libs/rules/model';
+import type { ListName } from '@/libs/rules/lists';
+import { EXPENSE_TYPES, SERVER_COPIES, UPLOAD_STATUSES } from '@/libs/rules/model';
+
+import { storedJson } from './stored-json';
+
+const picked = z.string().nullable().catch(null);
+const defaultsSchema = z.object({ cardId: picked, customerId: picked, glValues: glValuesSchema });
 
 const fromOneTo = (column: SQLiteColumn, limit: number): SQL =>
   sql`${column} between 1 and ${sql.raw(String(limit))}`;
@@ -26,7 +34,7 @@ export const accounts = sqliteTable(
     signedInAt: integer('signed_in_at').notNull(),
     currency: text('currency').notNull(),
     currencySetByServer: integer('currency_set_by_server', { mode: 'boolean' }).notNull(),
-    defaults: text('defaults', { mode: 'json' }).$type<Defaults>().notNull(),
+    defaults: storedJson('defaults', defaultsSchema).notNull(),
   },
   (table) => [uniqueIndex('accounts_identity').on(table.serverUrl, table.userId)],
 );
@@ -41,7 +49,6 @@ export const reports = sqliteTable('reports', {
   /** What the server may have filed under this report's id. */
   sentDescription: text('sent_description'),
   createdAt: integer('created_at').notNull(),
-  status: text('status', { enum: REPORT_STATUSES }).notNull().default('draft'),
   serverDocId: text('server_doc_id'),
 });
 
@@ -64,10 +71,11 @@ export const expenses = sqliteTable(
     note: text('note').notNull(),
     cardId: text('card_id'),
     customerId: text('customer_id'),
-    glValues: text('gl_values', { mode: 'json' }).$type<GlValues>().notNull(),
+    glValues: storedJson('gl_values', glValuesSchema).notNull(),
     uploadStatus: text('upload_status', { enum: UPLOAD_STATUSES }).notNull().default('pending'),
-    uploadError: text('upload_error'),
+    failure: storedJson('upload_error', failureSchema.catch({ code: 'refused' })),
     serverCopy: text('server_copy', { enum: SERVER_COPIES }).notNull().default('none'),
+    serverDocId: text('server_doc_id'),
   },
   (table) => [
     uniqueIndex('expenses_order').on(table.reportId, table.position),
@@ -79,15 +87,24 @@ export const expenses = sqliteTable(
   ],
 );
 
+export const deliveries = sqliteTable('deliveries', {
+  accountId: integer('account_id')
+    .notNull()
+    .references(() => accounts.id),
+  reportId: text('report_id').notNull(),
+  serverDocId: text('server_doc_id'),
+  day: text('day'),
+  count: integer('count'),
+});
+
 export const drafts = sqliteTable('drafts', {
   /** A new expense has its id from the start, so that saving twice makes one expense. */
   expenseId: text('expense_id').primaryKey(),
   accountId: integer('account_id')
     .notNull()
-    .unique()
     .references(() => accounts.id),
-  form: text('form', { mode: 'json' }).$type<ExpenseForm>().notNull(),
-  openedForm: text('opened_form', { mode: 'json' }).$type<ExpenseForm>().notNull(),
+  form: storedJson('form', formSchema).notNull(),
+  openedForm: storedJson('opened_form', formSchema).notNull(),
 });
 
 // The type is left to Drizzle, which derives the row's shape from it.
@@ -104,6 +121,7 @@ const receiptTable = (name: string, owner: () => SQLiteColumn) =>
       sizeBytes: integer('size_bytes').notNull(),
       sendTried: integer('send_tried', { mode: 'boolean' }).notNull(),
       remoteKey: text('remote_key'),
+      digest: text('digest'),
     },
     (table) => [
       // Unique positions from 1 to 10 leave no room for an eleventh receipt.
@@ -115,3 +133,21 @@ const receiptTable = (name: string, owner: () => SQLiteColumn) =>
 
 export const receipts = receiptTable('receipts', () => expenses.id);
 export const draftReceipts = receiptTable('draft_receipts', () => drafts.expenseId);
+
+/** The files that this database has named. No other file is ever removed unasked. */
+export const knownFiles = sqliteTable('known_files', { fileName: text('file_name').primaryKey() });
+
+/** The name of each picked value, for when it has left its list. */
+export const picks = sqliteTable(
+  'picks',
+  {
+    accountId: integer('account_id')
+      .notNull()
+      .references(() => accounts.id),
+    list: text('list').$type<ListName>().notNull(),
+    code: text('code').notNull(),
+    label: text('label').notNull(),
+    pickedAt: integer('picked_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.list, table.code] })],
+);

@@ -80,7 +80,7 @@ test('9. Partial failure', async ({ app, standIn }) => {
   await app.rows().click();
   await app.field('Amount').fill('20');
   await app.save();
-  await app.tap('Upload');
+  await app.uploadAgain();
   await expect(app.heading('All sent')).toBeVisible();
   await app.tap('Back to report');
   await app.expectTotals('0.00', '0.00');

@@ -1,5 +1,5 @@
 import type { ExpenseRequest } from '@/libs/ap/schemas';
-import { STALE_VALUE_REASON } from '@/libs/rules/lists';
+import { STALE_VALUE_REASON } from '@/libs/rules/failure';
 import { kindOf } from '@/libs/rules/model';
 import { centsAtRate, centsToDecimal } from '@/libs/rules/money';
 

@@ -1,110 +1,99 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
 import BetterSqlite from 'better-sqlite3';
 
-import { recordSignIn } from '@/db/accounts';
-import { openDatabase, type Database, type Tx } from '@/db/database';
-import { readPrefill } from '@/db/defaults';
-import { commitDraft, openDraft } from '@/db/drafts';
+import type { Tx } from '@/db/database';
 import { listExpensesWithReceipts } from '@/db/expenses';
-import { readReport, saveTripDescription, type StoredReport } from '@/db/reports';
-import { endInterruptedUploads } from '@/db/uploads';
-import { createApClient, type ApClient, type ClientOptions } from '@/libs/ap/client';
-import type { ReceiptFolder, SqlConnection } from '@/libs/device/contracts';
-import { createListRefresher } from '@/services/lists/refresh';
-import { createReceiptKeeper, type ReceiptKeeper } from '@/services/receipts/keeper';
+import { readReport } from '@/db/reports';
+import type { Device } from '@/libs/device/contracts';
 import type { Draft } from '@/libs/rules/draft';
 import { withClass, withType, type ExpenseForm } from '@/libs/rules/expense-form';
 import type { ListName, RefreshOutcome } from '@/libs/rules/lists';
 import type { ExpenseWithReceipts } from '@/libs/rules/model';
-import { runUpload } from '@/services/upload/machine';
-import { createUploadStorage, type UploadStorage } from '@/services/upload/storage';
+import { viewFormContext } from '@/services/defaults';
+import { draftNewExpense, draftSavedExpense, saveDraft } from '@/services/drafts';
+import { refreshBetweenUploads, viewClasses } from '@/services/lists/lists';
+import { describeTrip, viewReport, type ReportView } from '@/services/report';
+import { signIn } from '@/services/session';
+import { startApp } from '@/services/start';
+import { upload, type UploadOptions } from '@/services/upload/upload';
+import type { App, Workspace } from '@/services/workspace';
 
-import { diskFolder, jpegOfSize, pictureSavingAs, scratchFolder } from './disk-folder';
-import { connectionTo, readMigrations } from './sqlite';
+import { pictureSavingAs, scratchFolder } from './disk-folder';
+import { nodeDevice, Surroundings } from './node-device';
+import { readMigrations } from './sqlite';
 
 const MIGRATIONS = readMigrations();
 
-type UploadOptions = Partial<ClientOptions> & {
-  onEvent?: Parameters<typeof runUpload>[0]['onEvent'];
-  alterStorage?: (storage: UploadStorage) => UploadStorage;
-};
+type Server = Pick<Workspace, 'serverUrl' | 'adapter' | 'patience'>;
 
-/** The app without its screens, on real SQLite and real files, for tests and benchmarks. */
-export class NodeApp {
+/**
+ * The app's services without their screens, for tests and benchmarks. It is the workspace that
+ * they take, with shorthands for what a user does in several steps.
+ */
+export class NodeApp implements Workspace {
   readonly sqlite: BetterSqlite.Database;
-  readonly folder: ReceiptFolder;
-  readonly newId = (): string => randomUUID();
-  database!: Database;
-  keeper!: ReceiptKeeper;
+  readonly surroundings = new Surroundings();
+  /** As it is, whatever a test has put between it and the app. */
+  readonly ownDevice: Device;
+  declare device: Device;
+  declare database: App['database'];
+  declare keeper: App['keeper'];
+  declare refreshList: App['refreshList'];
+  declare uploads: App['uploads'];
+  declare adapter: App['adapter'];
+  declare patience: App['patience'];
   accountId = 0;
-  server: ClientOptions = { serverUrl: '' };
+  serverUrl = '';
+  userId = '';
+  token = '';
+  expiresAt = null;
 
   constructor(
     readonly root = scratchFolder(),
     sqliteFile = join(root, 'expenses.db'),
   ) {
     this.sqlite = new BetterSqlite(sqliteFile);
-    this.folder = diskFolder(join(root, 'receipts'));
+    this.ownDevice = nodeDevice(root, this.sqlite, this.surroundings);
   }
 
-  static async signedIn(server: ClientOptions, app = new NodeApp()): Promise<NodeApp> {
+  static async signedIn(server: Server, app = new NodeApp()): Promise<NodeApp> {
     await app.start();
     await app.signIn(server);
     return app;
   }
 
-  /** Starts, or starts again after a kill. A test may come between the app and the device. */
-  async start(device?: { connection?: SqlConnection; folder?: ReceiptFolder }): Promise<void> {
+  /** Starts, or starts again after a kill. */
+  async start(deviceChanges?: Partial<Device>): Promise<void> {
     if (this.sqlite.inTransaction) this.sqlite.exec('rollback');
-    this.database = await openDatabase(device?.connection ?? connectionTo(this.sqlite), MIGRATIONS);
-    this.keeper = createReceiptKeeper({
-      database: this.database,
-      folder: device?.folder ?? this.folder,
-      newId: this.newId,
-      loadTurnedPicture: async () => pictureSavingAs(jpegOfSize(100)),
-    });
-    await this.database.write((tx) => endInterruptedUploads(tx, this.newId));
-    await this.keeper.sweep();
+    Object.assign(this, await startApp({ ...this.ownDevice, ...deviceChanges }, MIGRATIONS));
+    await this.keeper.settle();
   }
 
-  async signIn(server: ClientOptions, username = 'demo'): Promise<void> {
-    const answer = await createApClient(server).logIn(username, 'demo');
-    if (answer.kind !== 'accepted') throw new Error(`Sign-in was ${answer.kind}.`);
-    const { userId, token, baseCurrency = null } = answer.value;
-    const identity = { serverUrl: server.serverUrl, userId, username };
-    const currencies = { serverCurrency: baseCurrency, regionCurrency: 'USD' };
-    this.server = { ...server, token };
-    this.accountId = await this.write((tx) =>
-      recordSignIn(tx, { ...identity, ...currencies }, this.newId()),
-    );
+  async signIn({ serverUrl, adapter, patience }: Server = this, username = 'demo'): Promise<void> {
+    Object.assign(this, { adapter, patience });
+    Object.assign(this, await signIn(this, { serverUrl, username, password: 'demo' }));
     await this.refresh('expense-classes');
   }
 
   write = <Result>(work: (tx: Tx, accountId: number) => Promise<Result>): Promise<Result> =>
     this.database.write((tx) => work(tx, this.accountId));
 
-  client = (options?: Partial<ClientOptions>): ApClient =>
-    createApClient({ ...this.server, ...options });
+  files = (): Promise<string[]> => this.ownDevice.folder.list();
 
-  refresh(list: ListName): Promise<RefreshOutcome> {
-    const digestOf = async (text: string): Promise<string> =>
-      createHash('sha256').update(text).digest('hex');
-    const refresh = createListRefresher({ database: this.database, digestOf });
-    return refresh({ ...this.server, accountId: this.accountId }, list);
-  }
+  refresh = (list: ListName): Promise<RefreshOutcome> => refreshBetweenUploads(this, list);
 
-  report = (): Promise<StoredReport> => this.write(readReport);
+  report = (): Promise<ReportView> => viewReport(this);
 
+  /** In the order of entry. */
   expenses = (): Promise<ExpenseWithReceipts[]> =>
     this.write(async (tx, id) => listExpensesWithReceipts(tx, (await readReport(tx, id)).id));
 
-  describe = (text: string): Promise<void> =>
-    this.write((tx, id) => saveTripDescription(tx, id, text));
+  describe = async (text: string): Promise<void> =>
+    describeTrip(this, (await this.write(readReport)).id, text);
 
   openDraft = (savedId?: string): Promise<Draft> =>
-    this.write((tx, id) => openDraft(tx, id, savedId ? { savedId } : { newId: this.newId() }));
+    savedId ? draftSavedExpense(this, savedId) : draftNewExpense(this);
 
   /** Opens the editor on this expense, or a new one, changes it and saves. Returns its id. */
   async saveExpense(
@@ -114,21 +103,19 @@ export class NodeApp {
   ): Promise<string> {
     const draft = await this.openDraft(savedId);
     const { expenseId } = draft;
-    const prefill = await this.write(readPrefill);
+    const prefill = await viewFormContext(this);
     const classId = changes.classId ?? (draft.saved ? null : 'supplies');
-    const picked = prefill.classes.find(({ id }) => id === classId);
+    const picked = (await viewClasses(this)).find(({ id }) => id === classId);
     const retyped = withType(draft.form, changes.type ?? draft.form.type, prefill);
     const form = { ...(picked ? withClass(retyped, picked, prefill) : retyped), ...changes };
     for (const photo of photos) await this.keeper.attach(expenseId, pictureSavingAs(photo));
-    await this.keeper.drop((tx) => commitDraft(tx, this.accountId, form));
+    await saveDraft(this, expenseId, form);
     return expenseId;
   }
 
-  upload(options: UploadOptions = {}): ReturnType<typeof runUpload> {
-    const { onEvent = () => undefined, alterStorage, ...clientOptions } = options;
-    const { signal = new AbortController().signal } = options;
-    const storage = createUploadStorage(this, this.accountId);
-    const client = this.client(clientOptions);
-    return runUpload({ storage: alterStorage?.(storage) ?? storage, client, signal, onEvent });
+  upload({ onBegan, storage, ...server }: UploadOptions & Partial<Workspace> = {}): ReturnType<
+    typeof upload
+  > {
+    return upload({ ...this, ...server }, { onBegan, storage });
   }
 }

@@ -2,10 +2,11 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { useListsKeptFresh } from '@/hooks/use-list-refresh';
-import { useBackIsCancel, useStartAtReport } from '@/hooks/use-navigation-rules';
-import { usePalette } from '@/hooks/use-palette';
-import { useAccountId } from '@/hooks/use-session';
+import { useOfflineDoubted } from '@/hooks/app/use-online';
+import { useAccountId } from '@/hooks/app/use-workspace';
+import { useListsKeptFresh } from '@/hooks/lists/use-list-refresh';
+import { useBackButton, useStartAtReport } from '@/hooks/navigation/use-start-at-report';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 // In a browser only a transparent modal leaves the screen below laid out. Otherwise a covered
 // list would lose its place and render every row.
@@ -22,22 +23,31 @@ const FULL_SCREEN = {
 
 export function Navigator(): ReactElement {
   const accountId = useAccountId();
-  useListsKeptFresh();
-  useStartAtReport(accountId);
-  useBackIsCancel();
+  useBackButton();
   const contentStyle = { backgroundColor: usePalette().page };
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle }}>
-      <Stack.Screen name="index" />
-      <Stack.Protected guard={accountId !== null}>
-        <Stack.Screen name="expense" options={SHEET} />
-        <Stack.Screen name="defaults" options={SHEET} />
-        <Stack.Screen name="picker" options={SHEET} />
-        <Stack.Screen name="camera" options={FULL_SCREEN} />
-        <Stack.Screen name="receipt" options={FULL_SCREEN} />
-        <Stack.Screen name="upload" options={FULL_SCREEN} />
-        <Stack.Screen name="sign-in" options={FULL_SCREEN} />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle }}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="found" options={SHEET} />
+        <Stack.Protected guard={accountId !== null}>
+          <Stack.Screen name="expense" options={SHEET} />
+          <Stack.Screen name="defaults" options={SHEET} />
+          <Stack.Screen name="picker" options={SHEET} />
+          <Stack.Screen name="camera" options={FULL_SCREEN} />
+          <Stack.Screen name="receipt" options={FULL_SCREEN} />
+          <Stack.Screen name="upload" options={FULL_SCREEN} />
+          <Stack.Screen name="sign-in" options={FULL_SCREEN} />
+        </Stack.Protected>
+      </Stack>
+      {accountId !== null && <WhileSignedIn key={accountId} />}
+    </>
   );
+}
+
+function WhileSignedIn(): null {
+  useStartAtReport();
+  useListsKeptFresh();
+  useOfflineDoubted();
+  return null;
 }

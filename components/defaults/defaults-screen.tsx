@@ -8,31 +8,31 @@ import { FormSheet } from '@/components/ui/form-sheet';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { AS_TYPED, TextField } from '@/components/ui/text-field';
-import type { DefaultsSheet } from '@/hooks/screen-state';
-import { useDefaultsEditor, useDefaultsSheet } from '@/hooks/use-defaults';
-import { useScreenSubject } from '@/hooks/use-leave';
-import { useFormContext } from '@/hooks/use-lists';
-import { allElements, withGlValue } from '@/libs/rules/gl-values';
+import { useAccountId } from '@/hooks/app/use-workspace';
+import { useDefaults, useDefaultsEditor, type DefaultsView } from '@/hooks/defaults/use-defaults';
+import { useElements } from '@/hooks/lists/use-lists';
+import { withGlValue } from '@/libs/rules/gl-values';
 import { elementList, type ListName } from '@/libs/rules/lists';
 
 export function DefaultsScreen(): ReactElement {
-  const sheet = useScreenSubject(useDefaultsSheet());
-  return sheet ? <DefaultsForm sheet={sheet} /> : <Screen isSheet />;
+  const sheet = useDefaults();
+  const accountId = useAccountId();
+  return sheet ? <DefaultsForm key={accountId} sheet={sheet} /> : <Screen isSheet />;
 }
 
-function currencyHint({ account, isAnythingSent }: DefaultsSheet): string {
+function currencyHint({ account, isAnythingSent }: DefaultsView): string {
   if (account.currencySetByServer) return 'Set by your company’s server.';
   return isAnythingSent
     ? 'Fixed for now, because part of this report has been sent.'
     : 'Changing it relabels the amounts in this report. Nothing is converted.';
 }
 
-function DefaultsForm({ sheet }: { sheet: DefaultsSheet }): ReactElement {
-  const { change, ...editor } = useDefaultsEditor(sheet);
-  const { form, openedForm, account } = sheet;
-  const classes = useFormContext()?.classes ?? [];
+function DefaultsForm({ sheet }: { sheet: DefaultsView }): ReactElement {
+  const { form, change, ...editor } = useDefaultsEditor(sheet);
+  const { account } = sheet;
+  const inUse = useElements() ?? [];
   // A default for an element that no class uses any more stays on show, so that it can be cleared.
-  const elements = new Set([...allElements(classes), ...Object.keys(openedForm.glValues)]);
+  const elements = new Set([...inUse, ...Object.keys(account.defaults.glValues)]);
 
   const defaultField = (
     label: string,

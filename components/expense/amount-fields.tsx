@@ -5,11 +5,12 @@ import { Columns } from '@/components/ui/columns';
 import { Field } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { AS_TYPED, TextField } from '@/components/ui/text-field';
-import type { Editor } from '@/hooks/use-editor';
+import type { Editor } from '@/hooks/expense/use-editor';
 import { computeAmount } from '@/libs/rules/expense-check';
 import { rateOf } from '@/libs/rules/expense-form';
 import { kindOf } from '@/libs/rules/model';
-import { formatCents } from '@/libs/rules/money';
+import { decimalIn, formatAmount } from '@/libs/rules/money';
+import { asTyped, formatDecimal } from '@/libs/rules/region';
 
 type Props = { editor: Editor };
 
@@ -18,13 +19,15 @@ export function AmountFields({ editor }: Props): ReactElement {
   return isTyped ? <TypedAmount editor={editor} /> : <AmountAtRate editor={editor} />;
 }
 
-function TypedAmount({ editor: { form, errors, isLocked, change } }: Props): ReactElement {
+function TypedAmount({
+  editor: { form, errors, isLocked, change, context, region },
+}: Props): ReactElement {
   return (
     <Columns>
       <TextField
         label="Amount"
         inputMode="decimal"
-        placeholder="0.00"
+        placeholder={asTyped(decimalIn(0, context.currency), region)}
         readOnly={isLocked}
         value={form.amount}
         error={errors.amount}
@@ -44,13 +47,13 @@ function TypedAmount({ editor: { form, errors, isLocked, change } }: Props): Rea
 }
 
 function AmountAtRate({ editor }: Props): ReactElement {
-  const { form, errors, isLocked, change } = editor;
+  const { form, errors, isLocked, change, region } = editor;
   const rate = rateOf(form, editor.expenseClass);
-  const amount = computeAmount(form, rate);
+  const amount = computeAmount(form, rate, region);
   const rateHint =
     rate === null
       ? `In ${form.currency}. The expense class sets the rate.`
-      : `At a rate of ${rate} ${form.currency}`;
+      : `At a rate of ${formatDecimal(rate, region)} ${form.currency}`;
   return (
     <Columns>
       <TextField
@@ -66,7 +69,7 @@ function AmountAtRate({ editor }: Props): ReactElement {
         {({ box }) => (
           <View style={box as ViewStyle[]}>
             <Text testID="computed-amount" variant="headline">
-              {amount?.value ? formatCents(amount.value) : '–'}
+              {amount?.value ? formatAmount(amount.value, form.currency, region) : '–'}
             </Text>
           </View>
         )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListField } from '@/components/picker/list-field';
-import type { Editor } from '@/hooks/use-editor';
+import type { Editor } from '@/hooks/expense/use-editor';
 import { withClass } from '@/libs/rules/expense-form';
 import { kindOf } from '@/libs/rules/model';
 

@@ -5,15 +5,14 @@ import { Columns } from '@/components/ui/columns';
 import { DateField } from '@/components/ui/date-field';
 import { SwitchField } from '@/components/ui/switch-field';
 import { Text } from '@/components/ui/text';
-import type { Editor } from '@/hooks/use-editor';
-import { today } from '@/libs/rules/days';
+import type { Editor } from '@/hooks/expense/use-editor';
 import { needsCard, needsCustomer, withPaidWithCard } from '@/libs/rules/expense-form';
 import { elementsInUse, glAccountOf, withGlValue } from '@/libs/rules/gl-values';
 import { elementList } from '@/libs/rules/lists';
 
 /** When the expense arose, who paid, and the elements of its GL account. */
 export function CodingFields({ editor }: { editor: Editor }): ReactElement {
-  const { form, context, expenseClass, errors, isLocked, change } = editor;
+  const { form, context, expenseClass, errors, isLocked, change, today } = editor;
   // A locked expense is shown as it was sent, whatever its class has become.
   const elements = elementsInUse(isLocked ? undefined : expenseClass, form.glValues);
   return (
@@ -22,10 +21,15 @@ export function CodingFields({ editor }: { editor: Editor }): ReactElement {
         <DateField
           label="Date"
           value={form.date}
-          latest={form.dateSetOn > today() ? form.dateSetOn : today()}
+          latest={form.dateSetOn > today ? form.dateSetOn : today}
           readOnly={isLocked}
           error={errors.date}
-          onChange={(date) => change({ date, dateSetOn: today() })}
+          warning={
+            editor.isDateOdd && !isLocked
+              ? 'This is more than a year ago. Check the year.'
+              : undefined
+          }
+          onChange={(date) => change({ date, dateSetOn: today })}
         />
         {needsCustomer(form) && (
           <ListField

@@ -6,10 +6,10 @@ import { Chips } from '@/components/ui/chips';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
-import { useDraft } from '@/hooks/use-draft';
-import { useEditor } from '@/hooks/use-editor';
-import { useScreenSubject } from '@/hooks/use-leave';
-import { useFormContext, type FormContext } from '@/hooks/use-lists';
+import { useRoutedDraft, type DraftSubject } from '@/hooks/expense/use-draft';
+import { useEditor } from '@/hooks/expense/use-editor';
+import { useEditorContext, type EditorContext } from '@/hooks/lists/use-lists';
+import { useSubject } from '@/hooks/navigation/use-subject';
 import type { Draft } from '@/libs/rules/draft';
 import { withType } from '@/libs/rules/expense-form';
 import { TYPE_LABELS } from '@/libs/rules/model';
@@ -20,14 +20,15 @@ import { CodingFields } from './coding-fields';
 import { EditorNotices } from './editor-notices';
 
 export function EditorScreen(): ReactElement {
-  const draft = useScreenSubject(useDraft());
-  const context = useFormContext();
+  const draft = useRoutedDraft();
+  const context = useEditorContext();
   if (!draft || !context) return <Screen isSheet />;
   return <Editor key={draft.expenseId} draft={draft} context={context} />;
 }
 
-function Editor({ draft, context }: { draft: Draft; context: FormContext }): ReactElement {
+function Editor({ draft, context }: { draft: Draft; context: EditorContext }): ReactElement {
   const editor = useEditor(draft, context);
+  const { ledBack } = useSubject<DraftSubject>();
   const { form, errors, isLocked, change } = editor;
   return (
     <FormSheet
@@ -37,8 +38,9 @@ function Editor({ draft, context }: { draft: Draft; context: FormContext }): Rea
       onCancel={editor.cancel}
       onSave={editor.save}
     >
-      <EditorNotices saved={draft.saved} wasLedBack={editor.wasLedBack} />
+      <EditorNotices saved={draft.saved} wasLedBack={ledBack !== undefined} />
       <ReceiptStrip
+        expenseId={draft.expenseId}
         receipts={draft.receipts}
         isRequired={editor.expenseClass?.requiresReceipt ?? false}
         error={errors.receipts}

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { ButtonField } from '@/components/ui/button-field';
 import type { FieldProps } from '@/components/ui/field';
-import { useListValue } from '@/hooks/use-lists';
-import { useOpenPicker } from '@/hooks/use-picker';
-import { showsCodes, type ListName, type ListValue } from '@/libs/rules/lists';
+import { useNamedPick } from '@/hooks/lists/use-lists';
+import { useOpenPicker } from '@/hooks/lists/use-picker';
+import { type ListName, type ListValue } from '@/libs/rules/lists';
 import type { ClassKind } from '@/libs/rules/model';
+import { nameOf } from '@/libs/rules/picks';
 
 type Props = FieldProps & {
   list: ListName;
@@ -21,15 +22,13 @@ type Props = FieldProps & {
 /** A field that is filled from one of the server's lists. */
 export function ListField({ list, kind, code, onPick, ...props }: Props): ReactElement {
   const { lastKnownLabel, ...field } = props;
-  const openPicker = useOpenPicker();
-  const listed = useListValue(list, code);
-  const isStale = code !== null && listed === null && !field.readOnly;
+  const openPicker = useOpenPicker(onPick);
+  const named = useNamedPick(list, code);
+  const isStale = named?.isStale && !field.readOnly;
 
   function shownValue(): string | null {
     if (code === null) return null;
-    if (listed) return showsCodes(list) ? `${code} · ${listed.label}` : listed.label;
-    const isBeingRead = listed === undefined;
-    return lastKnownLabel ?? (isBeingRead && !showsCodes(list) ? '' : code);
+    return named ? nameOf(named, lastKnownLabel) : (lastKnownLabel ?? '');
   }
 
   return (
@@ -37,7 +36,7 @@ export function ListField({ list, kind, code, onPick, ...props }: Props): ReactE
       {...field}
       value={shownValue()}
       warning={isStale ? 'This value is no longer valid. Pick another.' : undefined}
-      onPress={() => openPicker({ title: field.label, list, kind, pickedCode: code, onPick })}
+      onPress={() => openPicker({ title: field.label, list, kind, picked: code ?? undefined })}
     />
   );
 }

@@ -4,17 +4,19 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { themedStyles } from '@/hooks/use-palette';
+import { useRegion } from '@/hooks/app/use-region';
+import { themedStyles } from '@/hooks/ui/use-palette';
 import type { ListValue } from '@/libs/rules/lists';
+import { formatDecimal, type Region } from '@/libs/rules/region';
 
 type Props = { value: ListValue; showsCode: boolean; isPicked: boolean; onPress: () => void };
 
-function detailOf({ code, expenseClass }: ListValue, showsCode: boolean): string {
+function detailOf({ code, expenseClass }: ListValue, showsCode: boolean, region: Region): string {
   if (!expenseClass) return showsCode ? code : '';
   const { glMask, kind, rate, requiresReceipt } = expenseClass;
   return [
     glMask,
-    kind !== 'monetary' && rate && `Rate ${rate}`,
+    kind !== 'monetary' && rate && `Rate ${formatDecimal(rate, region)}`,
     requiresReceipt && 'Needs a receipt',
   ]
     .filter(Boolean)
@@ -23,7 +25,7 @@ function detailOf({ code, expenseClass }: ListValue, showsCode: boolean): string
 
 export function PickerRow({ value, showsCode, isPicked, onPress }: Props): ReactElement {
   const styles = useStyles();
-  const detail = detailOf(value, showsCode);
+  const detail = detailOf(value, showsCode, useRegion());
   return (
     <Touchable testID="picker-row" onPress={onPress} style={styles.row}>
       <View style={styles.words}>

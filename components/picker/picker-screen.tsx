@@ -8,44 +8,32 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { GUTTER, readableWidth, Screen } from '@/components/ui/screen';
 import { AS_TYPED, TextField } from '@/components/ui/text-field';
 import { TopBar } from '@/components/ui/top-bar';
-import type { PickerRequest } from '@/hooks/screen-state';
-import { useLeave, useScreenSubject } from '@/hooks/use-leave';
-import { useListSearch } from '@/hooks/use-lists';
-import { usePickerRequest } from '@/hooks/use-picker';
+import { useListSearch, useListVersion } from '@/hooks/lists/use-lists';
+import { usePicker } from '@/hooks/lists/use-picker';
+import { useLeave } from '@/hooks/navigation/use-leave';
 import { showsCodes, type ListValue } from '@/libs/rules/lists';
 
 import { PickerRow } from './picker-row';
 import { RefreshStatus } from './refresh-status';
 
-const PAGE_SIZE = 60;
-
 export function PickerScreen(): ReactElement {
-  const request = useScreenSubject(usePickerRequest());
-  return <Screen isSheet>{request && <Picker {...request} />}</Screen>;
-}
-
-function Picker({ title, list, kind, pickedCode, onPick }: PickerRequest): ReactElement {
+  const { title, list, kind, picked, pick } = usePicker();
   const leave = useLeave();
   const { bottom } = useSafeAreaInsets();
   const rows = useRef<FlashListRef<ListValue>>(null);
-  const [search, setSearch] = useState({ typed: '', limit: PAGE_SIZE });
-  const found = useListSearch({ list, kind, ...search });
+  const [typed, setTyped] = useState('');
+  const found = useListSearch({ list, kind, typed });
+  const isCached = useListVersion(list) !== null;
+  const searched = found?.typed.trim();
+  const emptiness = searched && isCached ? `Nothing matches “${searched}”` : 'No values available';
 
-  function type(typed: string): void {
-    setSearch({ typed, limit: PAGE_SIZE });
+  function type(text: string): void {
+    setTyped(text);
     rows.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-  function showMore(): void {
-    const mayBeMore = found && found.values.length >= search.limit;
-    if (mayBeMore) setSearch({ ...search, limit: search.limit * 2 });
-  }
-  function pick(value: ListValue): void {
-    onPick(value);
-    leave();
   }
 
   return (
-    <>
+    <Screen isSheet>
       <TopBar title={title} right={<Button label="Close" onPress={leave} />} />
       <View style={[readableWidth, styles.search]}>
         <TextField
@@ -54,7 +42,7 @@ function Picker({ title, list, kind, pickedCode, onPick }: PickerRequest): React
           placeholder="Code or name"
           enterKeyHint="search"
           clearButtonMode="while-editing"
-          value={search.typed}
+          value={typed}
           onChangeText={type}
         />
         <RefreshStatus list={list} />
@@ -67,12 +55,12 @@ function Picker({ title, list, kind, pickedCode, onPick }: PickerRequest): React
             <PickerRow
               value={item}
               showsCode={showsCodes(list)}
-              isPicked={item.code === pickedCode}
+              isPicked={item.code === picked}
               onPress={() => pick(item)}
             />
           )}
-          ListEmptyComponent={found && <EmptyState icon="search" message="No values available" />}
-          onEndReached={showMore}
+          ListEmptyComponent={found && <EmptyState icon="search" message={emptiness} />}
+          onEndReached={found?.showMore}
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER }}
           keyboardShouldPersistTaps="handled"
           // Not keyboardDismissMode, which in a browser also acts on the scroll that typing causes.
@@ -80,7 +68,7 @@ function Picker({ title, list, kind, pickedCode, onPick }: PickerRequest): React
           maintainVisibleContentPosition={{ disabled: true }}
         />
       </View>
-    </>
+    </Screen>
   );
 }
 

@@ -1,40 +1,47 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useListRefresh, type RefreshState } from '@/hooks/use-list-refresh';
-import { useRefreshedAt } from '@/hooks/use-lists';
+import { useRegion } from '@/hooks/app/use-region';
+import { useListRefresh, type RefreshState } from '@/hooks/lists/use-list-refresh';
+import { useListVersion } from '@/hooks/lists/use-lists';
+import { openSignIn } from '@/hooks/navigation/screens';
 import { formatInstant } from '@/libs/rules/days';
 import { MAX_LIST_VALUES } from '@/libs/rules/limits';
-import type { ListName } from '@/libs/rules/lists';
-import { groupThousands } from '@/libs/rules/text';
+import { MAX_LIST_BYTES, type ListName } from '@/libs/rules/lists';
+import { formatDecimal, type Region } from '@/libs/rules/region';
+import { countOf } from '@/libs/rules/text';
 
-const TROUBLES: Partial<Record<RefreshState, string>> = {
+const troublesIn = (region: Region): Partial<Record<RefreshState, string>> => ({
   offline: 'Offline',
   signInNeeded: 'Session expired',
   unreachable: 'The server did not send this list',
   malformed: 'The server’s list could not be read',
-  tooLong: `The server’s list is over the limit of ${groupThousands(MAX_LIST_VALUES)} values`,
+  wrapped: 'The server wraps this list in an object, and must send it bare. Tell your AP team',
+  paged: 'The server sends this list in pages, and must send it whole. Tell your AP team',
+  tooLong: `The server’s list is over the limit of ${formatDecimal(MAX_LIST_VALUES, region)} values`,
+  tooLarge: `The server’s list is over the limit of ${MAX_LIST_BYTES / 1e6} MB`,
   notStored: 'The new list could not be stored on this device',
-};
+});
 
 export function RefreshStatus({ list }: { list: ListName }): ReactElement {
+  const region = useRegion();
   const state = useListRefresh(list);
-  const refreshedAt = useRefreshedAt(list);
-  const age = refreshedAt ? `Last refreshed ${formatInstant(refreshedAt)}` : 'Not refreshed yet';
-  const words = [TROUBLES[state], age].filter(Boolean).join('. ');
+  const version = useListVersion(list);
+  const never = state === 'refreshing' ? 'Loading this list…' : 'Not refreshed yet';
+  const words = [
+    troublesIn(region)[state],
+    version?.refreshedAt ? `Last refreshed ${formatInstant(version.refreshedAt, region)}` : never,
+    version?.skippedCount &&
+      `Left out: ${countOf(version.skippedCount, 'value')} that could not be read`,
+  ];
   return (
     <>
       <Text variant="detail" colour="quietInk">
-        {refreshedAt === undefined ? ' ' : words}
+        {version === undefined ? ' ' : words.filter(Boolean).join('. ')}
       </Text>
       {state === 'signInNeeded' && (
-        <Button
-          label="Sign in to refresh"
-          look="tinted"
-          onPress={() => router.navigate('/sign-in')}
-        />
+        <Button label="Sign in to refresh" look="tinted" onPress={openSignIn} />
       )}
     </>
   );

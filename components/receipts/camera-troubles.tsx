@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
-import type { CameraPermission } from '@/hooks/use-camera-access';
+import type { CameraPermission } from '@/hooks/receipts/use-camera-access';
 import type { CameraFault } from '@/libs/device/contracts';
 
 const WHY = 'Expenses uses the camera only to photograph your receipts.';

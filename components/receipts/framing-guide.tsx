@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles } from '@/hooks/use-palette';
+import { themedStyles } from '@/hooks/ui/use-palette';
 
 /** Spans 92% of the frame's height: at 1,600 px, small print is only legible when it is that large. */
 export function FramingGuide(): ReactElement {

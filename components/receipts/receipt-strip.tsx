@@ -1,26 +1,28 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Keyboard, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { themedStyles } from '@/hooks/use-palette';
-import { useReceiptImage } from '@/hooks/use-receipt-image';
+import { openCamera, openViewer } from '@/hooks/navigation/screens';
+import { useReceiptErrors } from '@/hooks/receipts/use-receipt-actions';
+import { themedStyles } from '@/hooks/ui/use-palette';
+import { useReceiptImage } from '@/hooks/receipts/use-receipt-image';
 import { MAX_RECEIPTS } from '@/libs/rules/limits';
 import type { Receipt } from '@/libs/rules/model';
 
 import { ReceiptPhoto } from './receipt-photo';
 
-type Props = { receipts: Receipt[]; isRequired: boolean; error?: string };
+type Props = { expenseId: string; receipts: Receipt[]; isRequired: boolean; error?: string };
 
-function open(path: '/camera' | `/receipt?number=${number}`): void {
-  Keyboard.dismiss();
-  router.navigate(path);
-}
+const LOSSES = { missing: 'Missing', damaged: 'Damaged' };
 
-export function ReceiptStrip({ receipts, isRequired, error }: Props): ReactElement {
+export function ReceiptStrip({ expenseId, receipts, isRequired, error }: Props): ReactElement {
+  const changeErrors = useReceiptErrors(expenseId);
+  const warnings = receipts.flatMap(({ id }, index) =>
+    changeErrors.has(id) ? `Receipt ${index + 1}: ${changeErrors.get(id)}` : [],
+  );
   const styles = useStyles();
   const isFull = receipts.length >= MAX_RECEIPTS;
   const isEmpty = receipts.length === 0;
@@ -32,17 +34,28 @@ export function ReceiptStrip({ receipts, isRequired, error }: Props): ReactEleme
       : undefined;
 
   return (
-    <Field label="Receipts" error={error} hint={hint} readOnly={isFull}>
+    <Field
+      label="Receipts"
+      error={error}
+      warning={warnings.join('\n') || undefined}
+      hint={hint}
+      readOnly={isFull}
+    >
       {({ box, states }) => (
         <View style={styles.strip}>
           {receipts.map((receipt, index) => (
-            <Thumbnail key={receipt.id} receipt={receipt} number={index + 1} />
+            <Thumbnail
+              key={receipt.id}
+              receipt={receipt}
+              number={index + 1}
+              onPress={() => openViewer(expenseId, index + 1)}
+            />
           ))}
           <Touchable
             aria-label="Add photo"
             {...states}
             disabled={isFull}
-            onPress={() => open('/camera')}
+            onPress={() => openCamera(expenseId)}
             style={[box as ViewStyle[], styles.add, isEmpty ? styles.wide : styles.beside]}
           >
             <Icon name="camera" colour={colour} size={22} />
@@ -61,17 +74,19 @@ export function ReceiptStrip({ receipts, isRequired, error }: Props): ReactEleme
   );
 }
 
-function Thumbnail({ receipt, number }: { receipt: Receipt; number: number }): ReactElement {
+type ThumbnailProps = { receipt: Receipt; number: number; onPress: () => void };
+
+function Thumbnail({ receipt, number, onPress }: ThumbnailProps): ReactElement {
   const styles = useStyles();
   const image = useReceiptImage(receipt);
   const isSent = receipt.remoteKey !== null;
-  const isMissing = image === 'missing' && !isSent;
-  const state = isMissing ? 'Missing' : isSent ? 'Sent' : undefined;
+  const isMissing = (image === 'missing' || image === 'damaged') && !isSent;
+  const state = isSent ? 'Sent' : isMissing ? LOSSES[image] : undefined;
   return (
     <Touchable
       aria-label={`Receipt ${number}`}
       accessibilityHint={state}
-      onPress={() => open(`/receipt?number=${number}`)}
+      onPress={onPress}
       style={[styles.thumbnail, isMissing && styles.missing]}
     >
       {typeof image === 'object' && <ReceiptPhoto uri={image.uri} fit="cover" />}

@@ -1,5 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,26 +7,32 @@ import { Notice } from '@/components/ui/notice';
 import { DarkScreen, GUTTER, readableWidth } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TopBar } from '@/components/ui/top-bar';
-import { useDraft } from '@/hooks/use-draft';
-import { useLeave, useLeaveWhen } from '@/hooks/use-leave';
-import { useReceiptActions, type ReceiptActions } from '@/hooks/use-receipt-actions';
-import { useReceiptImage } from '@/hooks/use-receipt-image';
+import { useRoutedDraft } from '@/hooks/expense/use-draft';
+import { useLeave, useLeaveWhen } from '@/hooks/navigation/use-leave';
+import { useSubject } from '@/hooks/navigation/use-subject';
+import {
+  useReceiptActions,
+  useReceiptErrors,
+  type ReceiptActions,
+} from '@/hooks/receipts/use-receipt-actions';
+import { useReceiptImage } from '@/hooks/receipts/use-receipt-image';
 import { canRemove, canRotate, type Receipt } from '@/libs/rules/model';
 
 import { ReceiptPhoto } from './receipt-photo';
 import { Zoomable } from './zoomable';
 
 export function ViewerScreen(): ReactElement {
-  const receipts = useDraft()?.receipts ?? [];
-  const actions = useReceiptActions();
+  const subject = useSubject<{ id: string; number: string }>();
+  const draft = useRoutedDraft();
+  const receipts = draft?.receipts ?? [];
+  const actions = useReceiptActions(subject.id);
+  const errors = useReceiptErrors(subject.id);
   const leave = useLeave();
-  const [wanted, setWanted] = useState(Number(useLocalSearchParams().number) || 1);
+  const [wanted, setWanted] = useState(Number(subject.number) || 1);
   const number = Math.min(wanted, receipts.length);
   const receipt = receipts[number - 1];
 
-  // Leaving in mid-rotation would let the expense be saved without it.
-  usePreventRemove(actions.isBusy && receipt !== undefined, () => undefined);
-  useLeaveWhen(receipt === undefined);
+  useLeaveWhen(draft?.receipts.length === 0);
 
   return (
     <DarkScreen>
@@ -40,6 +44,7 @@ export function ViewerScreen(): ReactElement {
         <Viewer
           receipt={receipt}
           actions={actions}
+          error={errors.get(receipt.id)}
           onPrevious={number > 1 ? () => setWanted(number - 1) : undefined}
           onNext={number < receipts.length ? () => setWanted(number + 1) : undefined}
         />
@@ -51,12 +56,14 @@ export function ViewerScreen(): ReactElement {
 type ViewerProps = {
   receipt: Receipt;
   actions: ReceiptActions;
+  error: string | undefined;
   onPrevious?: () => void;
   onNext?: () => void;
 };
 
-function Viewer({ receipt, actions, onPrevious, onNext }: ViewerProps): ReactElement {
+function Viewer({ receipt, actions, error, onPrevious, onNext }: ViewerProps): ReactElement {
   const image = useReceiptImage(receipt);
+  const isLost = image === 'missing' || image === 'damaged';
   const isSent = !canRemove(receipt);
   return (
     <>
@@ -70,15 +77,15 @@ function Viewer({ receipt, actions, onPrevious, onNext }: ViewerProps): ReactEle
             <ReceiptPhoto uri={image.uri} fit="contain" />
           </Zoomable>
         )}
-        {image === 'missing' && (
+        {isLost && (
           <EmptyState
             icon="alert-circle"
-            message={`This photo is missing from this device.${isSent ? '' : ' Delete it and take it again.'}`}
+            message={`This photo is ${image === 'missing' ? 'missing from' : 'damaged on'} this device.${isSent ? '' : ' Delete it and take it again.'}`}
           />
         )}
       </View>
       <View style={[readableWidth, styles.footer]}>
-        <Notice tone="danger" message={actions.error} />
+        <Notice tone="danger" message={error} />
         <Text variant="detail" colour="quietInk" centred>
           {isSent ? 'The server has this receipt.' : 'Pinch or double-tap to check the print'}
         </Text>
@@ -89,7 +96,7 @@ function Viewer({ receipt, actions, onPrevious, onNext }: ViewerProps): ReactEle
             disabled={!onPrevious}
             onPress={() => onPrevious?.()}
           />
-          {canRotate(receipt) && image !== 'missing' && (
+          {canRotate(receipt) && !isLost && (
             <IconButton label="Rotate" icon="rotate-cw" onPress={() => actions.rotate(receipt)} />
           )}
           {!isSent && (

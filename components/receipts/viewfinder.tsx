@@ -8,17 +8,19 @@ import { GUTTER } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TopBar } from '@/components/ui/top-bar';
 import { Touchable } from '@/components/ui/touchable';
-import { themedStyles, usePalette } from '@/hooks/use-palette';
-import { useShutter } from '@/hooks/use-shutter';
+import { themedStyles, usePalette } from '@/hooks/ui/use-palette';
+import { useShutter } from '@/hooks/receipts/use-shutter';
 import { CameraPreview } from '@/libs/device/camera-preview';
 
 import { CameraFailed } from './camera-troubles';
 import { FramingGuide } from './framing-guide';
 
-export function Viewfinder({ title, close }: { title: string; close: ReactElement }): ReactElement {
+type Props = { expenseId: string; title: string; close: ReactElement };
+
+export function Viewfinder({ expenseId, title, close }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const shutter = useShutter();
+  const shutter = useShutter(expenseId);
   const isFocused = useIsFocused();
   const [torch, setTorch] = useState(false);
 

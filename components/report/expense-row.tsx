@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { themedStyles } from '@/hooks/use-palette';
+import { useRegion } from '@/hooks/app/use-region';
+import { themedStyles } from '@/hooks/ui/use-palette';
 import { formatDay } from '@/libs/rules/days';
 import { TYPE_LABELS, type ExpenseSummary } from '@/libs/rules/model';
-import { formatCents } from '@/libs/rules/money';
+import { formatAmount } from '@/libs/rules/money';
 import { countOf } from '@/libs/rules/text';
 
 type Props = {
@@ -26,6 +27,7 @@ export function ExpenseRow({
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
+  const region = useRegion();
   const { type, cardId, note, receiptCount, currency } = expense;
   const paidByCard = type === 'rebilled' && cardId !== null ? ' · card' : '';
   const otherCurrency = baseCurrency && currency !== baseCurrency ? ` ${currency}` : '';
@@ -37,7 +39,7 @@ export function ExpenseRow({
           {expense.className}
         </Text>
         <Text variant="headline" style={styles.amount}>
-          {formatCents(expense.amountCents) + otherCurrency}
+          {formatAmount(expense.amountCents, currency, region) + otherCurrency}
         </Text>
       </View>
       {note.trim() !== '' && (
@@ -47,7 +49,7 @@ export function ExpenseRow({
       )}
       <View style={styles.details}>
         <Text variant="detail" colour="quietInk">
-          {formatDay(expense.date)}
+          {formatDay(expense.date, region)}
         </Text>
         <Text variant="tag" colour="quietInk" style={styles.badge}>
           {TYPE_LABELS[type] + paidByCard}

@@ -5,26 +5,30 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { footer } from '@/components/ui/screen';
 import { UploadHoldups } from '@/components/upload/upload-holdups';
-import { useOnline } from '@/hooks/use-online';
-import { themedStyles } from '@/hooks/use-palette';
-import { useUpload } from '@/hooks/use-upload';
+import { useOnline } from '@/hooks/app/use-online';
+import { themedStyles } from '@/hooks/ui/use-palette';
+import type { Blocker } from '@/libs/rules/upload-gate';
 
-type Props = { failure: string | null; onEdit: (expenseId?: string) => void };
+type Props = {
+  failure: string | null;
+  blocker: Blocker | null;
+  onUpload: () => void;
+  onEdit: (expenseId?: string) => void;
+};
 
-export function ReportActions({ failure, onEdit }: Props): ReactElement {
+export function ReportActions({ failure, blocker, onUpload, onEdit }: Props): ReactElement {
   const styles = useStyles();
-  const upload = useUpload();
   return (
     <View style={footer}>
       <Notice tone="danger" message={failure} />
-      <UploadHoldups onEdit={onEdit} />
+      <UploadHoldups blocker={blocker} onEdit={onEdit} />
       <View style={styles.buttons}>
         <Button
           label="Upload"
           icon="upload-cloud"
           look="tinted"
           disabled={!useOnline()}
-          onPress={() => upload('upload')}
+          onPress={onUpload}
           style={styles.upload}
         />
         <IconButton

@@ -2,20 +2,24 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FoundPhotosNotice } from '@/components/receipts/found-photos-screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Notice } from '@/components/ui/notice';
 import { GUTTER, readableWidth, Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/hooks/use-action';
-import { useOpenDefaults } from '@/hooks/use-defaults';
-import { useEditExpense } from '@/hooks/use-draft';
-import { useFormContext } from '@/hooks/use-lists';
-import { useReport, useStartNewReport } from '@/hooks/use-report';
+import { useAction } from '@/hooks/app/use-action';
+import { useOpenDefaults } from '@/hooks/defaults/use-defaults';
+import { useEditExpense } from '@/hooks/expense/use-draft';
+import { useEditorContext } from '@/hooks/lists/use-lists';
+import { STARTING_NEW_REPORT, useOfferNewReport } from '@/hooks/report/use-new-report';
+import { useReport, type ReportView } from '@/hooks/report/use-report';
+import { useTripDescription } from '@/hooks/report/use-trip-description';
+import { useUpload } from '@/hooks/upload/use-upload';
 
 import { ExpenseRow } from './expense-row';
 import { ReportActions } from './report-actions';
-import { SavedStatus } from './saved-status';
+import { SavedStatus, StalePicks } from './saved-status';
+import { LastUpload, SentSoFar } from './sent-so-far';
 import { TotalCards } from './total-cards';
 import { TripDescription } from './trip-description';
 
@@ -24,15 +28,23 @@ const UNANCHORED = { disabled: true };
 
 export function ReportScreen(): ReactElement {
   const report = useReport();
-  const openDefaults = useOpenDefaults();
-  const startNewReport = useStartNewReport();
-  const { run, error } = useAction();
-  const edit = useEditExpense(run);
   // Read ahead, so that the editor opens filled.
-  useFormContext();
+  useEditorContext();
+  return report ? <Report report={report} /> : <Screen />;
+}
 
-  if (!report) return <Screen />;
-  const { serverDocId } = report;
+function Report({ report }: { report: ReportView }): ReactElement {
+  const { run, error } = useAction();
+  const openDefaults = useOpenDefaults(run);
+  const edit = useEditExpense(run);
+  const { offer } = useOfferNewReport();
+  const { blocker, dropBlocker, ask } = useUpload(run);
+  const { flush, ...description } = useTripDescription(report);
+
+  function describe(text: string): void {
+    dropBlocker();
+    description.change(text);
+  }
 
   const header = (
     <View style={styles.header}>
@@ -40,24 +52,25 @@ export function ReportScreen(): ReactElement {
         <Text role="heading" variant="largeTitle" style={styles.title}>
           Report
         </Text>
-        <Button
-          label="Defaults"
-          icon="sliders"
-          onPress={() => run('Defaults could not be opened.', openDefaults)}
-        />
+        <Button label="Defaults" icon="sliders" onPress={openDefaults} />
       </View>
-      <TripDescription key={report.id} report={report} />
-      {serverDocId !== null && (
-        <Notice
-          tone="info"
-          message={`This report is document ${serverDocId} on the server, so its description can no longer change.`}
-          action={{
-            label: 'Start a new report',
-            onPress: () => run('No new report was started.', () => startNewReport(serverDocId)),
-          }}
-        />
-      )}
-      <TotalCards report={report} />
+      <FoundPhotosNotice />
+      <TripDescription
+        {...description}
+        change={describe}
+        isLocked={report.serverDocId !== null}
+        blocker={blocker}
+      />
+      <SentSoFar
+        report={report}
+        onStartNew={(serverDocId) => run(STARTING_NEW_REPORT, () => offer(serverDocId))}
+      />
+      <TotalCards
+        totalCents={report.totalCents}
+        dueCents={report.dueCents}
+        currency={report.currency}
+      />
+      <LastUpload report={report} />
     </View>
   );
 
@@ -71,7 +84,12 @@ export function ReportScreen(): ReactElement {
               testID="expense-row"
               expense={item}
               baseCurrency={report.currency}
-              status={<SavedStatus expense={item} />}
+              status={
+                <>
+                  <SavedStatus expense={item} />
+                  <StalePicks picks={item.stalePicks} className={item.className} />
+                </>
+              }
               onPress={() => edit(item.id)}
             />
           )}
@@ -83,7 +101,12 @@ export function ReportScreen(): ReactElement {
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={UNANCHORED}
         />
-        <ReportActions failure={error} onEdit={edit} />
+        <ReportActions
+          failure={error}
+          blocker={blocker}
+          onUpload={() => ask(flush)}
+          onEdit={edit}
+        />
       </View>
     </Screen>
   );

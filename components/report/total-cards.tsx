@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { themedStyles } from '@/hooks/use-palette';
-import type { ReportView } from '@/hooks/use-report';
-import { formatCents } from '@/libs/rules/money';
+import { themedStyles } from '@/hooks/ui/use-palette';
+import { useRegion } from '@/hooks/app/use-region';
+import { formatAmount, type Totals } from '@/libs/rules/money';
 
-export function TotalCards({ report }: { report: ReportView }): ReactElement {
+type Props = Totals & { currency: string; testIdPrefix?: string };
+
+export function TotalCards({ testIdPrefix = '', ...report }: Props): ReactElement {
+  const region = useRegion();
   const styles = useStyles();
   const totals = [
     { label: 'Total Expenses', testID: 'total-expenses', cents: report.totalCents, colour: 'ink' },
@@ -20,8 +23,13 @@ export function TotalCards({ report }: { report: ReportView }): ReactElement {
             {label}
           </Text>
           <View style={styles.figure}>
-            <Text testID={testID} variant="figure" colour={colour} maxFontSizeMultiplier={1.6}>
-              {formatCents(cents)}
+            <Text
+              testID={testIdPrefix + testID}
+              variant="figure"
+              colour={colour}
+              maxFontSizeMultiplier={1.6}
+            >
+              {formatAmount(cents, report.currency, region)}
             </Text>
             <Text variant="detail" colour="quietInk">
               {report.currency}

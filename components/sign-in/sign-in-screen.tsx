@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { FoundPhotosNotice } from '@/components/receipts/found-photos-screen';
 import { Button } from '@/components/ui/button';
 import { Columns } from '@/components/ui/columns';
 import { FormScroll } from '@/components/ui/form-scroll';
@@ -8,17 +9,18 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { AS_TYPED, TextField } from '@/components/ui/text-field';
-import { useLeave } from '@/hooks/use-leave';
-import { useAccountId, useRememberedSignIn, type Credentials } from '@/hooks/use-session';
-import { useSignInForm } from '@/hooks/use-sign-in-form';
+import { useLeave } from '@/hooks/navigation/use-leave';
+import { useAccountId } from '@/hooks/app/use-workspace';
+import { useLastSignIn, type LastSignIn } from '@/hooks/session/use-session';
+import { useSignInForm } from '@/hooks/session/use-sign-in-form';
 
 export function SignInScreen(): ReactElement {
-  const remembered = useRememberedSignIn();
+  const remembered = useLastSignIn();
   return <Screen>{remembered && <SignInForm remembered={remembered} />}</Screen>;
 }
 
-function SignInForm({ remembered }: { remembered: Omit<Credentials, 'password'> }): ReactElement {
-  const { typed, errors, failure, isBusy, change, submit } = useSignInForm(remembered);
+function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
+  const { typed, errors, warning, failure, isBusy, change, submit } = useSignInForm(remembered);
   const isSigningInAgain = useAccountId() !== null;
   const leave = useLeave();
   const usernameInput = useRef<TextInput>(null);
@@ -36,6 +38,7 @@ function SignInForm({ remembered }: { remembered: Omit<Credentials, 'password'> 
             : 'Record expenses and receipts on the road, and upload them to your company.'}
         </Text>
       </View>
+      {!isSigningInAgain && <FoundPhotosNotice />}
       <TextField
         label="Server URL"
         {...AS_TYPED}
@@ -72,6 +75,7 @@ function SignInForm({ remembered }: { remembered: Omit<Credentials, 'password'> 
           onSubmitEditing={submit}
         />
       </Columns>
+      <Notice tone="caution" message={warning} />
       <Notice tone="danger" message={failure} />
       <Button label="Sign in" look="filled" busy={isBusy} onPress={submit} />
       {isSigningInAgain && <Button label="Cancel" disabled={isBusy} onPress={leave} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { themedStyles, usePalette, type Colour } from '@/hooks/use-palette';
+import { themedStyles, usePalette, type Colour } from '@/hooks/ui/use-palette';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles } from '@/hooks/use-palette';
+import { themedStyles } from '@/hooks/ui/use-palette';
 
 import { Field } from './field';
 import { Text } from './text';

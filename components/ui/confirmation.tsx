@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Alert } from 'react-native';
 
-import { useOpenQuestion } from '@/hooks/use-confirmation';
+import { useOpenQuestion } from '@/hooks/ui/use-confirmation';
 
 /** Puts the open question in the system's own alert. */
 export function Confirmation(): null {

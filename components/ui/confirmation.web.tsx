@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
-import { useOpenQuestion } from '@/hooks/use-confirmation';
-import { themedStyles } from '@/hooks/use-palette';
+import { useOpenQuestion } from '@/hooks/ui/use-confirmation';
+import { themedStyles } from '@/hooks/ui/use-palette';
 
 import { Button } from './button';
 import { Text } from './text';

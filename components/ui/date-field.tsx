@@ -1,10 +1,12 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
-import { endOfDay } from 'date-fns/endOfDay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { usePalette } from '@/hooks/use-palette';
-import { dayOf, formatDay, localNoonOf } from '@/libs/rules/days';
+import { useRegion } from '@/hooks/app/use-region';
+import { usePalette } from '@/hooks/ui/use-palette';
+import { dayOf, formatDay, instantOn } from '@/libs/rules/days';
 
 import { ButtonField } from './button-field';
 import type { DateFieldProps } from './date-field-props';
@@ -13,18 +15,23 @@ import { Field } from './field';
 /** The system's calendar: iOS brings its own button, and Android's is a dialog. */
 export function DateField({ value, latest, onChange, ...field }: DateFieldProps): ReactElement {
   const [isDialogOpen, setDialogOpen] = useState(false);
+  const region = useRegion();
+  const { timeZone } = region;
+  // Android's picker turns its value into a day in JavaScript, whose zone is the one that the app
+  // started in. Its limit, and all of iOS's picker, go by the device's present zone.
+  const isInStartZone = Platform.OS === 'android';
   const calendar = (
     <DateTimePicker
       testID="calendar"
       mode="date"
       display="compact"
       accentColor={usePalette().tint}
-      value={localNoonOf(value)}
-      maximumDate={endOfDay(localNoonOf(latest))}
+      value={isInStartZone ? parseISO(`${value}T12:00`) : instantOn(value, timeZone)}
+      maximumDate={instantOn(latest, timeZone)}
       onDismiss={() => setDialogOpen(false)}
       onValueChange={(_event, picked) => {
         setDialogOpen(false);
-        onChange(dayOf(picked));
+        onChange(isInStartZone ? lightFormat(picked, 'yyyy-MM-dd') : dayOf(picked, timeZone));
       }}
     />
   );
@@ -40,7 +47,7 @@ export function DateField({ value, latest, onChange, ...field }: DateFieldProps)
     <>
       <ButtonField
         {...field}
-        value={formatDay(value)}
+        value={formatDay(value, region)}
         icon="calendar"
         onPress={() => setDialogOpen(true)}
       />

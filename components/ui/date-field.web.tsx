@@ -2,7 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 // @ts-expect-error react-native-web ships no types.
 import { unstable_createElement as createElement } from 'react-native-web';
 
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 import type { DateFieldProps } from './date-field-props';
 import { Field } from './field';

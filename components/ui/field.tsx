@@ -1,10 +1,11 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { themedStyles } from '@/hooks/use-palette';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { themedStyles } from '@/hooks/ui/use-palette';
 
 import { useErrorTarget } from './form-scroll';
+import { Icon } from './icon';
 import { Text } from './text';
 
 export type FieldProps = {
@@ -22,9 +23,17 @@ export type Control = {
   states: { 'aria-invalid'?: true; 'aria-describedby'?: string; accessibilityHint?: string };
 };
 
-type Props = FieldProps & { children: (control: Control) => ReactNode };
+type Props = FieldProps & { isLocked?: boolean; children: (control: Control) => ReactNode };
 
-export function Field({ label, error, warning, hint, readOnly, children }: Props): ReactElement {
+export function Field({
+  label,
+  error,
+  warning,
+  hint,
+  readOnly,
+  isLocked,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const target = useErrorTarget(error !== undefined);
   useAnnouncement(error && `${label}: ${error}`);
@@ -34,9 +43,12 @@ export function Field({ label, error, warning, hint, readOnly, children }: Props
 
   return (
     <View ref={target} collapsable={false} style={styles.field}>
-      <Text variant="label" colour={error ? 'danger' : 'quietInk'}>
-        {label}
-      </Text>
+      <View style={styles.label}>
+        {isLocked && <Icon name="lock" size={12} />}
+        <Text variant="label" colour={error ? 'danger' : 'quietInk'} style={styles.labelText}>
+          {label}
+        </Text>
+      </View>
       {children({
         box: [styles.box, readOnly && styles.readOnly, tone !== 'quietInk' && styles[tone]],
         states: {
@@ -60,6 +72,8 @@ export function Field({ label, error, warning, hint, readOnly, children }: Props
 
 const useStyles = themedStyles((palette) => ({
   field: { gap: 6 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  labelText: { flexShrink: 1 },
   box: {
     minHeight: 48,
     paddingHorizontal: 14,
@@ -69,7 +83,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.input,
   },
-  readOnly: { backgroundColor: 'transparent', borderWidth: StyleSheet.hairlineWidth },
+  readOnly: { backgroundColor: palette.card, borderColor: palette.hairline, borderStyle: 'dashed' },
   danger: { borderColor: palette.danger, backgroundColor: palette.dangerWash },
   caution: { borderColor: palette.caution, backgroundColor: palette.cautionWash },
 }));

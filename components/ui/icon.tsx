@@ -1,7 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
 
-import { usePalette, type Colour } from '@/hooks/use-palette';
+import { usePalette, type Colour } from '@/hooks/ui/use-palette';
 
 export type IconName = keyof typeof Feather.glyphMap;
 

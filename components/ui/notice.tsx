@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { usePalette } from '@/hooks/use-palette';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';

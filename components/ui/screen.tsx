@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AlwaysDark, usePalette } from '@/hooks/use-palette';
+import { AlwaysDark, usePalette } from '@/hooks/ui/use-palette';
 
 export const GUTTER = 16;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Colour } from '@/hooks/use-palette';
+import type { Colour } from '@/hooks/ui/use-palette';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Switch, View, type ViewStyle } from 'react-native';
 
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 import { Field, type FieldProps } from './field';
 import { Text } from './text';

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 import { Field, type FieldProps } from './field';
 
@@ -10,14 +10,19 @@ type Props = FieldProps & Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput>
 export function TextField({ label, error, warning, hint, ...input }: Props): ReactElement {
   const palette = usePalette();
   return (
-    <Field {...{ label, error, warning, hint }} readOnly={input.readOnly}>
+    <Field {...{ label, error, warning, hint }} readOnly={input.readOnly} isLocked={input.readOnly}>
       {({ box, states }) => (
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.quietInk}
           {...states}
           {...input}
-          style={[box, styles.text, { color: palette.ink }, input.multiline && styles.multiline]}
+          style={[
+            box,
+            styles.text,
+            { color: input.readOnly ? palette.quietInk : palette.ink },
+            input.multiline && styles.multiline,
+          ]}
         />
       )}
     </Field>

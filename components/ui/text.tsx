@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { usePalette, type Colour } from '@/hooks/use-palette';
+import { usePalette, type Colour } from '@/hooks/ui/use-palette';
 
 const variants = StyleSheet.create({
   largeTitle: { fontSize: 34, fontWeight: '700' },

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
-import { useOnline } from '@/hooks/use-online';
-import { useBlocker } from '@/hooks/use-upload';
+import { useOnline } from '@/hooks/app/use-online';
+import type { Blocker } from '@/libs/rules/upload-gate';
+
+type Props = { blocker: Blocker | null; onEdit: (expenseId: string) => void };
 
 /** Says why Upload cannot start. The description and a draft say so in their own places. */
-export function UploadHoldups({ onEdit }: { onEdit: (id: string) => void }): ReactElement | null {
-  const blocker = useBlocker();
+export function UploadHoldups({ blocker, onEdit }: Props): ReactElement | null {
   if (!useOnline()) {
     return <Notice tone="info" icon="wifi-off" message="You’re offline. Uploading has to wait." />;
   }

@@ -1,86 +1,69 @@
 import { FlashList } from '@shopify/flash-list';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ExpenseRow } from '@/components/report/expense-row';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { footer, GUTTER, readableWidth, Screen } from '@/components/ui/screen';
+import { readableWidth, GUTTER, Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
-import { useAction } from '@/hooks/use-action';
-import { useEditExpense } from '@/hooks/use-draft';
-import { useLeave, useScreenSubject } from '@/hooks/use-leave';
-import { useOnline } from '@/hooks/use-online';
-import { useReport } from '@/hooks/use-report';
-import { signInToUpload, useUpload, useUploadRun } from '@/hooks/use-upload';
-import { isUploaded, rowsAsSaved } from '@/libs/rules/upload-progress';
+import { useLeaveWhen } from '@/hooks/navigation/use-leave';
+import { useReport, type ReportView } from '@/hooks/report/use-report';
+import { useUploadControls, useUploadRun, type UploadRun } from '@/hooks/upload/use-upload-screen';
+import { mayBeOnServerAlready } from '@/libs/rules/failure';
+import { isUploaded, type ExpenseProgress } from '@/libs/rules/upload-progress';
 
-import { UploadHoldups } from './upload-holdups';
+import { UploadActions } from './upload-actions';
 import { UploadStatus } from './upload-status';
 import { UploadSummary } from './upload-summary';
 
 export function UploadScreen(): ReactElement {
-  const currentRun = useUploadRun();
-  const run = useScreenSubject(currentRun);
+  const run = useUploadRun();
   const report = useReport();
-  const upload = useUpload();
-  const action = useAction();
-  const edit = useEditExpense(action.run);
-  const leave = useLeave();
-  const isOnline = useOnline();
-  const isRunning = currentRun?.ending === null;
-  usePreventRemove(isRunning, () => undefined);
+  useLeaveWhen(run === null);
+  return run && report ? <Upload run={run} report={report} /> : <Screen />;
+}
 
-  if (!run || !report) return <Screen />;
-  const rows = isRunning ? run.progress.rows : rowsAsSaved(run.progress.rows, report.expenses);
-  const canGoOn = !isRunning && !rows.every(isUploaded);
+function Upload({ run, report }: { run: UploadRun; report: ReportView }): ReactElement {
+  const controls = useUploadControls(run, report);
+  const { result } = controls;
+
+  const renderRow = ({ item }: { item: ExpenseProgress }): ReactElement => (
+    <>
+      <ExpenseRow
+        testID="upload-row"
+        expense={item.expense}
+        baseCurrency={report.currency}
+        status={<UploadStatus row={item} isRunning={!result} />}
+        onPress={!result || isUploaded(item) ? undefined : () => controls.edit(item.expense.id)}
+      />
+      {result && mayBeOnServerAlready(item.expense) && (
+        <Button
+          label="Already on the server"
+          look="tinted"
+          onPress={() => controls.markOnServer(item.expense)}
+          style={styles.rowAction}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen>
-      {/* Stop is far from where Upload was, so that a double tap cannot reach it. */}
-      <TopBar
-        title="Upload"
-        right={isRunning && <Button label="Stop" onPress={() => run.controller.abort()} />}
-      />
+      {/* Stop is far from where Upload now was, so that a double tap cannot reach it. */}
+      <TopBar title="Upload" right={!result && <Button label="Stop" onPress={controls.stop} />} />
       <View style={[readableWidth, styles.fill]}>
         <FlashList
-          data={rows}
-          extraData={isRunning}
-          renderItem={({ item }) => (
-            <ExpenseRow
-              testID="upload-row"
-              expense={item.expense}
-              baseCurrency={report.currency}
-              status={<UploadStatus row={item} isRunning={isRunning} />}
-              onPress={isRunning || isUploaded(item) ? undefined : () => edit(item.expense.id)}
-            />
-          )}
-          ListHeaderComponent={
-            <UploadSummary run={{ ...run, progress: { ...run.progress, rows } }} />
-          }
+          // The failures move to the top when it ends, and the list must start there.
+          key={result ? 'ended' : 'running'}
+          data={result?.rows ?? run.rows}
+          keyExtractor={({ expense }) => expense.id}
+          renderItem={renderRow}
+          ListHeaderComponent={<UploadSummary run={run} report={report} controls={controls} />}
           contentContainerStyle={styles.list}
           maintainVisibleContentPosition={{ disabled: true }}
           tabIndex={0}
         />
-        <View style={footer}>
-          <Notice tone="danger" message={action.error} />
-          {canGoOn && <UploadHoldups onEdit={edit} />}
-          {canGoOn &&
-            (run.ending?.kind === 'signInNeeded' ? (
-              <Button label="Sign in to continue" look="filled" onPress={signInToUpload} />
-            ) : (
-              <Button
-                label="Retry failed"
-                look="filled"
-                disabled={!isOnline}
-                onPress={() => upload('retry')}
-              />
-            ))}
-          {!isRunning && (
-            <Button label="Back to report" look={canGoOn ? 'tinted' : 'filled'} onPress={leave} />
-          )}
-        </View>
+        {result && <UploadActions result={result} ending={run.ending} controls={controls} />}
       </View>
     </Screen>
   );
@@ -89,4 +72,5 @@ export function UploadScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { paddingHorizontal: GUTTER },
+  rowAction: { marginTop: -4, marginBottom: 14 },
 });

@@ -1,69 +1,38 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { TotalCards } from '@/components/report/total-cards';
+import { Icon } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import type { UploadRun } from '@/hooks/screen-state';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { themedStyles, type Colour } from '@/hooks/use-palette';
+import { useRegion } from '@/hooks/app/use-region';
+import type { ReportView } from '@/hooks/report/use-report';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { themedStyles } from '@/hooks/ui/use-palette';
+import type { UploadControls, UploadRun } from '@/hooks/upload/use-upload-screen';
+import type { ExpenseSummary } from '@/libs/rules/model';
+import { sumTotals } from '@/libs/rules/money';
 import { countOf } from '@/libs/rules/text';
 import { isUploaded, shareDone } from '@/libs/rules/upload-progress';
+import { documentsOf, notesOn } from '@/libs/rules/upload-result';
 
-type Summary = { icon: IconName; colour: Colour; title: string; advice: string };
+import { endedHeadline, runningHeadline } from './upload-headline';
 
-const KEPT = 'What was not sent is still on this device.';
+type Props = { run: UploadRun; report: ReportView; controls: UploadControls };
 
-function summarise({ ending, isSignInFutile, progress }: UploadRun): Summary {
-  const trouble = { icon: 'alert-circle', colour: 'danger' } as const;
-  const pause = { icon: 'pause-circle', colour: 'caution' } as const;
-  switch (ending?.kind) {
-    case undefined:
-      return {
-        icon: 'upload-cloud',
-        colour: 'tint',
-        title: 'Uploading',
-        advice: 'Keep the app open.',
-      };
-    case 'complete':
-      return {
-        icon: 'check-circle',
-        colour: 'good',
-        title: 'All sent',
-        advice: 'The server has every expense and receipt. They are now off this device.',
-      };
-    case 'partial':
-      return {
-        ...trouble,
-        title: progress.rows.some(isUploaded) ? 'Partly sent' : 'Not finished',
-        advice: `${KEPT} Tap an expense to look at it, or try again.`,
-      };
-    case 'stopped':
-      return { ...pause, title: 'Interrupted', advice: KEPT };
-    case 'signInNeeded':
-      return {
-        ...pause,
-        title: 'Paused',
-        advice: isSignInFutile
-          ? `The server refuses the upload even after a fresh sign-in. Ask your AP team to check your access. ${KEPT}`
-          : `Your session has expired. ${KEPT}`,
-      };
-    case 'reportFailed':
-      return {
-        ...trouble,
-        title: 'Not sent',
-        advice: `The report could not be created: ${ending.reason}. ${KEPT}`,
-      };
-    case 'deviceFault':
-      return { ...trouble, title: 'Not finished', advice: `${ending.reason} ${KEPT}` };
-  }
-}
-
-export function UploadSummary({ run }: { run: UploadRun }): ReactElement {
+export function UploadSummary({ run, report, controls }: Props): ReactElement {
   const styles = useStyles();
-  const { icon, colour, title, advice } = summarise(run);
+  const region = useRegion();
+  const { result } = controls;
+  const { icon, colour, title, advice } =
+    run.ending && result
+      ? endedHeadline(run.ending, result, controls.isSignInFutile, region)
+      : runningHeadline(run.waitingUntil);
   useAnnouncement(title);
-  const { rows, serverDocId } = run.progress;
-  const percent = Math.floor(100 * shareDone(run.progress));
+  const rows = result?.rows ?? run.rows;
+  const sent = rows.filter(isUploaded).map(({ expense }) => expense);
+  const isDone = result?.leftCount === 0 && sent.length > 0;
+
   return (
     <View style={styles.summary}>
       <Icon name={icon} colour={colour} size={40} />
@@ -71,35 +40,105 @@ export function UploadSummary({ run }: { run: UploadRun }): ReactElement {
         {title}
       </Text>
       <Text colour="quietInk">{advice}</Text>
-      {run.ending === null && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Progress"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
+      {!result && <ProgressBar percent={Math.floor(100 * shareDone(rows))} />}
+      {isDone && (
+        <Delivered
+          sent={sent}
+          currency={report.currency}
+          notes={notesOn(sent, run.reportId, report.deliveries)}
+        />
+      )}
+      {result?.mayNeedSignIn && (
+        <Notice
+          tone="info"
+          message="The server may want you to sign in again."
+          action={{ label: 'Sign in again', onPress: controls.signIn }}
+        />
+      )}
+      {result?.mayNeedNewReport && (
+        <Notice
+          tone="info"
+          message={
+            result.leftCount > 0
+              ? `If document ${report.serverDocId} has been closed, the rest can go into a new one.`
+              : `The next expenses also go into document ${report.serverDocId}, unless you start a new report.`
+          }
+          action={{ label: 'Start a new report', onPress: controls.startNewReport }}
+        />
       )}
       <View style={styles.facts}>
-        <Text variant="tag" colour="quietInk">
-          {`${rows.filter(isUploaded).length} of ${countOf(rows.length, 'expense')} sent`}
-        </Text>
-        {serverDocId !== null && (
-          <Text variant="tag" colour="quietInk" selectable style={styles.document}>
-            {`Document ${serverDocId}`}
+        {rows.length > 0 && (
+          <Text variant="tag" colour="quietInk">
+            {`${sent.length} of ${countOf(rows.length, 'expense')} sent`}
           </Text>
         )}
+        {!isDone && <Documents sent={sent} variant="tag" />}
       </View>
     </View>
   );
 }
 
+function ProgressBar({ percent }: { percent: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Progress"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.done, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+/** Large, since this is the last that the device shows of it. */
+function Delivered(props: {
+  sent: ExpenseSummary[];
+  currency: string;
+  notes: string[];
+}): ReactElement {
+  const { sent, currency, notes } = props;
+  return (
+    <View style={useStyles().delivered}>
+      <Documents sent={sent} variant="figure" />
+      <TotalCards {...sumTotals(sent, currency)} currency={currency} testIdPrefix="sent-" />
+      {notes.map((note) => (
+        <Text key={note} variant="detail" colour="quietInk">
+          {note}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function Documents({
+  sent,
+  variant,
+}: {
+  sent: ExpenseSummary[];
+  variant: 'tag' | 'figure';
+}): ReactElement[] {
+  const styles = useStyles();
+  return documentsOf(sent).map((serverDocId) => (
+    <Text
+      key={serverDocId}
+      variant={variant}
+      colour={variant === 'tag' ? 'quietInk' : 'ink'}
+      selectable
+      style={styles.document}
+    >
+      {`Document ${serverDocId}`}
+    </Text>
+  ));
+}
+
 const useStyles = themedStyles((palette) => ({
   summary: { gap: 8, paddingTop: 8, paddingBottom: 12 },
+  delivered: { gap: 10, marginTop: 12 },
   track: {
     height: 8,
     marginTop: 8,

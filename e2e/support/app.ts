@@ -92,7 +92,12 @@ export class App {
 
   async upload(tripDescription = 'Denver site visit'): Promise<void> {
     await this.field('Trip description').fill(tripDescription);
+    await this.uploadAgain();
+  }
+
+  async uploadAgain(): Promise<void> {
     await this.tap('Upload');
+    await this.answer('Upload now');
   }
 
   async expectTotals(total: string, due: string): Promise<void> {

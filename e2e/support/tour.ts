@@ -34,7 +34,7 @@ export async function tourScreens(
   await app.tap('Add expense');
   await expect(app.text('Defaults saved')).toBeHidden();
   await app.chooseType('Re-billed');
-  await app.field('Amount').fill('1,659');
+  await app.field('Amount').fill('1.659');
   await app.tap('Save');
   await visit('editor-errors');
   await app.picker('Expense class').click();
@@ -82,7 +82,7 @@ export async function tourScreens(
 
   standIn.faults.add({ call: 'expense', skip: 1, effect: 'refuse', reason: 'period is closed' });
   standIn.faults.add({ call: 'receipt', skip: 2, effect: 'timeOut' });
-  await app.tap('Upload');
+  await app.uploadAgain();
   await expect(app.text('1 of 2 receipts done')).toBeVisible();
   await visit('upload-running');
   await app.tap('Stop');
@@ -94,7 +94,7 @@ export async function tourScreens(
   await expect(app.text('fields are locked')).toBeVisible();
   await visit('editor-locked');
   await app.tap('Cancel');
-  await app.tap('Upload');
+  await app.uploadAgain();
   await expect(app.heading('All sent')).toBeVisible();
   await visit('upload-complete');
 }

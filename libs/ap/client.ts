@@ -1,18 +1,20 @@
-import { create, isAxiosError, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import type { ListName } from '@/libs/rules/lists';
 import type { Expense, Receipt } from '@/libs/rules/model';
 import { centsToDecimal } from '@/libs/rules/money';
 
-import { interpretReply, readJson, type Answer, type Reply } from './answers';
+import { interpretReply, readRetryAfter, type Answer, type Reply } from './answers';
 import { createDeadlines, PATIENCE, type Patience } from './deadlines';
+import { createHttp, type Endpoint } from './http';
+import { readJson } from './json';
 import { expenseReply, loginReply, receiptReply, reportReply } from './schemas';
 import type { ExpenseRequest, LoginReply } from './schemas';
+import { showsFailure } from './server-words';
 
 export type ApClient = {
   logIn(username: string, password: string): Promise<Answer<LoginReply>>;
-  /** The list's JSON, unparsed: an unchanged list is never parsed at all. */
-  fetchList(list: ListName): Promise<Answer<string>>;
+  /** A cheap read, to learn whether the server is there. */
+  probe(): Promise<Answer<true>>;
   sendReport(reportId: string, tripDescription: string): Promise<Answer<string>>;
   sendExpense(serverDocId: string, expense: Expense): Promise<Answer<true>>;
   sendReceipt(
@@ -23,15 +25,10 @@ export type ApClient = {
   ): Promise<Answer<string>>;
 };
 
-export type ClientOptions = {
-  serverUrl: string;
-  token?: string;
+export type ClientOptions = Endpoint & {
   /** Ends every call under way, each as an unclear answer. */
   signal?: AbortSignal;
-  /** Awaited when a call gets no reply, before that is reported. */
-  onSilence?: () => Promise<void>;
   patience?: Patience;
-  adapter?: AxiosAdapter;
 };
 
 export const toExpenseRequest = (expense: Expense): ExpenseRequest => ({
@@ -49,27 +46,40 @@ export const toExpenseRequest = (expense: Expense): ExpenseRequest => ({
   glValues: expense.glValues,
 });
 
+/** Phones and browsers follow redirects unasked, and only the reply's address tells. */
+function replyOf({ status, data, headers, request }: AxiosResponse<string>, asked: string): Reply {
+  const header = (name: string): string => String(headers[name] ?? '');
+  const answering: string = request?.responseURL || request?.res?.responseUrl || asked;
+  return {
+    status,
+    text: data,
+    contentType: header('content-type'),
+    waitMs: readRetryAfter(header('retry-after'), header('date')),
+    wasRedirected: new URL(answering).href !== new URL(asked).href,
+  };
+}
+
+function provesExpense({ status, text, wasRedirected }: Reply, expenseId: string): boolean {
+  if (status === 201) return true;
+  if (status === 204) return !wasRedirected;
+  const body = status === 200 ? readJson(text, expenseReply.loose()) : undefined;
+  if (!body || showsFailure(body)) return false;
+  return !wasRedirected || body.id.toLowerCase() === expenseId;
+}
+
 export function createApClient(options: ClientOptions): ApClient {
-  const { serverUrl, token, signal, adapter } = options;
-  const startDeadline = createDeadlines(options.patience ?? PATIENCE);
-  const http = create({
-    baseURL: serverUrl,
-    allowAbsoluteUrls: false,
-    // Phones share one cookie jar between accounts.
-    withCredentials: false,
-    // They also cache on disk by URL alone, which would keep a password or another account's list.
-    headers: { 'Cache-Control': 'no-cache, no-store' },
-    responseType: 'text',
-    validateStatus: null,
-    adapter,
-  });
-  http.interceptors.request.use((request) => {
-    if (token) request.headers.setAuthorization(`Bearer ${token}`);
-    return request;
-  });
+  const { serverUrl, signal, patience = PATIENCE } = options;
+  const http = createHttp(options);
+  const sharedDeadline = createDeadlines(patience);
+  // The receipts under way buy a probe no time: it must tell soon that they are going nowhere.
+  const probeDeadline = createDeadlines({ ...patience, baseMs: patience.baseMs / 2 });
 
   // axios's own timeout means different things on iOS and Android.
-  async function call(request: AxiosRequestConfig, bytes = 0): Promise<Reply | null> {
+  async function call(
+    request: AxiosRequestConfig,
+    bytes = 0,
+    startDeadline = sharedDeadline,
+  ): Promise<Reply | null> {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     const liftDeadline = startDeadline(bytes, abort);
@@ -77,11 +87,10 @@ export function createApClient(options: ClientOptions): ApClient {
     if (signal?.aborted) abort();
     try {
       const response = await http.request<string>({ ...request, signal: controller.signal });
-      return { status: response.status, text: response.data };
+      return replyOf(response, serverUrl + request.url);
     } catch (error) {
-      if (!isAxiosError(error)) throw error;
-      await options.onSilence?.();
-      return null;
+      if (isAxiosError(error)) return null;
+      throw error;
     } finally {
       liftDeadline();
       signal?.removeEventListener('abort', abort);
@@ -101,8 +110,13 @@ export function createApClient(options: ClientOptions): ApClient {
       return interpretReply(reply, ({ text }) => readJson(text, loginReply));
     },
 
-    async fetchList(list) {
-      return interpretReply(await call({ url: `/${list}` }), ({ text }) => text);
+    async probe() {
+      const read = (url: string): Promise<Reply | null> => call({ url }, 0, probeDeadline);
+      const cards = await read('/cards');
+      // One list that the server cannot make must not keep every retry from starting.
+      const isListBroken = cards && (cards.status === 500 || cards.status === 501);
+      const reply = isListBroken ? await read('/expense-classes') : cards;
+      return interpretReply(reply, ({ text }) => (/^\s*</.test(text) ? undefined : true));
     },
 
     async sendReport(reportId, tripDescription) {
@@ -113,11 +127,7 @@ export function createApClient(options: ClientOptions): ApClient {
     async sendExpense(serverDocId, expense) {
       const url = `/expense-reports/${encodeURIComponent(serverDocId)}/expenses`;
       const reply = await call(upload(url, expense.id, toExpenseRequest(expense)));
-      return interpretReply(reply, ({ status, text }) =>
-        status === 201 || (status === 200 && readJson(text, expenseReply)?.id === expense.id)
-          ? true
-          : undefined,
-      );
+      return interpretReply(reply, (stored) => provesExpense(stored, expense.id) || undefined);
     },
 
     async sendReceipt(expenseId, receipt, file, onProgress) {
@@ -126,11 +136,14 @@ export function createApClient(options: ClientOptions): ApClient {
       const reply = await call(
         {
           ...upload(`/expenses/${expenseId}/receipts`, receipt.id, form),
-          onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+          // Android can count the bytes twice.
+          onUploadProgress: ({ progress }) => onProgress(Math.min(1, progress ?? 0)),
         },
         receipt.sizeBytes,
       );
-      return interpretReply(reply, ({ text }) => readJson(text, receiptReply)?.remoteKey);
+      return interpretReply(reply, ({ status, text }) =>
+        status === 201 && text.trim() === '' ? receipt.id : readJson(text, receiptReply)?.remoteKey,
+      );
     },
   };
 }

@@ -19,12 +19,14 @@ export const loginRequest = z.strictObject({ username: z.string(), password: z.s
 export const loginReply = z.object({
   userId: identifier,
   token: z.string().min(1),
-  expiresAt: wording.nullish(),
+  expiresAt: wording.nullish().catch(undefined),
   baseCurrency: z
     .string()
+    .trim()
     .regex(/^[A-Za-z]{3}$/)
     .toUpperCase()
     .nullish()
+    .catch(undefined)
     .describe('ISO 4217. Without it, the employee sets the currency.'),
 });
 
@@ -47,7 +49,7 @@ export const expenseRequest = z.strictObject({
   customerId: z.string().nullable().describe('Set only when re-billed.'),
   glValues: z.record(z.string(), z.string()).describe('Exactly the elements of the class.'),
 });
-export const expenseReply = z.object({ id: z.string() });
+export const expenseReply = z.object({ id: identifier });
 
 export const receiptReply = z.object({ remoteKey: identifier });
 export const refusalReply = z.object({ reason: z.string().trim().min(1) });

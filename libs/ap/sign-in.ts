@@ -1,23 +1,18 @@
-import type { Checked } from '@/libs/rules/refusal';
+import type { Failure } from '@/libs/rules/failure';
 
-import { createApClient } from './client';
-import type { LoginReply } from './schemas';
+const WRONG_ADDRESS = [404, 405, 410, 415];
 
-export async function logInAt(
-  serverUrl: string,
-  username: string,
-  password: string,
-): Promise<Checked<LoginReply>> {
-  const answer = await createApClient({ serverUrl }).logIn(username, password);
-  if (answer.kind === 'accepted') return { value: answer.value };
-
-  const status = answer.kind === 'unauthorised' ? 401 : answer.status;
-  if (status === null) return { error: "Can't reach server" };
-  if (status === 401 || status === 403) {
-    return { error: 'Sign-in was refused. Check your username and password.' };
+/** Why a login came to nothing, in the server's words where it has some. */
+export function explainFailedLogin({ code, status, words }: Failure): string {
+  if (status === undefined) return "Can't reach server";
+  if (code === 'notUnderstood' || WRONG_ADDRESS.includes(status)) {
+    return 'This address does not answer like an AP server. Check the server URL.';
   }
-  if (status >= 500 || (answer.kind === 'unclear' && status >= 400)) {
-    return { error: `The server is unavailable (status ${status}). Try again in a moment.` };
+  if (code === 'unavailable' && !(status === 429 && words)) {
+    return `The server is unavailable (status ${status}). Try again in a moment.`;
   }
-  return { error: 'This address does not answer like an AP server. Check the server URL.' };
+  if (words) return `Sign-in was refused: ${words}`;
+  return status === 423
+    ? 'Sign-in was refused: the account is locked. Ask your help desk.'
+    : 'Sign-in was refused. Check your username and password.';
 }

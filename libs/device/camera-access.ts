@@ -2,6 +2,8 @@ import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { AppState } from 'react-native';
 
+import { loggedAs } from '@/libs/log';
+
 import type { CameraAccess } from './contracts';
 
 export const HOW_TO_ALLOW_CAMERA =
@@ -16,10 +18,15 @@ export async function requestCameraAccess(): Promise<CameraAccess> {
 
 /** Calls back when the user returns from the settings with access granted. */
 export function watchForCameraAccess(onGranted: () => void): () => void {
-  const subscription = AppState.addEventListener('change', async (state) => {
-    if (state === 'active' && (await Camera.getCameraPermissionsAsync()).granted) onGranted();
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    Camera.getCameraPermissionsAsync().then(
+      ({ granted }) => granted && onGranted(),
+      loggedAs('camera.permission'),
+    );
   });
   return () => subscription.remove();
 }
 
-export const openCameraSettings = (): void => void openSettings().catch(() => undefined);
+export const openCameraSettings = (): void =>
+  void openSettings().catch(loggedAs('camera.settings'));

@@ -31,9 +31,9 @@ export function CameraPreview({ torch, onReady, onFault }: CameraPreviewProps): 
       style={StyleSheet.absoluteFill}
       facing="back"
       enableTorch={torch}
-      onCameraReady={() => void announceReady().catch(() => onFault('failed'))}
-      onMountError={({ message }) =>
-        onFault(/no (available )?camera/i.test(message) ? 'missing' : 'failed')
+      onCameraReady={() => void announceReady().catch((error) => onFault('failed', error))}
+      onMountError={(error) =>
+        onFault(/no (available )?camera/i.test(error.message) ? 'missing' : 'failed', error)
       }
     />
   );

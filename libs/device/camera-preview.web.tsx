@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 
+import { loggedAs } from '@/libs/log';
+
 import type { CameraPreviewProps } from './contracts';
 import { pictureOf } from './picture.web';
 
@@ -29,7 +31,8 @@ export function CameraPreview({ torch, onReady, onFault }: CameraPreviewProps): 
         setTrack(started);
         return started;
       },
-      (error: DOMException) => reportFault(error.name === 'NotFoundError' ? 'missing' : 'failed'),
+      (error: DOMException) =>
+        reportFault(error.name === 'NotFoundError' ? 'missing' : 'failed', error),
     );
     return () =>
       void starting.then((started) => {
@@ -42,7 +45,8 @@ export function CameraPreview({ torch, onReady, onFault }: CameraPreviewProps): 
   const hasTorch = Boolean((track?.getCapabilities() as { torch?: boolean } | undefined)?.torch);
   useEffect(() => {
     const advanced = [{ torch } as MediaTrackConstraintSet];
-    if (hasTorch) void track?.applyConstraints({ ...LARGEST_BACK_CAMERA, advanced });
+    if (!hasTorch) return;
+    track?.applyConstraints({ ...LARGEST_BACK_CAMERA, advanced }).catch(loggedAs('camera.torch'));
   }, [track, hasTorch, torch]);
 
   return (

@@ -1,3 +1,4 @@
+import { loggedAs } from '@/libs/log';
 import { Refusal } from '@/libs/rules/refusal';
 
 // Long enough for the page before a reload to let go.
@@ -7,7 +8,10 @@ const LOCK_WAIT_MS = 3_000;
 export async function claimStorage(): Promise<void> {
   if (!isSecureContext) throw new Refusal('In a browser, this app needs HTTPS or localhost.');
   void navigator.storage.persist();
-  if (!__DEV__) void navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
+  if (!__DEV__)
+    void navigator.serviceWorker
+      .register('/service-worker.js')
+      .catch(loggedAs('start.offlineCopy'));
 
   return new Promise((resolve, reject) => {
     const holdForever = (): Promise<never> => new Promise(() => resolve());

@@ -1,5 +1,8 @@
 // What the phone's modules, their browser twins and the tests' fakes all provide.
 
+import type { LogFile } from '@/libs/log';
+import type { Region } from '@/libs/rules/region';
+
 export type SqlValue = string | number | null;
 
 export type SqlConnection = {
@@ -43,7 +46,37 @@ export type CameraPreviewProps = {
   torch: boolean;
   /** May be called more than once. */
   onReady(camera: ReadyCamera): void;
-  onFault(fault: CameraFault): void;
+  onFault(fault: CameraFault, cause?: unknown): void;
 };
 
 export type BackTarget = { canGoBack(): boolean; back(): void };
+
+export type Secrets = {
+  read(key: string): Promise<string | null>;
+  write(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+};
+
+/** Whether the app is on the screen, and whether the device has a connection. */
+export type Presence = {
+  isInFront(): boolean;
+  isOnline(): boolean;
+  /** Calls back when either changes. Returns the function that stops that. */
+  watch(onChange: () => void): () => void;
+};
+
+/** All that the services need of the device that they run on. */
+export type Device = {
+  connectToSqlite(): Promise<SqlConnection>;
+  folder: ReceiptFolder;
+  secrets: Secrets;
+  logFile: LogFile;
+  presence: Presence;
+  /** As it is now: the traveller may have crossed time zones. */
+  readRegion(): Region;
+  newId(): string;
+  digestOf(content: string | Uint8Array): Promise<string>;
+  loadTurnedPicture(uri: string): Promise<Picture>;
+  /** Returns the function that lets the screen sleep again. */
+  keepAwake(): () => void;
+};

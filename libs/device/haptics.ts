@@ -1,12 +1,13 @@
 import * as Haptics from 'expo-haptics';
 
-// Not every device can vibrate.
-const ignore = (): void => undefined;
+import { loggedAs } from '@/libs/log';
+
+const notify = (type: Haptics.NotificationFeedbackType): void =>
+  void Haptics.notificationAsync(type).catch(loggedAs('haptics'));
 
 export const haptics = {
-  shutter: (): void => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium).catch(ignore),
-  success: (): void =>
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(ignore),
-  error: (): void =>
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(ignore),
+  shutter: (): void =>
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium).catch(loggedAs('haptics')),
+  success: (): void => notify(Haptics.NotificationFeedbackType.Success),
+  error: (): void => notify(Haptics.NotificationFeedbackType.Error),
 };

@@ -1,10 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
+import { loggedAs } from '@/libs/log';
+
 const TAG = 'upload';
 
 /** A locked screen would suspend the app. Returns the function that lets the screen sleep again. */
 export function keepAwake(): () => void {
-  const awake = activateKeepAwakeAsync(TAG);
-  awake.catch(() => undefined);
-  return () => void awake.then(() => deactivateKeepAwake(TAG)).catch(() => undefined);
+  const isAwake = activateKeepAwakeAsync(TAG).then(() => true, loggedAs('keepAwake'));
+  return () =>
+    void isAwake.then((is) => (is ? deactivateKeepAwake(TAG) : undefined)).catch(loggedAs('keepAwake'));
 }

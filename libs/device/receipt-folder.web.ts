@@ -22,7 +22,7 @@ export const receiptFolder: ReceiptFolder = {
   sizeOf: (fileName) =>
     fileNamed(fileName).then(
       ({ size }) => size,
-      () => null,
+      (error: DOMException) => (error.name === 'NotFoundError' ? null : Promise.reject(error)),
     ),
   async display(fileName) {
     const uri = URL.createObjectURL(await fileNamed(fileName));

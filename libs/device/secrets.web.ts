@@ -1,8 +1,8 @@
-// A browser has no keychain. Its storage is private to this origin.
+import type { Secrets } from './contracts';
 
-export const readSecret = async (key: string): Promise<string | null> => localStorage.getItem(key);
-
-export const writeSecret = async (key: string, value: string): Promise<void> =>
-  localStorage.setItem(key, value);
-
-export const deleteSecret = async (key: string): Promise<void> => localStorage.removeItem(key);
+/** A browser has no keychain. Its storage is private to this origin. */
+export const secrets: Secrets = {
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, value) => localStorage.setItem(key, value),
+  remove: async (key) => localStorage.removeItem(key),
+};

@@ -1,5 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { loggedAs } from '@/libs/log';
+
 import type { SqlConnection, SqlValue } from './contracts';
 
 export async function connectToSqlite(): Promise<SqlConnection> {
@@ -13,7 +15,7 @@ export async function connectToSqlite(): Promise<SqlConnection> {
         return (await result.getAllAsync()) as SqlValue[][];
       } finally {
         // After a failed statement this fails too, and would hide the real error.
-        await statement.finalizeAsync().catch(() => undefined);
+        await statement.finalizeAsync().catch(loggedAs('database.finalize'));
       }
     },
   };

@@ -1,20 +1,61 @@
-import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Day } from './model';
+import { madeOnce, type Region } from './region';
 
-/** The calendar day that the device's clock shows at this instant. */
-export const dayOf = (instant: Date): Day => format(instant, 'yyyy-MM-dd');
+// A phone's JavaScript keeps the time zone that it started in, so nothing here uses `Date`'s own.
 
-export const today = (): Day => dayOf(new Date());
+const DAY_MS = 86_400_000;
+const DAYS_BEFORE_A_DATE_IS_ODD = 366;
 
-/** Noon, because some zones skip midnight when their clocks change. */
-export const localNoonOf = (day: Day): Date => parseISO(`${day}T12:00`);
+const dayFormatIn = madeOnce(
+  (timeZone) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    }),
+);
+const shownDayFormatOf = madeOnce(
+  (locale) =>
+    new Intl.DateTimeFormat(locale, {
+      timeZone: 'UTC',
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+    }),
+);
+
+const utcNoonOf = (day: Day): number => Date.parse(`${day}T12:00:00Z`);
+
+/** The calendar day that this instant falls on in the zone. */
+export const dayOf = (instant: Date | number, timeZone: string): Day =>
+  dayFormatIn(timeZone)
+    .format(instant)
+    .replace(/^\D*(\d+)\D+(\d+)\D+(\d+)\D*$/, '$3-$1-$2');
+
+export const todayIn = ({ timeZone }: Region): Day => dayOf(Date.now(), timeZone);
+
+/** Some instant of this day in the zone. From twelve hours ahead of UTC, its noon is too late. */
+export function instantOn(day: Day, timeZone: string): Date {
+  const noon = utcNoonOf(day);
+  return new Date(dayOf(noon, timeZone) === day ? noon : noon - DAY_MS / 2);
+}
 
 export const isDay = (text: string): boolean =>
-  /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(localNoonOf(text));
+  /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 
-export const formatDay = (day: Day): string => format(localNoonOf(day), 'MMM d, yyyy');
+/** So long ago that it is more likely a slip than an expense. */
+export const isLongAgo = (day: Day, today: Day): boolean =>
+  utcNoonOf(today) - utcNoonOf(day) > DAYS_BEFORE_A_DATE_IS_ODD * DAY_MS;
 
-export const formatInstant = (instant: number): string => format(instant, 'MMM d, yyyy, h:mm a');
+export const formatDay = (day: Day, { locale }: Region): string =>
+  shownDayFormatOf(locale).format(utcNoonOf(day));
+
+export function formatInstant(instant: number, region: Region): string {
+  const { locale, timeZone } = region;
+  const time = new Intl.DateTimeFormat(locale, { timeZone, hour: 'numeric', minute: '2-digit' });
+  return `${formatDay(dayOf(instant, timeZone), region)}, ${time.format(instant)}`;
+}

@@ -1,7 +1,11 @@
+import { dequal as isSame } from 'dequal/lite';
+
 import { checkExpense, RECEIPT_REQUIRED } from './expense-check';
 import type { CheckContext, FieldErrors } from './expense-check';
-import type { ExpenseForm } from './expense-form';
-import { isLocked, type ExpenseFields, type ExpenseWithReceipts, type Receipt } from './model';
+import { needsCard, needsCustomer, type ExpenseForm } from './expense-form';
+import type { Failure } from './failure';
+import { isLocked, kindOf } from './model';
+import type { ExpenseFields, ExpenseWithReceipts, Receipt } from './model';
 
 export type Draft = {
   expenseId: string;
@@ -12,11 +16,22 @@ export type Draft = {
   saved: ExpenseWithReceipts | null;
 };
 
-const contentOf = (form: ExpenseForm, receipts: Receipt[]): string =>
-  JSON.stringify([{ ...form, dateSetOn: null }, receipts.map(({ id }) => id)]);
+const idsOf = (receipts: Receipt[]): string[] => receipts.map(({ id }) => id);
+
+/** Without what the form only remembers, so that changing the type and back changes nothing. */
+function shownPartOf(form: ExpenseForm): object {
+  const { dateSetOn, setAside, wasRebilled, paidWithCard, ...shown } = form;
+  return {
+    ...shown,
+    amount: kindOf(form.type) === 'monetary' && form.amount,
+    cardId: needsCard(form) && form.cardId,
+    customerId: needsCustomer(form) && form.customerId,
+  };
+}
 
 export const hasChanges = ({ form, openedForm, receipts, saved }: Draft): boolean =>
-  contentOf(form, receipts) !== contentOf(openedForm, saved?.receipts ?? []);
+  !isSame(shownPartOf(form), shownPartOf(openedForm)) ||
+  !isSame(idsOf(receipts), idsOf(saved?.receipts ?? []));
 
 /** `fields` is null when there are errors, and for a locked expense, whose fields stay as they are. */
 export function checkDraft(
@@ -29,4 +44,22 @@ export function checkDraft(
   const lostLastReceipt = receipts.length === 0 && saved.receipts.length > 0;
   const mustReplace = lostLastReceipt && context.expenseClass?.requiresReceipt;
   return { fields: null, errors: mustReplace ? { receipts: RECEIPT_REQUIRED } : {} };
+}
+
+/** A failure stays until what failed is changed: that receipt, or else the expense. */
+export function failureAfterSave(
+  saved: ExpenseWithReceipts,
+  fields: ExpenseFields | null,
+  receipts: Receipt[],
+): Failure | null {
+  const { failure } = saved;
+  if (failure?.receipt !== undefined) {
+    const number = idsOf(receipts).indexOf(saved.receipts[failure.receipt - 1]?.id ?? '') + 1;
+    return number > 0 ? { ...failure, receipt: number } : null;
+  }
+  if (!fields) return failure;
+  const isUnchanged =
+    isSame(saved, { ...saved, ...fields, className: saved.className }) &&
+    isSame(idsOf(receipts), idsOf(saved.receipts));
+  return isUnchanged ? failure : null;
 }

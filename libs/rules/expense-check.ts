@@ -1,14 +1,15 @@
-import { otherCurrencyMessage, parseCurrencyCode, stripCurrencyMark } from './currency';
+import { decimalsOf, otherCurrencyMessage, stripCurrencyMarks, tidyCurrencyCode } from './currency';
 import type { BaseCurrency } from './currency';
-import { isDay } from './days';
+import { isDay, todayIn } from './days';
 import { needsCard, needsCustomer, rateOf, type ExpenseForm } from './expense-form';
 import { elementsInUse, pickGlValues } from './gl-values';
 import { MAX_AMOUNT_CENTS, MAX_DAYS, MAX_DISTANCE, MAX_NOTE_CHARACTERS } from './limits';
-import { kindOf, type Day, type ExpenseClass, type ExpenseFields } from './model';
-import { centsAtRate, formatCents, hundredthsToQuantity } from './money';
+import { kindOf, type ExpenseClass, type ExpenseFields } from './model';
+import { centsAtRate, formatAmount, hundredthsToQuantity } from './money';
 import type { Checked } from './refusal';
-import { characterCount, groupThousands } from './text';
-import { parseHundredths } from './typed-number';
+import { formatDecimal, type Region } from './region';
+import { characterCount } from './text';
+import { isNegative, parseHundredths } from './typed-number';
 
 export type FieldName =
   | 'receipts'
@@ -28,24 +29,27 @@ export type CheckContext = {
   expenseClass: ExpenseClass | undefined;
   baseCurrency: BaseCurrency;
   receiptCount: number;
-  today: Day;
+  region: Region;
 };
 
 export const RECEIPT_REQUIRED = 'This expense class requires a receipt. Add a photo.';
-const AMOUNT_LIMIT = formatCents(MAX_AMOUNT_CENTS);
+const NO_REFUNDS =
+  'It must be greater than 0. A refund cannot be entered: lower the expense that it belongs to, or tell your AP team.';
 
 /** The one judge of an expense, for Save and for Upload. `fields` is null when there are errors. */
 export function checkExpense(
   form: ExpenseForm,
   context: CheckContext,
 ): { fields: ExpenseFields | null; errors: FieldErrors } {
-  const { expenseClass, baseCurrency } = context;
+  const { expenseClass, baseCurrency, region } = context;
   const monetary = kindOf(form.type) === 'monetary';
   const elements = elementsInUse(expenseClass, form.glValues);
   const glValues = pickGlValues(elements, form.glValues);
   const rate = monetary ? null : rateOf(form, expenseClass);
-  const quantity = monetary ? null : checkQuantity(form);
-  const amount = monetary ? checkTypedAmount(form.amount, baseCurrency) : computeAmount(form, rate);
+  const quantity = monetary ? null : checkQuantity(form, region);
+  const amount = monetary
+    ? checkTypedAmount(form.amount, baseCurrency, region)
+    : computeAmount(form, rate, region);
   const errors: FieldErrors = {};
 
   if (expenseClass?.requiresReceipt && context.receiptCount === 0) {
@@ -53,13 +57,13 @@ export function checkExpense(
   }
   if (quantity?.error) errors.quantity = quantity.error;
   if (amount?.error) errors[monetary ? 'amount' : 'quantity'] = amount.error;
-  if (parseCurrencyCode(form.currency).value !== baseCurrency.code) {
+  if (tidyCurrencyCode(form.currency) !== baseCurrency.code) {
     if (monetary) errors.currency = otherCurrencyMessage(baseCurrency);
     else errors.class = `This rate is not in ${baseCurrency.code}. Pick the class again.`;
   }
 
   if (!isDay(form.date)) errors.date = 'Enter the date.';
-  else if (form.date > form.dateSetOn && form.date > context.today) {
+  else if (form.date > form.dateSetOn && form.date > todayIn(region)) {
     errors.date = 'The date cannot be in the future.';
   }
 
@@ -104,34 +108,43 @@ export function checkExpense(
 }
 
 /** Quantity × rate in cents, or null while either is missing. */
-export function computeAmount(form: ExpenseForm, rate: string | null): Checked<number> | null {
-  const quantity = checkQuantity(form).value;
+export function computeAmount(
+  form: ExpenseForm,
+  rate: string | null,
+  region: Region,
+): Checked<number> | null {
+  const quantity = checkQuantity(form, region).value;
   if (quantity === undefined || rate === null) return null;
   const value = centsAtRate(quantity, rate);
-  const sum = `${quantity} × ${rate} is ${formatCents(value)}`;
-  if (value > MAX_AMOUNT_CENTS) {
-    return { error: `${sum}, over the amount limit of ${AMOUNT_LIMIT}.` };
-  }
-  return value > 0 ? { value } : { error: `${sum}. The amount must be greater than 0.` };
+  if (value > 0 && value <= MAX_AMOUNT_CENTS) return { value };
+
+  const shown = (cents: number): string => formatAmount(cents, form.currency, region);
+  const sum = `${formatDecimal(quantity, region)} × ${formatDecimal(rate, region)} is ${shown(value)}`;
+  return value > 0
+    ? { error: `${sum}, over the amount limit of ${shown(MAX_AMOUNT_CENTS)}.` }
+    : { error: `${sum}. The amount must be greater than 0.` };
 }
 
-function checkTypedAmount(typed: string, baseCurrency: BaseCurrency): Checked<number> {
+function checkTypedAmount(typed: string, currency: BaseCurrency, region: Region): Checked<number> {
   if (typed.trim() === '') return { error: 'Enter the amount.' };
-  const bare = stripCurrencyMark(typed, baseCurrency);
+  const bare = stripCurrencyMarks(typed, currency);
   if (bare.error !== undefined) return bare;
-  const cents = parseHundredths(bare.value);
+  if (isNegative(bare.value)) return { error: NO_REFUNDS };
+  const cents = parseHundredths(bare.value, { region, decimals: decimalsOf(currency.code) });
   return cents.value && cents.value > MAX_AMOUNT_CENTS
-    ? { error: `The amount can be at most ${AMOUNT_LIMIT}.` }
+    ? {
+        error: `The amount can be at most ${formatAmount(MAX_AMOUNT_CENTS, currency.code, region)}.`,
+      }
     : cents;
 }
 
-function checkQuantity({ type, quantity }: ExpenseForm): Checked<string> {
+function checkQuantity({ type, quantity }: ExpenseForm, region: Region): Checked<string> {
   const [name, limit] =
     type === 'mileage' ? ['distance', MAX_DISTANCE] : ['number of days', MAX_DAYS];
   if (quantity.trim() === '') return { error: `Enter the ${name}.` };
-  const hundredths = parseHundredths(quantity);
+  const hundredths = parseHundredths(quantity, { region, decimals: 2 });
   if (hundredths.error !== undefined) return hundredths;
   return hundredths.value > limit * 100
-    ? { error: `The ${name} can be at most ${groupThousands(limit)}.` }
+    ? { error: `The ${name} can be at most ${formatDecimal(limit, region)}.` }
     : { value: hundredthsToQuantity(hundredths.value) };
 }

@@ -1,30 +1,57 @@
-import { pickGlValues } from './gl-values';
-import { kindOf } from './model';
-import type { Day, Defaults, ExpenseClass, ExpenseFields, ExpenseType, GlValues } from './model';
-import { centsToDecimal } from './money';
+import * as z from 'zod';
 
-/** An expense as typed: anything may still be empty or wrong. */
-export type ExpenseForm = {
-  type: ExpenseType;
-  date: string;
-  /** The device's day when the date was set, so that a flight west does not make it "future". */
-  dateSetOn: Day;
-  classId: string | null;
-  className: string;
-  amount: string;
-  currency: string;
-  quantity: string;
+import { pickGlValues } from './gl-values';
+import { CLASS_KINDS, EXPENSE_TYPES, kindOf } from './model';
+import type { ClassKind, Day, Defaults, ExpenseClass, ExpenseFields, ExpenseType } from './model';
+import { decimalIn } from './money';
+import { asTyped, type Region } from './region';
+
+const text = z.string().catch('');
+const picked = z.string().nullable().catch(null);
+const flag = z.boolean().catch(false);
+
+export const glValuesSchema = z.record(z.string(), z.string()).catch(() => ({}));
+
+/** The fields that mean something else, or nothing, under another kind of expense. */
+const kindFields = z.object({
+  classId: picked,
+  className: text,
+  quantity: text,
   /** A saved expense's rate. Null while the form follows its class's current rate. */
-  frozenRate: string | null;
-  note: string;
-  paidWithCard: boolean;
-  cardId: string | null;
-  customerId: string | null;
-  glValues: GlValues;
-};
+  frozenRate: picked,
+  currency: text,
+  glValues: glValuesSchema,
+});
+
+/**
+ * An expense as typed: anything may still be empty or wrong. It is stored, so every field has a
+ * default for a draft from before it. A field that its type does not use is kept, but not sent.
+ */
+export const formSchema = kindFields.extend({
+  type: z.enum(EXPENSE_TYPES).catch('regular'),
+  date: text,
+  /** The device's day when the date was set, so that a flight west does not make it "future". */
+  dateSetOn: text,
+  amount: text,
+  note: text,
+  paidWithCard: flag,
+  /** From then on, `paidWithCard` stays as the user left it. */
+  wasRebilled: flag,
+  cardId: picked,
+  customerId: picked,
+  /** What was entered under the kinds that the form has had before. */
+  setAside: z.partialRecord(z.enum(CLASS_KINDS), kindFields).catch(() => ({})),
+});
+
+export type ExpenseForm = z.infer<typeof formSchema>;
 
 /** What fills a field that a change newly calls for. */
-export type Prefill = { defaults: Defaults; classes: ExpenseClass[]; currency: string };
+export type Prefill = {
+  defaults: Defaults;
+  /** Of each kind that has just one. */
+  soleClasses: Partial<Record<ClassKind, ExpenseClass>>;
+  currency: string;
+};
 
 export const needsCard = (form: ExpenseForm): boolean =>
   form.type === 'companyCard' || (form.type === 'rebilled' && form.paidWithCard);
@@ -35,41 +62,22 @@ export const rateOf = (form: ExpenseForm, expenseClass: ExpenseClass | undefined
   form.frozenRate ?? expenseClass?.rate ?? null;
 
 export function newForm(day: Day, prefill: Prefill): ExpenseForm {
-  const form: ExpenseForm = {
-    type: 'regular',
-    date: day,
-    dateSetOn: day,
-    classId: null,
-    className: '',
-    amount: '',
-    currency: prefill.currency,
-    quantity: '',
-    frozenRate: null,
-    note: '',
-    paidWithCard: false,
-    cardId: null,
-    customerId: null,
-    glValues: prefill.defaults.glValues,
-  };
-  return withOnlyClass(form, prefill);
+  const { currency, defaults } = prefill;
+  const form = { date: day, dateSetOn: day, currency, glValues: defaults.glValues };
+  return withSoleClass(formSchema.parse(form), prefill);
 }
 
-export const formOf = (expense: ExpenseFields): ExpenseForm => ({
-  type: expense.type,
-  date: expense.date,
-  dateSetOn: expense.date,
-  classId: expense.classId,
-  className: expense.className,
-  amount: expense.quantity === null ? centsToDecimal(expense.amountCents) : '',
-  currency: expense.currency,
-  quantity: expense.quantity ?? '',
-  frozenRate: expense.rate,
-  note: expense.note,
-  paidWithCard: expense.type === 'rebilled' && expense.cardId !== null,
-  cardId: expense.cardId,
-  customerId: expense.customerId,
-  glValues: expense.glValues,
-});
+export function formOf(expense: ExpenseFields, region: Region): ExpenseForm {
+  const { amountCents, quantity, rate, ...same } = expense;
+  return formSchema.parse({
+    ...same,
+    dateSetOn: expense.date,
+    amount: quantity === null ? asTyped(decimalIn(amountCents, expense.currency), region) : '',
+    quantity: asTyped(quantity ?? '', region),
+    frozenRate: rate,
+    paidWithCard: expense.type === 'rebilled' && expense.cardId !== null,
+  });
+}
 
 export const withClass = (
   form: ExpenseForm,
@@ -86,10 +94,17 @@ export const withClass = (
 
 export function withType(form: ExpenseForm, type: ExpenseType, prefill: Prefill): ExpenseForm {
   if (type === form.type) return form;
-  const retyped = withPayer({ ...form, type, paidWithCard: false }, prefill);
+  const wasRebilled = form.wasRebilled || form.type === 'rebilled';
+  const namesCard = form.cardId !== null && form.type !== 'regular';
+  const paidWithCard = wasRebilled ? form.paidWithCard : type === 'rebilled' && namesCard;
+  const retyped = withPayer({ ...form, type, wasRebilled, paidWithCard }, prefill);
   if (kindOf(type) === kindOf(form.type)) return retyped;
-  const cleared = { classId: null, className: '', amount: '', quantity: '', frozenRate: null };
-  return withOnlyClass({ ...retyped, ...cleared, currency: prefill.currency }, prefill);
+
+  const setAside = { ...form.setAside, [kindOf(form.type)]: kindFields.parse(form) };
+  const earlier = form.setAside[kindOf(type)];
+  if (earlier) return { ...retyped, ...earlier, setAside };
+  const blank = kindFields.parse({ currency: prefill.currency, glValues: form.glValues });
+  return withSoleClass({ ...retyped, ...blank, setAside }, prefill);
 }
 
 export const withPaidWithCard = (
@@ -98,14 +113,23 @@ export const withPaidWithCard = (
   prefill: Prefill,
 ): ExpenseForm => withPayer({ ...form, paidWithCard }, prefill);
 
+/** Relabels every amount and rate that the form holds. Nothing is converted. */
+export const withCurrency = (form: ExpenseForm, currency: string): ExpenseForm => ({
+  ...form,
+  currency,
+  setAside: Object.fromEntries(
+    Object.entries(form.setAside).map(([kind, fields]) => [kind, { ...fields, currency }]),
+  ),
+});
+
 const withPayer = (form: ExpenseForm, { defaults }: Prefill): ExpenseForm => ({
   ...form,
-  cardId: needsCard(form) ? (form.cardId ?? defaults.cardId) : null,
-  customerId: needsCustomer(form) ? (form.customerId ?? defaults.customerId) : null,
+  cardId: form.cardId ?? (needsCard(form) ? defaults.cardId : null),
+  customerId: form.customerId ?? (needsCustomer(form) ? defaults.customerId : null),
 });
 
 /** Spares a trip to a picker that would hold one row. */
-function withOnlyClass(form: ExpenseForm, prefill: Prefill): ExpenseForm {
-  const [only, another] = prefill.classes.filter(({ kind }) => kind === kindOf(form.type));
-  return only && !another ? withClass(form, only, prefill) : form;
+function withSoleClass(form: ExpenseForm, prefill: Prefill): ExpenseForm {
+  const sole = prefill.soleClasses[kindOf(form.type)];
+  return sole ? withClass(form, sole, prefill) : form;
 }

@@ -15,10 +15,6 @@ export const elementsInUse = (
   glValues: GlValues,
 ): string[] => expenseClass?.variableElements ?? Object.keys(glValues);
 
-export const allElements = (classes: ExpenseClass[]): string[] => [
-  ...new Set(classes.flatMap((expenseClass) => expenseClass.variableElements)),
-];
-
 /** `6100-{ENT}-{CC}` as `6100-01-400`. An unfilled element stays in its braces. */
 export const glAccountOf = (mask: string, glValues: GlValues): string =>
   mask.replace(/\{([^{}]+)\}/g, (placeholder, element: string) => glValues[element] ?? placeholder);

@@ -26,8 +26,6 @@ export const elementList = (element: string): ListName => `lookups/${encodeURICo
 /** An element's code is what accountants know it by; the other lists' ids mean nothing to users. */
 export const showsCodes = (list: ListName): boolean => list.startsWith('lookups/');
 
-export const STALE_VALUE_REASON = 'value no longer valid';
-
 const PLACEHOLDER = /\{([^{}]+)\}/g;
 
 export const elementsOfMask = (glMask: string): string[] =>

@@ -1,6 +1,7 @@
+import type { Failure } from './failure';
+
 export const EXPENSE_TYPES = ['regular', 'companyCard', 'rebilled', 'mileage', 'perDiem'] as const;
 export const CLASS_KINDS = ['monetary', 'mileage', 'perDiem'] as const;
-export const REPORT_STATUSES = ['draft', 'uploading', 'partiallyUploaded'] as const;
 export const UPLOAD_STATUSES = ['pending', 'uploaded', 'failed'] as const;
 export const SERVER_COPIES = ['none', 'maybe', 'stored'] as const;
 
@@ -26,11 +27,16 @@ export type ExpenseClass = {
 
 export type Defaults = { cardId: string | null; customerId: string | null; glValues: GlValues };
 
-export type Report = {
-  id: string;
-  tripDescription: string;
-  status: (typeof REPORT_STATUSES)[number];
+export type Report = { id: string; tripDescription: string; serverDocId: string | null };
+
+/** All that is kept of wiped expenses: how many went into which document, and when. */
+export type Delivery = {
+  reportId: string;
+  /** Null when the server's answers did not show which one. */
   serverDocId: string | null;
+  day: Day | null;
+  /** Null for a document that was begun before they were counted. */
+  count: number | null;
 };
 
 export type ExpenseFields = {
@@ -51,8 +57,10 @@ export type ExpenseFields = {
 export type Expense = ExpenseFields & {
   id: string;
   uploadStatus: (typeof UPLOAD_STATUSES)[number];
-  uploadError: string | null;
+  failure: Failure | null;
   serverCopy: ServerCopy;
+  /** The one document that can hold its server copy. Null when it could be one of several. */
+  serverDocId: string | null;
 };
 
 export type Receipt = {
@@ -61,6 +69,9 @@ export type Receipt = {
   width: number;
   height: number;
   sizeBytes: number;
+  /** Of the file's bytes. Null for a photo that 1.0.0 took. */
+  digest: string | null;
+  /** It was sent, and not clearly refused. */
   sendTried: boolean;
   remoteKey: string | null;
 };
@@ -68,10 +79,7 @@ export type Receipt = {
 export type ExpenseWithReceipts = Expense & { receipts: Receipt[] };
 
 /** What a row of the report shows. */
-export type ExpenseSummary = Omit<
-  Expense,
-  'classId' | 'quantity' | 'rate' | 'customerId' | 'glValues'
-> & { receiptCount: number };
+export type ExpenseSummary = Expense & { receiptCount: number };
 
 export const TYPE_LABELS: Record<ExpenseType, string> = {
   regular: 'Regular',

@@ -1,14 +1,21 @@
 import { Big } from 'big.js';
 
+import { decimalsOf } from './currency';
 import type { ExpenseFields } from './model';
-import { groupThousands } from './text';
+import { formatDecimal, type Region } from './region';
 
-/** `165984` as `1659.84`: the form that the server and the Amount field take. */
+/** `165984` as `1659.84`: the form that the server takes. */
 export const centsToDecimal = (cents: number): string => new Big(cents).div(100).toFixed(2);
 
-/** `165984` as `1,659.84`. */
-export const formatCents = (cents: number): string =>
-  centsToDecimal(cents).replace(/^\d+/, groupThousands);
+/** Without `.00` in a currency that has no decimals. A rate can still give one some. */
+export function decimalIn(cents: number, currency: string): string {
+  const decimal = centsToDecimal(cents);
+  return decimalsOf(currency) === 0 ? decimal.replace(/\.00$/, '') : decimal;
+}
+
+/** `165984` as `1,659.84`, or as the region writes it. */
+export const formatAmount = (cents: number, currency: string, region: Region): string =>
+  formatDecimal(decimalIn(cents, currency), region);
 
 export const hundredthsToQuantity = (hundredths: number): string =>
   new Big(hundredths).div(100).toFixed();

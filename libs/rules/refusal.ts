@@ -1,20 +1,22 @@
+import { innermost } from '@/libs/log';
+
 /** An error whose message is written for the user. */
 export class Refusal extends Error {}
 
 export type Checked<Value> = { value: Value; error?: never } | { value?: never; error: string };
 
-const DISK_FULL = /disk is full|no space|not enough space|isn.t enough space|ENOSPC|quota/i;
-
-function isDiskFull(error: unknown): boolean {
-  const cause = (error as Error | undefined)?.cause;
-  // Drizzle's wrapper quotes the user's text, so only the innermost error is read.
-  return cause ? isDiskFull(cause) : DISK_FULL.test(String(error));
-}
+const ADVICE: [cause: RegExp, advice: string][] = [
+  [
+    /disk is full|no space|not enough space|isn.t enough space|ENOSPC|quota/i,
+    'This device’s storage is full. Free some space and try again.',
+  ],
+  [/malformed|not a database/i, 'The app’s data on this device is damaged. Ask your help desk.'],
+];
+const OWN_FAULT = 'Something went wrong in the app. Try again, and restart it if that fails.';
 
 /** Words for a failed action. `failure` says what did not happen: "The photo was not saved." */
 export function explainFailure(error: unknown, failure: string): string {
   if (error instanceof Refusal) return error.message;
-  return isDiskFull(error)
-    ? `${failure} This device’s storage is full. Free some space and try again.`
-    : `${failure} Try again. If it keeps failing, restart the app and check the free storage.`;
+  const cause = String(innermost(error));
+  return `${failure} ${ADVICE.find(([pattern]) => pattern.test(cause))?.[1] ?? OWN_FAULT}`;
 }

@@ -4,9 +4,6 @@ export const characterCount = (text: string): number => [...text].length;
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-export const groupThousands = (whole: number | string): string =>
-  String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
-
 // Letters whose stroke or ligature Unicode does not split off as an accent.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',

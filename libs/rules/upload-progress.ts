@@ -1,33 +1,38 @@
-import type { ExpenseSummary, ExpenseWithReceipts } from './model';
+import type { Failure } from './failure';
+import type { Expense, ExpenseSummary, ExpenseWithReceipts } from './model';
 
 export type Ending =
-  | { kind: 'complete' | 'partial' | 'stopped' | 'signInNeeded' }
-  | { kind: 'reportFailed' | 'deviceFault'; reason: string };
+  | { kind: 'complete' | 'partial' | 'stopped' }
+  | { kind: 'signInNeeded'; wasTokenAccepted: boolean }
+  | { kind: 'serverBusy'; until: number }
+  | { kind: 'reportFailed' | 'serverGone'; failure: Failure }
+  | { kind: 'deviceFault'; message: string };
 
-type ExpenseEvent = { expenseId: string } & (
-  | { kind: 'expenseSending' | 'expenseStored' | 'expenseUploaded' }
-  | { kind: 'expenseFailed'; reason: string }
-  | { kind: 'receiptSending'; receiptId: string; fraction: number }
-  | { kind: 'receiptStored'; receiptId: string }
-);
+export type ExpenseMark = Partial<
+  Pick<Expense, 'serverCopy' | 'serverDocId' | 'uploadStatus' | 'failure'>
+>;
 
 export type UploadEvent =
-  | { kind: 'began'; serverDocId: string | null; expenses: ExpenseWithReceipts[] }
-  | { kind: 'document'; serverDocId: string }
-  | ExpenseEvent;
+  | { kind: 'began'; reportId: string; tripDescription: string; expenses: ExpenseWithReceipts[] }
+  /** The server has asked for a pause. Null when it is over. */
+  | { kind: 'waiting'; until: number | null }
+  | { kind: 'expense'; expenseId: string; mark: ExpenseMark }
+  /** Only an acknowledged receipt has a share of 1. */
+  | { kind: 'receipt'; expenseId: string; receiptId: string; share: number };
 
 export type ExpenseProgress = {
-  /** With its `uploadStatus`, `uploadError` and `serverCopy` as they are now. */
+  /** With its marks as they are now. */
   expense: ExpenseSummary;
   isSending: boolean;
-  /** By receipt id, the share that has been sent. Only an acknowledged receipt reaches 1. */
   receiptShares: Record<string, number>;
 };
 
-export type UploadProgress = { serverDocId: string | null; rows: ExpenseProgress[] };
-
-export const NO_PROGRESS: UploadProgress = { serverDocId: null, rows: [] };
-const UNACKNOWLEDGED_SHARE = 0.95;
+export type UploadProgress = {
+  reportId: string | null;
+  tripDescription: string;
+  waitingUntil: number | null;
+  rows: ExpenseProgress[];
+};
 
 export const isUploaded = (row: ExpenseProgress): boolean =>
   row.expense.uploadStatus === 'uploaded';
@@ -36,7 +41,7 @@ export const receiptsSent = (row: ExpenseProgress): number =>
   Object.values(row.receiptShares).filter((share) => share === 1).length;
 
 /** From 0 to 1. Each expense and each receipt is one step. */
-export function shareDone({ rows }: UploadProgress): number {
+export function shareDone(rows: ExpenseProgress[]): number {
   let steps = 0;
   let done = 0;
   for (const { expense, receiptShares } of rows) {
@@ -49,68 +54,49 @@ export function shareDone({ rows }: UploadProgress): number {
   return steps === 0 ? 0 : done / steps;
 }
 
-/** Rows uploaded by an earlier try stay, so that a retry shows the whole report. */
-export function advance(progress: UploadProgress, event: UploadEvent): UploadProgress {
-  if (event.kind === 'document') return { ...progress, serverDocId: event.serverDocId };
-  if (event.kind === 'began') {
-    const { serverDocId, expenses } = event;
-    const planned = new Set(expenses.map(({ id }) => id));
-    const earlier = progress.rows.filter(
-      (row) =>
-        isUploaded(row) && !planned.has(row.expense.id) && progress.serverDocId === serverDocId,
-    );
-    return { serverDocId, rows: [...earlier, ...expenses.map(waitingRow)] };
-  }
-  const rows = progress.rows.map((row) =>
-    row.expense.id === event.expenseId ? advanceRow(row, event) : row,
-  );
-  return { ...progress, rows };
-}
-
 const waitingRow = ({ receipts, ...expense }: ExpenseWithReceipts): ExpenseProgress => ({
-  expense: {
-    ...expense,
-    receiptCount: receipts.length,
-    uploadStatus: 'pending',
-    uploadError: null,
-  },
+  expense: { ...expense, receiptCount: receipts.length, uploadStatus: 'pending', failure: null },
   isSending: false,
   receiptShares: Object.fromEntries(receipts.map(({ id, remoteKey }) => [id, remoteKey ? 1 : 0])),
 });
 
-function advanceRow(row: ExpenseProgress, event: ExpenseEvent): ExpenseProgress {
-  const withExpense = (changes: Partial<ExpenseSummary>): ExpenseProgress => ({
-    ...row,
-    expense: { ...row.expense, ...changes },
-  });
-  // Byte counts are throttled, so one can arrive after the acknowledgement.
-  const withShare = (id: string, share: number): ExpenseProgress => ({
-    ...row,
-    isSending: true,
-    receiptShares: { ...row.receiptShares, [id]: Math.max(share, row.receiptShares[id] ?? 0) },
-  });
+/** An event costs the same however many expenses there are. Only a snapshot copies them all. */
+export class ProgressTracker {
+  private readonly rows = new Map<string, ExpenseProgress>();
+  private whole: Omit<UploadProgress, 'rows'> = {
+    reportId: null,
+    tripDescription: '',
+    waitingUntil: null,
+  };
 
-  switch (event.kind) {
-    case 'expenseSending':
-      return { ...row, isSending: true };
-    case 'expenseStored':
-      return withExpense({ serverCopy: 'stored' });
-    case 'expenseUploaded':
-      return withExpense({ uploadStatus: 'uploaded' });
-    case 'expenseFailed':
-      return withExpense({ uploadStatus: 'failed', uploadError: event.reason });
-    case 'receiptSending':
-      return withShare(event.receiptId, event.fraction * UNACKNOWLEDGED_SHARE);
-    case 'receiptStored':
-      return withShare(event.receiptId, 1);
+  snapshot(): UploadProgress {
+    return { ...this.whole, rows: [...this.rows.values()] };
   }
-}
 
-/** After an upload, what is left can be edited or deleted. No row moves under the user's finger. */
-export function rowsAsSaved(rows: ExpenseProgress[], saved: ExpenseSummary[]): ExpenseProgress[] {
-  const savedById = new Map(saved.map((expense) => [expense.id, expense]));
-  return rows.flatMap((row) => {
-    const expense = isUploaded(row) ? row.expense : savedById.get(row.expense.id);
-    return expense ? [{ ...row, expense }] : [];
-  });
+  advance(event: UploadEvent): void {
+    if (event.kind === 'began') return this.begin(event);
+    if (event.kind === 'waiting') {
+      this.whole.waitingUntil = event.until;
+      return;
+    }
+    const row = this.rows.get(event.expenseId);
+    if (!row) return;
+    const next = { ...row, isSending: true };
+    if (event.kind === 'expense') next.expense = { ...row.expense, ...event.mark };
+    else {
+      // Byte counts are throttled, so one can arrive after the acknowledgement.
+      const share = Math.max(event.share, row.receiptShares[event.receiptId] ?? 0);
+      next.receiptShares = { ...row.receiptShares, [event.receiptId]: share };
+    }
+    this.rows.set(event.expenseId, next);
+  }
+
+  /** Rows uploaded by an earlier try stay, so that a retry shows the whole report. */
+  private begin({ reportId, tripDescription, expenses }: UploadEvent & { kind: 'began' }): void {
+    for (const [id, row] of this.rows) {
+      if (!isUploaded(row) || reportId !== this.whole.reportId) this.rows.delete(id);
+    }
+    for (const expense of expenses) this.rows.set(expense.id, waitingRow(expense));
+    this.whole = { reportId, tripDescription, waitingUntil: null };
+  }
 }

@@ -1,197 +1,225 @@
 import { Semaphore } from 'async-mutex';
 
-import type { UploadPlan } from '@/db/uploads';
-import type { Answer } from '@/libs/ap/answers';
+import { isSurelyNotStored, settlesEarlierTries, type Answer } from '@/libs/ap/answers';
 import type { ApClient } from '@/libs/ap/client';
+import type { Presence } from '@/libs/device/contracts';
+import { logEvent, logFault } from '@/libs/log';
+import { codeOf, isTurnedAway, type Failure } from '@/libs/rules/failure';
 import { RECEIPTS_AT_ONCE } from '@/libs/rules/limits';
 import type { ExpenseWithReceipts, Receipt } from '@/libs/rules/model';
 import { explainFailure } from '@/libs/rules/refusal';
-import type { Blocker } from '@/libs/rules/upload-gate';
-import type { Ending, UploadEvent } from '@/libs/rules/upload-progress';
+import type { Ending, ExpenseMark, UploadEvent } from '@/libs/rules/upload-progress';
 
+import { Dispatcher, type Verdict } from './dispatcher';
+import type { UploadPlan } from './gate';
 import type { UploadStorage } from './storage';
 
-const SERVER_UNAVAILABLE = 'server unavailable';
+const UNACKNOWLEDGED_SHARE = 0.95;
 
-type UploadParts = {
+export type UploadParts = {
   storage: UploadStorage;
   client: ApClient;
-  /** Stops the upload. The client is given the same signal, to end the calls under way. */
-  signal: AbortSignal;
+  presence: Presence;
+  /** Stops the upload. The client is given its signal, to end the calls under way. */
+  controller: AbortController;
   onEvent: (event: UploadEvent) => void;
 };
 
 /**
- * draft → uploading → wiped, or partiallyUploaded. What the server may hold is written before each
- * request leaves, and nothing is wiped before its answer is, so the app can be killed at any line.
+ * Sends a plan. What the server may hold is written before each request leaves, and nothing is
+ * wiped before its answer is, so the app can be killed at any line.
  */
-export async function runUpload(parts: UploadParts): Promise<Blocker | Ending> {
-  const plan = await parts.storage.begin();
-  return 'cause' in plan ? plan : new Upload(parts, plan).run();
-}
-
-class Upload {
-  private readonly receiptSlots = new Semaphore(RECEIPTS_AT_ONCE);
-  /** Once set, no new call starts. Calls under way still have their answers recorded. */
-  private halt: Ending | null = null;
+export class UploadMachine {
+  private readonly dispatcher: Dispatcher;
+  private readonly receiptLanes = new Semaphore(RECEIPTS_AT_ONCE);
+  private serverDocId: string | null;
   private uploadedCount = 0;
 
   constructor(
     private readonly parts: UploadParts,
     private readonly plan: UploadPlan,
-  ) {}
-
-  async run(): Promise<Ending> {
-    const { storage, signal, onEvent } = this.parts;
-    onEvent({ kind: 'began', serverDocId: this.plan.serverDocId, expenses: this.plan.expenses });
-    await this.haltOnFault(this.sendAll());
-    await this.haltOnFault(storage.end());
-
-    if (this.halt) return this.halt;
-    if (this.uploadedCount === this.plan.expenses.length) return { kind: 'complete' };
-    return { kind: signal.aborted ? 'stopped' : 'partial' };
+  ) {
+    this.serverDocId = plan.serverDocId;
+    this.dispatcher = new Dispatcher({
+      ...parts,
+      probe: () => parts.client.probe(),
+      onWait: (until) => parts.onEvent({ kind: 'waiting', until }),
+    });
   }
 
-  private get mayGoOn(): boolean {
-    return this.halt === null && !this.parts.signal.aborted;
+  async run(): Promise<Ending> {
+    const { dispatcher, plan, parts } = this;
+    parts.onEvent({ kind: 'began', ...plan });
+    if (plan.isRetry) dispatcher.doubtServer();
+    await this.haltOnFault(this.sendAll());
+    dispatcher.close();
+
+    if (this.uploadedCount === plan.expenses.length) return { kind: 'complete' };
+    return dispatcher.halt ?? { kind: parts.controller.signal.aborted ? 'stopped' : 'partial' };
   }
 
   private async sendAll(): Promise<void> {
-    const haveFiles = await Promise.all(this.plan.expenses.map((each) => this.checkFiles(each)));
-    const expenses = this.plan.expenses.filter((_each, index) => haveFiles[index]);
-    const needsDocument = expenses.some(({ serverCopy }) => serverCopy !== 'stored');
-    const serverDocId = this.plan.serverDocId ?? (needsDocument ? await this.sendReport() : null);
-
-    const completing: Promise<void>[] = [];
+    const { expenses } = this.plan;
+    const completing: Promise<unknown>[] = [];
+    const check = (index: number): Promise<boolean | undefined> =>
+      this.haltOnFault(this.checkFiles(expenses[index]));
+    // The next expense's files are read while this one travels.
+    let checking = check(0);
     try {
-      for (const expense of expenses) {
-        if (!this.mayGoOn) break;
-        const isStored =
-          expense.serverCopy === 'stored' ||
-          (serverDocId !== null && (await this.sendExpense(serverDocId, expense)));
-        if (isStored) completing.push(this.haltOnFault(this.complete(expense)));
+      for (const [index, expense] of expenses.entries()) {
+        const hasFiles = await checking;
+        if (!this.dispatcher.mayGoOn) break;
+        checking = check(index + 1);
+        if (hasFiles && (expense.serverCopy === 'stored' || (await this.sendExpense(expense)))) {
+          completing.push(this.haltOnFault(this.complete(expense)));
+        }
       }
     } finally {
-      await Promise.all(completing);
+      await Promise.all([checking, ...completing]);
     }
   }
 
-  private async sendReport(): Promise<string | null> {
-    const { client, storage, onEvent } = this.parts;
-    const answer = await client.sendReport(this.plan.reportId, this.plan.tripDescription);
-    if (answer.kind === 'accepted') {
-      await storage.markDocument(answer.value);
-      onEvent({ kind: 'document', serverDocId: answer.value });
-      return answer.value;
+  /** Before the expense is sent, so that a bad photo does not also leave it locked. */
+  private async checkFiles(expense: ExpenseWithReceipts | undefined): Promise<boolean> {
+    if (!expense) return false;
+    for (const [index, receipt] of expense.receipts.entries()) {
+      const state =
+        receipt.remoteKey === null ? await this.parts.storage.inspect(receipt) : 'intact';
+      if (state === 'intact') continue;
+      const code = state === 'missing' ? 'photoMissing' : 'photoDamaged';
+      await this.fail(expense, { code, receipt: index + 1 });
+      return false;
     }
-    const reason = this.reasonToFail(answer);
-    if (reason) this.halt = { kind: 'reportFailed', reason };
-    return null;
+    return true;
   }
 
-  /** Before the expense is sent, so that a missing photo does not also leave it locked. */
-  private async checkFiles(expense: ExpenseWithReceipts): Promise<boolean> {
-    const found = await Promise.all(
-      expense.receipts.map(
-        (receipt) => receipt.remoteKey !== null || this.parts.storage.isIntact(receipt),
-      ),
-    );
-    const missing = found.indexOf(false);
-    if (missing >= 0) {
-      await this.fail(expense, `receipt ${missing + 1} is missing from this device: retake it`);
+  /** Made when the first expense needs it, so that none is left empty without need. */
+  private async requireDocument(): Promise<string | null> {
+    if (this.serverDocId !== null) return this.serverDocId;
+    const { client, storage } = this.parts;
+    const { reportId, tripDescription } = this.plan;
+    const verdict = await this.dispatcher.send(() => client.sendReport(reportId, tripDescription));
+    if (verdict?.kind === 'accepted') {
+      await storage.markDocument(verdict.value);
+      this.serverDocId = verdict.value;
+    } else if (verdict) {
+      this.dispatcher.haltWith({ kind: 'reportFailed', failure: verdict.failure });
     }
-    return missing < 0;
+    return this.serverDocId;
   }
 
-  private async sendExpense(serverDocId: string, expense: ExpenseWithReceipts): Promise<boolean> {
-    const { client, storage, onEvent } = this.parts;
-    const expenseId = expense.id;
-    await storage.markExpense(expenseId, { serverCopy: 'maybe' });
-    onEvent({ kind: 'expenseSending', expenseId });
+  private async sendExpense(expense: ExpenseWithReceipts): Promise<boolean> {
+    const wasInDoubt = expense.serverCopy === 'maybe' || expense.failure?.mayBeRepeat === true;
+    const sendTo = (serverDocId: string | null): Promise<Verdict<true> | null> | null =>
+      serverDocId === null
+        ? null
+        : this.dispatcher.send(() => this.tryExpense(expense, serverDocId));
 
-    const answer = await client.sendExpense(serverDocId, expense);
-    if (answer.kind === 'accepted') return true;
-    if (answer.kind !== 'unclear') {
-      // Only a 422 shows that an earlier, unclear try was not stored either.
-      const settles = answer.kind === 'refused' && answer.status === 422;
-      await storage.markExpense(expenseId, { serverCopy: settles ? 'none' : expense.serverCopy });
+    // An earlier report's document may have it, and only that one's answer can tell.
+    const earlier = expense.serverCopy === 'maybe' ? expense.serverDocId : null;
+    const asksEarlier = earlier !== null && earlier !== this.serverDocId;
+    let verdict = asksEarlier ? await sendTo(earlier) : null;
+    if (!asksEarlier || (verdict?.kind !== 'accepted' && isTurnedAway(verdict?.failure ?? null))) {
+      verdict = await sendTo(await this.requireDocument());
     }
-    const reason = this.reasonToFail(answer);
-    if (reason) await this.fail(expense, reason);
-    return false;
+
+    if (verdict && verdict.kind !== 'accepted') {
+      const { failure } = verdict;
+      const mayBeRepeat = failure.code === 'conflict' || (failure.code === 'refused' && wasInDoubt);
+      await this.fail(expense, { ...failure, mayBeRepeat });
+    }
+    return verdict?.kind === 'accepted';
   }
 
-  /** For an expense that the server has. Runs beside the next expense's call. */
-  private async complete(expense: ExpenseWithReceipts): Promise<void> {
-    if (expense.serverCopy !== 'stored') {
-      await this.parts.storage.markExpense(expense.id, { serverCopy: 'stored' });
-      this.parts.onEvent({ kind: 'expenseStored', expenseId: expense.id });
-    }
-    const unsent = expense.receipts.filter(({ remoteKey }) => remoteKey === null);
-    const reasons: string[] = [];
-    let acknowledged = 0;
-
-    const send = async (receipt: Receipt): Promise<void> => {
-      if (!this.mayGoOn) return;
-      const answer = await this.sendReceipt(expense.id, receipt);
-      if (answer.kind === 'accepted') {
-        acknowledged += 1;
-        return;
-      }
-      const reason = this.reasonToFail(answer);
-      if (reason) reasons.push(reason);
-    };
-    await Promise.all(
-      unsent.map((receipt) =>
-        this.receiptSlots.runExclusive(() => this.haltOnFault(send(receipt))),
-      ),
-    );
-
-    if (acknowledged === unsent.length) {
-      await this.parts.storage.markExpense(expense.id, { uploadStatus: 'uploaded' });
-      this.uploadedCount += 1;
-      this.parts.onEvent({ kind: 'expenseUploaded', expenseId: expense.id });
-    } else if (reasons[0]) {
-      await this.fail(expense, reasons[0]);
-    }
-  }
-
-  private async sendReceipt(expenseId: string, receipt: Receipt): Promise<Answer<string>> {
-    const { client, storage, onEvent } = this.parts;
-    const receiptId = receipt.id;
-    const file = await storage.formPart(receipt);
-    await storage.markReceipt(receiptId, { sendTried: true });
-
-    const answer = await client.sendReceipt(expenseId, receipt, file, (fraction) =>
-      onEvent({ kind: 'receiptSending', expenseId, receiptId, fraction }),
-    );
-    if (answer.kind === 'accepted') {
-      await storage.markReceipt(receiptId, { remoteKey: answer.value });
-      onEvent({ kind: 'receiptStored', expenseId, receiptId });
+  private async tryExpense(expense: ExpenseWithReceipts, target: string): Promise<Answer<true>> {
+    const { serverCopy, serverDocId, uploadStatus, failure } = expense;
+    const isOnlyTarget = serverCopy === 'none' || serverDocId === target;
+    await this.mark(expense, {
+      ...{ serverCopy: 'maybe', serverDocId: isOnlyTarget ? target : null },
+      ...{ uploadStatus: 'pending', failure: null },
+    });
+    const answer = await this.parts.client.sendExpense(target, expense);
+    if (isSurelyNotStored(answer)) {
+      const copy = settlesEarlierTries(answer) ? 'none' : serverCopy;
+      const restored = { serverCopy: copy, serverDocId, uploadStatus, failure };
+      await this.mark(expense, restored, { serverCopy: copy, serverDocId });
     }
     return answer;
   }
 
-  /** Null when the answer fails nothing: a 401 pauses the upload, and a stop leaves things pending. */
-  private reasonToFail(answer: Exclude<Answer<unknown>, { kind: 'accepted' }>): string | null {
-    if (answer.kind === 'refused') return answer.reason;
-    if (answer.kind === 'unclear') return this.parts.signal.aborted ? null : SERVER_UNAVAILABLE;
-    this.halt ??= { kind: 'signInNeeded' };
-    return null;
+  /** For an expense that the server has. Runs beside the next expense's call. */
+  private async complete(expense: ExpenseWithReceipts): Promise<void> {
+    if (expense.serverCopy !== 'stored') await this.mark(expense, { serverCopy: 'stored' });
+    if (!(await this.receiptLanes.runExclusive(() => this.sendReceipts(expense)))) return;
+    await this.parts.storage.wipe(expense.id);
+    this.uploadedCount += 1;
+    this.parts.onEvent({
+      kind: 'expense',
+      expenseId: expense.id,
+      mark: { uploadStatus: 'uploaded' },
+    });
   }
 
-  private async fail({ id }: ExpenseWithReceipts, reason: string): Promise<void> {
-    await this.parts.storage.markExpense(id, { uploadStatus: 'failed', uploadError: reason });
-    this.parts.onEvent({ kind: 'expenseFailed', expenseId: id, reason });
+  /** In page order, so a page that fails holds back the later ones. */
+  private async sendReceipts(expense: ExpenseWithReceipts): Promise<boolean> {
+    for (const [index, receipt] of expense.receipts.entries()) {
+      if (receipt.remoteKey !== null) continue;
+      const verdict = await this.dispatcher.send(() => this.tryReceipt(expense, receipt));
+      if (verdict?.kind === 'accepted') continue;
+      if (verdict) await this.fail(expense, { ...verdict.failure, receipt: index + 1 });
+      return false;
+    }
+    return true;
+  }
+
+  private async tryReceipt(
+    expense: ExpenseWithReceipts,
+    receipt: Receipt,
+  ): Promise<Answer<string>> {
+    const { client, storage, onEvent } = this.parts;
+    const show = (share: number): void =>
+      onEvent({ kind: 'receipt', expenseId: expense.id, receiptId: receipt.id, share });
+    const file = await storage.formPart(receipt);
+    await Promise.all([
+      storage.markReceipt(receipt.id, { sendTried: true }),
+      expense.failure && this.mark(expense, { uploadStatus: 'pending', failure: null }),
+    ]);
+
+    const answer = await client.sendReceipt(expense.id, receipt, file, (fraction) =>
+      show(fraction * UNACKNOWLEDGED_SHARE),
+    );
+    if (answer.kind === 'accepted') {
+      await storage.markReceipt(receipt.id, { remoteKey: answer.value });
+      show(1);
+    } else {
+      receipt.sendTried =
+        !settlesEarlierTries(answer) && (receipt.sendTried || !isSurelyNotStored(answer));
+      if (!receipt.sendTried) await storage.markReceipt(receipt.id, { sendTried: false });
+    }
+    return answer;
+  }
+
+  private async fail(expense: ExpenseWithReceipts, failure: Failure): Promise<void> {
+    logEvent(failure.receipt ? 'upload.receipt' : 'upload.expense', codeOf(failure));
+    await this.mark(expense, { uploadStatus: 'failed', failure });
+  }
+
+  /** `shown` leaves out an earlier upload's failure, which is not this one's news. */
+  private async mark(expense: ExpenseWithReceipts, mark: ExpenseMark, shown = mark): Promise<void> {
+    await this.parts.storage.markExpense(expense.id, mark);
+    Object.assign(expense, mark);
+    this.parts.onEvent({ kind: 'expense', expenseId: expense.id, mark: shown });
   }
 
   /** A step that cannot be saved ends the upload, since going on could lose track of the server. */
-  private async haltOnFault(step: Promise<void>): Promise<void> {
+  private async haltOnFault<Result>(step: Promise<Result>): Promise<Result | undefined> {
     try {
-      await step;
+      return await step;
     } catch (error) {
-      const reason = explainFailure(error, 'The upload could not save its progress.');
-      this.halt = { kind: 'deviceFault', reason };
+      logFault('upload.device', error);
+      const message = explainFailure(error, 'The upload could not save its progress.');
+      this.dispatcher.haltWith({ kind: 'deviceFault', message });
+      return undefined;
     }
   }
 }

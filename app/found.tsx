@@ -1,0 +1,1 @@
+export { FoundPhotosScreen as default } from '@/components/receipts/found-photos-screen';

@@ -1,0 +1,52 @@
+import Feather from '@expo/vector-icons/Feather';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { Confirmation } from '@/components/ui/confirmation';
+import { Toasts } from '@/components/ui/toasts';
+import { useOwnQueryClient } from '@/hooks/app/query-client';
+import { useStartup } from '@/hooks/app/use-startup';
+import { RunningContext } from '@/hooks/app/use-workspace';
+
+import { Breakdown } from './breakdown';
+import { Navigator } from './navigator';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function Shell(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StatusBar style="auto" />
+        <QueryClientProvider client={useOwnQueryClient()}>
+          <Started />
+        </QueryClientProvider>
+        <Confirmation />
+        <Toasts />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Started(): ReactElement | null {
+  const { running, failure } = useStartup();
+  useFonts(Feather.font);
+  const isSettled = running !== null || failure !== null;
+  useEffect(() => {
+    if (isSettled) SplashScreen.hide();
+  }, [isSettled]);
+
+  if (failure) return <Breakdown message={failure} />;
+  return (
+    running && (
+      <RunningContext value={running}>
+        <Navigator />
+      </RunningContext>
+    )
+  );
+}

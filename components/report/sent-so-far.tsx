@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { StatusLine } from '@/components/ui/status-line';
+import { useRegion } from '@/hooks/app/use-region';
+import type { ReportView } from '@/hooks/report/use-report';
+import { formatDay } from '@/libs/rules/days';
+import type { Delivery } from '@/libs/rules/model';
+import { countOf } from '@/libs/rules/text';
+
+const placeOf = ({ serverDocId }: Delivery): string =>
+  serverDocId === null ? 'on the server' : `in document ${serverDocId}`;
+
+/** Why rows of this report have gone, so that no one enters them again. */
+export function SentSoFar(props: {
+  report: ReportView;
+  onStartNew: (serverDocId: string) => void;
+}): ReactElement {
+  const { id, serverDocId, deliveries } = props.report;
+  const counted = deliveries.flatMap(({ count, ...delivery }) =>
+    delivery.reportId === id && count
+      ? `${countOf(count, 'expense')} ${count === 1 ? 'is' : 'are'} already ${placeOf({ ...delivery, count })}.`
+      : [],
+  );
+  const sentences = [
+    ...counted,
+    counted.length > 0 && 'What was sent has left this device: do not enter it again.',
+    serverDocId !== null &&
+      `This report is document ${serverDocId}, so its description can no longer change.`,
+  ];
+  return (
+    <Notice
+      tone="info"
+      message={sentences.filter(Boolean).join(' ')}
+      action={
+        serverDocId === null
+          ? undefined
+          : { label: 'Start a new report', onPress: () => props.onStartNew(serverDocId) }
+      }
+    />
+  );
+}
+
+export function LastUpload({ report }: { report: ReportView }): ReactElement | null {
+  const region = useRegion();
+  const earlier = report.deliveries.filter(({ reportId }) => reportId !== report.id);
+  const day = earlier
+    .flatMap((delivery) => delivery.day ?? [])
+    .sort()
+    .at(-1);
+  if (day === undefined) return null;
+  const parts = earlier.map(
+    (each) => `${each.count ? countOf(each.count, 'expense') : 'expenses'} ${placeOf(each)}`,
+  );
+  return (
+    <StatusLine
+      icon="check"
+      colour="quietInk"
+      status="Last upload"
+      reason={`${formatDay(day, region)}, ${parts.join(', ')}`}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useId } from 'react';
+
+import { haptics } from '@/libs/device/haptics';
+import { explainFailure } from '@/libs/rules/refusal';
+
+import type { Step } from './query-client';
+
+export type ActionRunner = {
+  /** A tap while an action runs is ignored. */
+  run: (step: Step, action: () => Promise<unknown>) => void;
+  isBusy: boolean;
+  error: string | null;
+};
+
+/** A screen's actions as one mutation: one runs at a time, and the last failure is kept in words. */
+export function useAction(): ActionRunner {
+  const queries = useQueryClient();
+  const mutationKey = [useId()];
+  const { mutate, isPending, error, variables } = useMutation({
+    mutationKey,
+    mutationFn: ({ action }: Step & { action: () => Promise<unknown> }) => action(),
+    onError: haptics.error,
+  });
+  return {
+    run(step, action) {
+      // `isPending` would let a second tap in before the next render.
+      if (queries.isMutating({ mutationKey }) === 0) mutate({ ...step, action });
+    },
+    isBusy: isPending,
+    error: error && explainFailure(error, variables.failure),
+  };
+}

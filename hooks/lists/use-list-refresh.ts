@@ -1,0 +1,73 @@
+import {
+  useQueries,
+  useQuery,
+  type QueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+
+import { keys } from '@/hooks/app/query-keys';
+import { useReread } from '@/hooks/app/use-view';
+import { useWorkspace } from '@/hooks/app/use-workspace';
+import { elementList, type ListName, type RefreshOutcome } from '@/libs/rules/lists';
+import { refreshBetweenUploads, viewVersion } from '@/services/lists/lists';
+
+import { useElements } from './use-lists';
+
+export type RefreshState = RefreshOutcome | 'refreshing' | 'offline' | 'notStored';
+
+/** `isCostly` when asking again means downloading the whole list again. */
+type Refreshed = { outcome: RefreshOutcome; isCostly: boolean };
+
+const COSTLY_LIST_STAYS_FRESH_MS = 15 * 60_000;
+const LONGEST_RETRY_MS = 5 * 60_000;
+
+/** One query a list. It runs at the start, on reconnecting and on each return to the app. */
+function useRefreshQuery(): (list: ListName, isUrgent: boolean) => UseQueryOptions<Refreshed> {
+  const workspace = useWorkspace();
+  const reread = useReread();
+  return (list, isUrgent) => ({
+    queryKey: keys.refresh(workspace.token, list, isUrgent),
+    async queryFn(context) {
+      // Without the signal, a picker's refresh runs to its end after the picker has closed.
+      const signal = isUrgent ? undefined : context.signal;
+      const outcome = await refreshBetweenUploads(workspace, list, { signal, isUrgent });
+      if (outcome === 'changed') {
+        await reread((id) => keys.list(id, list), keys.formContext, keys.report);
+      } else if (outcome === 'unchanged') await reread((id) => keys.version(id, list));
+      const isThere = outcome === 'changed' || outcome === 'unchanged';
+      const isOversized = outcome === 'tooLarge' || outcome === 'tooLong';
+      return {
+        outcome,
+        isCostly: isOversized || (isThere && !(await viewVersion(workspace, list))?.etag),
+      };
+    },
+    networkMode: 'online',
+    staleTime: ({ state }) => (state.data?.isCostly ? COSTLY_LIST_STAYS_FRESH_MS : 0),
+    refetchOnReconnect: 'always',
+    refetchOnMount: 'always',
+    refetchInterval({ state }) {
+      const mayPass = ['unreachable', 'malformed'].includes(state.data?.outcome ?? '');
+      const tries = state.dataUpdateCount + state.errorUpdateCount;
+      return (mayPass || state.status === 'error') && Math.min(LONGEST_RETRY_MS, 1000 * 2 ** tries);
+    },
+  });
+}
+
+export function useListsKeptFresh(): void {
+  const queryOf = useRefreshQuery();
+  const elements = useElements() ?? [];
+  const lists: ListName[] = ['expense-classes', 'cards', ...elements.map(elementList), 'customers'];
+  useQueries({
+    queries: lists.map((list) => ({ ...queryOf(list, false), notifyOnChangeProps: [] })),
+  });
+}
+
+export const refreshEveryList = (queries: QueryClient): void =>
+  void queries.invalidateQueries({ queryKey: keys.refreshes }, { cancelRefetch: false });
+
+/** Refreshes the list, ahead of the others, when its picker opens. */
+export function useListRefresh(list: ListName): RefreshState {
+  const { data, fetchStatus, isError } = useQuery(useRefreshQuery()(list, true));
+  if (fetchStatus !== 'idle') return fetchStatus === 'paused' ? 'offline' : 'refreshing';
+  return isError ? 'notStored' : (data?.outcome ?? 'refreshing');
+}

@@ -1,0 +1,23 @@
+import type { Device } from './contracts';
+import { digestOf, newId } from './crypto';
+import { keepAwake } from './keep-awake';
+import { logFile } from './log-file';
+import { loadTurnedPicture } from './picture';
+import { presence } from './presence';
+import { receiptFolder } from './receipt-folder';
+import { readRegion } from './region';
+import { secrets } from './secrets';
+import { connectToSqlite } from './sqlite';
+
+export const thisDevice: Device = {
+  connectToSqlite,
+  folder: receiptFolder,
+  secrets,
+  logFile,
+  presence,
+  readRegion,
+  newId,
+  digestOf,
+  loadTurnedPicture,
+  keepAwake,
+};

@@ -1,0 +1,32 @@
+/** How the device writes numbers and dates, and where it is now. */
+export type Region = {
+  locale: string;
+  decimalMark: '.' | ',';
+  groupMark: string;
+  timeZone: string;
+  currency: string;
+};
+
+/** Intl's formats are slow to make, above all on a phone. */
+export function madeOnce<Format>(make: (key: string) => Format): (key: string) => Format {
+  const made = new Map<string, Format>();
+  return (key) => {
+    if (!made.has(key)) made.set(key, make(key));
+    return made.get(key) as Format;
+  };
+}
+
+const numberFormatOf = madeOnce((locale) => new Intl.NumberFormat(locale));
+
+/** `1659.84` as `1659,84`, for a field. Without groups, it reads the same in every region. */
+export const asTyped = (decimal: string, { decimalMark }: Region): string =>
+  decimal.replace('.', decimalMark);
+
+/** `1659.84` as `1.659,84`. The marks are the device's, which a user can set apart from the locale. */
+export function formatDecimal(decimal: string | number, region: Region): string {
+  const [whole, decimals] = String(decimal).split('.');
+  const grouped = numberFormatOf(region.locale)
+    .format(Number(whole))
+    .replace(/\D/g, region.groupMark);
+  return decimals === undefined ? grouped : grouped + region.decimalMark + decimals;
+}

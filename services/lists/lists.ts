@@ -1,0 +1,60 @@
+import { findCurrentVersion, listClasses, listElements, searchList } from '@/db/lists';
+import type { ListPage, ListSearch, ListVersion } from '@/db/lists';
+import { namePicks, rememberPicks } from '@/db/picks';
+import { expectRow } from '@/db/database';
+import type { ListName, RefreshOutcome } from '@/libs/rules/lists';
+import type { ExpenseClass } from '@/libs/rules/model';
+import type { ListPick, NamedPick } from '@/libs/rules/picks';
+
+import type { Workspace } from '../workspace';
+
+export type { ListCursor, ListSearch, ListVersion } from '@/db/lists';
+
+/** Uploads go first: a refresh waits for one, and starts over if one begins. */
+export async function refreshBetweenUploads(
+  workspace: Workspace,
+  list: ListName,
+  { signal, isUrgent }: { signal?: AbortSignal; isUrgent?: boolean } = {},
+): Promise<RefreshOutcome> {
+  const { uploads } = workspace;
+  for (;;) {
+    await uploads.whenIdle();
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    const stopWatching = uploads.watch(() => uploads.isRunning && abort());
+    signal?.addEventListener('abort', abort);
+    if (signal?.aborted) abort();
+    try {
+      return await workspace.refreshList(workspace, list, { signal: controller.signal, isUrgent });
+    } catch (error) {
+      if (signal?.aborted || !controller.signal.aborted) throw error;
+    } finally {
+      stopWatching();
+      signal?.removeEventListener('abort', abort);
+    }
+  }
+}
+
+export const viewVersion = async (
+  { database, accountId }: Workspace,
+  list: ListName,
+): Promise<ListVersion | null> =>
+  (await database.read((tx) => findCurrentVersion(tx, accountId, list))) ?? null;
+
+export const viewClasses = ({ database, accountId }: Workspace): Promise<ExpenseClass[]> =>
+  database.read((tx) => listClasses(tx, accountId));
+
+export const viewElements = ({ database, accountId }: Workspace): Promise<string[]> =>
+  database.read((tx) => listElements(tx, accountId));
+
+export const search = ({ database, accountId }: Workspace, wanted: ListSearch): Promise<ListPage> =>
+  database.read((tx) => searchList(tx, accountId, wanted));
+
+export const viewPick = async (
+  { database, accountId }: Workspace,
+  pick: ListPick,
+): Promise<NamedPick> =>
+  expectRow((await database.read((tx) => namePicks(tx, accountId, [pick])))[0]);
+
+export const rememberPick = ({ database, accountId }: Workspace, pick: ListPick): Promise<void> =>
+  database.write((tx) => rememberPicks(tx, accountId, [pick]));
