@@ -1,6 +1,7 @@
 import { readAccount } from '@/db/accounts';
 import { listDeliveries } from '@/db/deliveries';
 import { listExpenseSummaries, updateExpense } from '@/db/expenses';
+import { countMissingLists } from '@/db/lists';
 import { namePicks } from '@/db/picks';
 import { readReport, renewReport, updateReport } from '@/db/reports';
 import { isLocked, type Delivery, type ExpenseSummary, type Report } from '@/libs/rules/model';
@@ -13,7 +14,7 @@ import { editReport, type Workspace } from './workspace';
 export type ReportRow = ExpenseSummary & { stalePicks: NamedPick[] };
 
 export type ReportView = Report &
-  Totals & { currency: string; expenses: ReportRow[]; deliveries: Delivery[] };
+  Totals & { currency: string; expenses: ReportRow[]; deliveries: Delivery[]; missingListCount: number };
 
 export const viewReport = ({ database, accountId }: Workspace): Promise<ReportView> =>
   database.read(async (tx) => {
@@ -34,6 +35,7 @@ export const viewReport = ({ database, accountId }: Workspace): Promise<ReportVi
       ...{ id, tripDescription, serverDocId, currency },
       ...sumTotals(summaries, currency),
       expenses: summaries.map((expense) => ({ ...expense, stalePicks: stalePicksOf(expense) })),
+      missingListCount: await countMissingLists(tx, accountId),
       deliveries: await listDeliveries(tx, accountId),
     };
   });

@@ -17,6 +17,7 @@ import { useTripDescription } from '@/hooks/report/use-trip-description';
 import { useUpload } from '@/hooks/upload/use-upload';
 
 import { ExpenseRow } from './expense-row';
+import { ListsStatus } from './lists-status';
 import { ReportActions } from './report-actions';
 import { SavedStatus, StalePicks } from './saved-status';
 import { LastUpload, SentSoFar } from './sent-so-far';
@@ -71,6 +72,7 @@ function Report({ report }: { report: ReportView }): ReactElement {
         currency={report.currency}
       />
       <LastUpload report={report} />
+<ListsStatus count={report.missingListCount} />
     </View>
   );
 

@@ -43,6 +43,7 @@ export class App {
     await this.page.goto(this.serverUrl);
     await this.submitSignIn();
     await this.expectReport();
+    await expect(this.text('Loading lists')).toBeHidden();
   }
 
   expectReport = (): Promise<void> => expect(this.heading('Report')).toBeVisible();

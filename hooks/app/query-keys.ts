@@ -13,9 +13,9 @@ export const keys = {
   session: ['session'],
   reach: ['reach'],
   refreshes: ['refresh'],
-  /** A refresh that set off with an old token says nothing about a new one. */
-  refresh: (token: string, name: ListName, isUrgent: boolean) =>
-    ['refresh', token, name, isUrgent] as const,
+  /** A refresh that set off with an old token, or before its picker opened, is not good enough. */
+  refresh: (token: string, name: ListName, picker?: string) =>
+    ['refresh', token, name, picker] as const,
 
   account,
   report: (accountId: number) => [...account(accountId), 'report'] as const,

@@ -59,10 +59,10 @@ export function useDefaultsEditor({ account, isAnythingSent }: DefaultsView): De
   const currency = isCurrencyFixed ? { value: account.currency } : parseCurrencyCode(form.currency);
 
   const hasChanges = !dequal(form, opened);
-  const { close } = useSheetClosing(hasChanges, () => void cancel());
-  async function cancel(): Promise<void> {
-    if (!hasChanges || (await confirm(toDiscard('Your defaults will stay as they were.')))) close();
-  }
+  const { close, cancel } = useSheetClosing(hasChanges, async (closeSheet) => {
+    const question = toDiscard('Your defaults will stay as they were.');
+    if (!hasChanges || (await confirm(question))) closeSheet();
+  });
 
   return {
     form,
@@ -80,7 +80,7 @@ export function useDefaultsEditor({ account, isAnythingSent }: DefaultsView): De
         close();
       });
     },
-    cancel: () => void cancel(),
+    cancel,
     signOut: () =>
       run({ stage: 'session.signOut', failure: 'You were not signed out.' }, askToSignOut),
   };

@@ -67,20 +67,18 @@ export function useEditor(stored: Draft, context: EditorContext): Editor {
   // A new expense is not marked up before the first Save. A saved one that has gone wrong is.
   const [refusedSaves, setRefusedSaves] = useState(saved && hasErrors ? 1 : 0);
 
-  const { isClosed, close } = useSheetClosing(hasChanges(draft), () => cancel());
+  const { isClosed, close, cancel } = useSheetClosing(hasChanges(draft), (closeSheet) =>
+    run({ stage: 'drafts.discard', failure: 'The changes were not discarded.' }, async () => {
+      const question = toDiscard('What you entered and any new photos will be lost.');
+      if (hasChanges(draft) && !(await confirm(question))) return;
+      await discardDraft(workspace, expenseId);
+      closeSheet();
+    }),
+  );
   useOnLeaving(() => {
     if (isClosed || hasChanges(draft)) return;
     discardDraft(workspace, expenseId).catch(loggedAs('drafts.discard'));
   });
-
-  function cancel(): void {
-    run({ stage: 'drafts.discard', failure: 'The changes were not discarded.' }, async () => {
-      const question = toDiscard('What you entered and any new photos will be lost.');
-      if (isClosed || (hasChanges(draft) && !(await confirm(question)))) return;
-      await discardDraft(workspace, expenseId);
-      close();
-    });
-  }
 
   async function saveUnlessDateIsWrong(): Promise<void> {
     if (isDateOdd && form.date !== saved?.date) {

@@ -4,11 +4,12 @@ import {
   type QueryClient,
   type UseQueryOptions,
 } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import { keys } from '@/hooks/app/query-keys';
 import { useReread } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
-import { elementList, type ListName, type RefreshOutcome } from '@/libs/rules/lists';
+import { everyList, type ListName, type RefreshOutcome } from '@/libs/rules/lists';
 import { refreshBetweenUploads, viewVersion } from '@/services/lists/lists';
 
 import { useElements } from './use-lists';
@@ -22,12 +23,13 @@ const COSTLY_LIST_STAYS_FRESH_MS = 15 * 60_000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 
 /** One query a list. It runs at the start, on reconnecting and on each return to the app. */
-function useRefreshQuery(): (list: ListName, isUrgent: boolean) => UseQueryOptions<Refreshed> {
+function useRefreshQuery(): (list: ListName, picker?: string) => UseQueryOptions<Refreshed> {
   const workspace = useWorkspace();
   const reread = useReread();
-  return (list, isUrgent) => ({
-    queryKey: keys.refresh(workspace.token, list, isUrgent),
+  return (list, picker) => ({
+    queryKey: keys.refresh(workspace.token, list, picker),
     async queryFn(context) {
+      const isUrgent = picker !== undefined;
       // Without the signal, a picker's refresh runs to its end after the picker has closed.
       const signal = isUrgent ? undefined : context.signal;
       const outcome = await refreshBetweenUploads(workspace, list, { signal, isUrgent });
@@ -55,10 +57,9 @@ function useRefreshQuery(): (list: ListName, isUrgent: boolean) => UseQueryOptio
 
 export function useListsKeptFresh(): void {
   const queryOf = useRefreshQuery();
-  const elements = useElements() ?? [];
-  const lists: ListName[] = ['expense-classes', 'cards', ...elements.map(elementList), 'customers'];
+  const lists = everyList(useElements() ?? []);
   useQueries({
-    queries: lists.map((list) => ({ ...queryOf(list, false), notifyOnChangeProps: [] })),
+    queries: lists.map((list) => ({ ...queryOf(list), notifyOnChangeProps: [] })),
   });
 }
 
@@ -67,7 +68,7 @@ export const refreshEveryList = (queries: QueryClient): void =>
 
 /** Refreshes the list, ahead of the others, when its picker opens. */
 export function useListRefresh(list: ListName): RefreshState {
-  const { data, fetchStatus, isError } = useQuery(useRefreshQuery()(list, true));
+  const { data, fetchStatus, isError } = useQuery(useRefreshQuery()(list, useId()));
   if (fetchStatus !== 'idle') return fetchStatus === 'paused' ? 'offline' : 'refreshing';
   return isError ? 'notStored' : (data?.outcome ?? 'refreshing');
 }

@@ -19,12 +19,14 @@ export function useLeaveWhen(isFinished: boolean): void {
   }, [isFinished, isFocused, leave]);
 }
 
-type SheetClosing = { isClosed: boolean; close: () => void };
+type SheetClosing = { isClosed: boolean; close: () => void; cancel: () => void };
 
 /** Holds a form in place on Back or a swipe down while it has changes, to ask about them. */
-export function useSheetClosing(hasChanges: boolean, askToCancel: () => void): SheetClosing {
+export function useSheetClosing(hasChanges: boolean, askToCancel: (close: () => void) => void): SheetClosing {
   const [isClosed, setClosed] = useState(false);
-  usePreventRemove(hasChanges && !isClosed, askToCancel);
+  const close = (): void => setClosed(true);
+  const cancel = (): void => void (isClosed || askToCancel(close));
+  usePreventRemove(hasChanges && !isClosed, cancel);
   useLeaveWhen(isClosed);
-  return { isClosed, close: () => setClosed(true) };
+  return { isClosed, close, cancel };
 }
