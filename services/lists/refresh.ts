@@ -1,6 +1,6 @@
 import type { Database } from '@/db/database';
 import { publishVersion, VersionLostError } from '@/db/list-versions';
-import { findCurrentVersion } from '@/db/lists';
+import { findCurrentVersion, type ListVersion } from '@/db/lists';
 import type { Endpoint } from '@/libs/ap/http';
 import { downloadList } from '@/libs/ap/list-download';
 import { logEvent, logFault } from '@/libs/log';
@@ -22,6 +22,9 @@ export type RefreshList = (
 
 const CHARACTERS_PER_DIGEST = 1_000_000;
 const REFUSALS: RefreshOutcome[] = ['malformed', 'wrapped', 'paged', 'tooLong', 'tooLarge'];
+
+const findCached = ({ database, accountId, list }: ListTarget): Promise<ListVersion | undefined> =>
+  database.read((tx) => findCurrentVersion(tx, accountId, list));
 
 /** Make one for a database: it is what keeps each list to one writer. */
 export function createListRefresher({ database, digestOf }: RefresherParts): RefreshList {
@@ -45,8 +48,8 @@ export function createListRefresher({ database, digestOf }: RefresherParts): Ref
     target: ListTarget,
     signal: AbortSignal,
   ): Promise<RefreshOutcome> {
-    const { accountId, list, giveWay } = target;
-    const cached = await database.read((tx) => findCurrentVersion(tx, accountId, list));
+    const { list, giveWay } = target;
+    const cached = await findCached(target);
     const keepCached = async (etag: string | null): Promise<RefreshOutcome> => {
       if (cached) await database.write((tx) => publishVersion(tx, { ...cached, etag }));
       return 'unchanged';
@@ -78,13 +81,20 @@ export function createListRefresher({ database, digestOf }: RefresherParts): Ref
     };
     return takeTurn(request, async (signal) => {
       const target = { database, accountId, list, giveWay: pacedBy(signal) };
-      const outcome = await update(session, target, signal).catch((error: unknown) => {
+      const attempt = async (): Promise<RefreshOutcome> => {
+        const outcome = await update(session, target, signal);
+        await removeUnpublished(target);
+        // Removing the old version may be what meets a damaged page.
+        const isCached = outcome === 'changed' || outcome === 'unchanged';
+        if (isCached && !(await findCached(target))) throw new VersionLostError();
+        return outcome;
+      };
+      const outcome = await attempt().catch((error: unknown) => {
         if (!(error instanceof VersionLostError)) throw error;
         logFault('lists.store', error);
-        return update(session, target, signal);
+        return attempt();
       });
       if (REFUSALS.includes(outcome)) logEvent('lists.refused', `${list}: ${outcome}`);
-      await removeUnpublished(target);
       return outcome;
     });
   };
