@@ -1,7 +1,17 @@
-import { and, eq, gt, gte, isNotNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  gte,
+  isNotNull,
+  ne,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import * as z from 'zod';
 
-import { readJson } from '@/libs/ap/json';
 import { searchFormOf, type ListName, type ListValue } from '@/libs/rules/lists';
 import { CLASS_KINDS, type ClassKind, type ExpenseClass } from '@/libs/rules/model';
 import { wordsOf } from '@/libs/rules/text';
@@ -45,9 +55,13 @@ const storedClass: z.ZodType<ExpenseClass> = z.object({
 });
 
 function readClass(json: string): ExpenseClass {
-  const parsed = readJson(json, storedClass);
-  if (!parsed) throw new DamagedListError();
-  return parsed;
+  try {
+    return storedClass.parse(JSON.parse(json));
+  } catch (error) {
+    throw error instanceof SyntaxError || error instanceof z.ZodError
+      ? new DamagedListError()
+      : error;
+  }
 }
 
 const readValue = (...[code, label, classJson]: StoredValue): ListValue => ({
@@ -116,17 +130,27 @@ export async function listElements(tx: Tx, accountId: number): Promise<string[]>
   return rows.map(([element]) => element);
 }
 
-/** What a value must be to match, best rank first. No value has two ranks. */
+const isInBatch = eq(listValues.batchId, listBatches.id);
+const batchEdge = (edge: 'min' | 'max'): SQL =>
+  sql`(select ${sql.raw(edge)}(${listValues.id}) from ${listValues} where ${isInBatch})`;
+// A batch's ids are one run, and reading that is faster than going through an index.
+const isInRunOfBatch = between(listValues.id, batchEdge('min'), batchEdge('max'));
+
+// The plus keeps SQLite from taking this, and not the batch, as its way into the table.
+const isPast = ({ valueId }: ListCursor): SQL => sql`+${listValues.id} > ${valueId}`;
+
+/** What a value of a batch must be to match, best rank first. No value has two ranks. */
 function ranksOf(phrase: string): (SQL | undefined)[] {
-  if (phrase === '') return [undefined];
+  if (phrase === '') return [isInRunOfBatch];
   const words = wordsOf(phrase).slice(0, MOST_SEARCH_WORDS);
   const holdWords = (...texts: SQLWrapper[]): SQL | undefined =>
     and(...words.map((word) => or(...texts.map((text) => sql`instr(${text}, ${word})`))));
   return [
-    eq(searchCode, phrase),
-    and(eq(searchLabel, phrase), ne(searchCode, phrase)),
+    and(isInBatch, eq(searchCode, phrase)),
+    and(isInBatch, eq(searchLabel, phrase), ne(searchCode, phrase)),
     and(
       holdWords(listBatches.searchText),
+      isInRunOfBatch,
       holdWords(searchLabel, searchCode),
       ne(searchCode, phrase),
       ne(searchLabel, phrase),
@@ -148,9 +172,7 @@ export async function searchList(
     const conditions = and(
       eq(listBatches.versionId, currentVersionId(accountId, list)),
       cursor ? eq(listBatches.versionId, cursor.versionId) : undefined,
-      cursor?.rank === rank
-        ? and(gte(listBatches.id, cursor.batchId), gt(listValues.id, cursor.valueId))
-        : undefined,
+      cursor?.rank === rank ? and(gte(listBatches.id, cursor.batchId), isPast(cursor)) : undefined,
       isOfRank,
       kind && sql`${classKind} = ${kind}`,
     );
@@ -158,7 +180,7 @@ export async function searchList(
     return sql`select * from (
       select ${listBatches.versionId}, ${rank} as rank, ${listValues.batchId},
         ${listValues.id} as value_id, ${code}, ${label}, ${expenseClass}
-      from ${listBatches} cross join ${listValues} on ${listValues.batchId} = ${listBatches.id}
+      from ${listBatches} cross join ${listValues}
       where ${conditions}
       order by ${listBatches.id}, ${listValues.id} limit ${VALUES_PER_PAGE + 1})`;
   });

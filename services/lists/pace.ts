@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { isCancel } from 'axios';
 
 const LONGEST_STRETCH_MS = 16;
@@ -8,27 +9,24 @@ export const abortError = (): Error =>
 export const isAbort = (error: unknown): boolean =>
   isCancel(error) || (error instanceof Error && error.name === 'AbortError');
 
-/** React Native has no `signal.throwIfAborted`. */
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw abortError();
-}
+/** Runs one short step of a long job. After an abort it rejects instead. */
+export type Step = <Result>(work: () => Result | Promise<Result>) => Promise<Result>;
 
-/** Awaited between the steps of long work, to let a keystroke through. Rejects after an abort. */
-export type GiveWay = () => Promise<void>;
-
-/** The refreshes of one pacer rest together, since they share one thread. */
-export function createPacer(): (signal: AbortSignal) => GiveWay {
+/**
+ * The jobs of one pacer take their steps one at a time, with rests between, so that a keystroke
+ * waits for one step at most, on the JS thread or in the database's queue.
+ */
+export function createPacer(): (signal: AbortSignal) => Step {
+  const mutex = new Mutex();
   let stretchStart = 0;
-  let rest: Promise<void> | null = null;
 
-  async function takeRest(): Promise<void> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    stretchStart = performance.now();
-    rest = null;
-  }
-
-  return (signal) => async () => {
-    if (performance.now() - stretchStart > LONGEST_STRETCH_MS) await (rest ??= takeRest());
-    throwIfAborted(signal);
-  };
+  return (signal) => (work) =>
+    mutex.runExclusive(async () => {
+      if (performance.now() - stretchStart > LONGEST_STRETCH_MS) {
+        await new Promise((resolve) => setTimeout(resolve, 0));
+        stretchStart = performance.now();
+      }
+      if (signal.aborted) throw abortError();
+      return work();
+    });
 }

@@ -6,7 +6,7 @@ import { downloadList } from '@/libs/ap/list-download';
 import { logEvent, logFault } from '@/libs/log';
 import type { ListName, RefreshOutcome } from '@/libs/rules/lists';
 
-import { createPacer, type GiveWay } from './pace';
+import { createPacer, type Step } from './pace';
 import { sliceList } from './slices';
 import { removeUnpublished, storeList, type ListTarget } from './store';
 import { createTurns } from './turns';
@@ -31,14 +31,14 @@ export function createListRefresher({ database, digestOf }: RefresherParts): Ref
   const takeTurn = createTurns();
   const pacedBy = createPacer();
 
-  async function digestInParts(text: string, giveWay: GiveWay): Promise<string> {
+  async function digestInParts(text: string, step: Step): Promise<string> {
     let digest = '';
     for (let start = 0; start < text.length;) {
       // Cut at a comma, and so never inside a surrogate pair.
       const end = text.indexOf(',', start + CHARACTERS_PER_DIGEST) + 1 || text.length;
-      digest = await digestOf(digest + text.slice(start, end));
+      const part = digest + text.slice(start, end);
+      digest = await step(() => digestOf(part));
       start = end;
-      await giveWay();
     }
     return digest;
   }
@@ -48,7 +48,7 @@ export function createListRefresher({ database, digestOf }: RefresherParts): Ref
     target: ListTarget,
     signal: AbortSignal,
   ): Promise<RefreshOutcome> {
-    const { list, giveWay } = target;
+    const { list, step } = target;
     const cached = await findCached(target);
     const keepCached = async (etag: string | null): Promise<RefreshOutcome> => {
       if (cached) await database.write((tx) => publishVersion(tx, { ...cached, etag }));
@@ -62,10 +62,10 @@ export function createListRefresher({ database, digestOf }: RefresherParts): Ref
 
     const { text, etag, totalCount } = body;
     // The same first page may now be one of two.
-    const digest = `${await digestInParts(text, giveWay)}/${totalCount}`;
+    const digest = `${await digestInParts(text, step)}/${totalCount}`;
     if (cached?.digest === digest) return keepCached(etag);
 
-    const sliced = await sliceList(text, giveWay);
+    const sliced = await sliceList(text, step);
     if (typeof sliced === 'string') return sliced;
     if (totalCount > sliced.itemCount) return 'paged';
     await removeUnpublished(target);
@@ -80,7 +80,7 @@ export function createListRefresher({ database, digestOf }: RefresherParts): Ref
       signal: callersSignal,
     };
     return takeTurn(request, async (signal) => {
-      const target = { database, accountId, list, giveWay: pacedBy(signal) };
+      const target = { database, accountId, list, step: pacedBy(signal) };
       const attempt = async (): Promise<RefreshOutcome> => {
         const outcome = await update(session, target, signal);
         await removeUnpublished(target);

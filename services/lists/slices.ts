@@ -1,9 +1,9 @@
 import { MAX_LIST_VALUES } from '@/libs/rules/limits';
 
-import type { GiveWay } from './pace';
+import type { Step } from './pace';
 
 /** Small enough that a search or a keystroke waiting behind one batch does not feel it. */
-export const VALUES_PER_BATCH = 500;
+const VALUES_PER_BATCH = 500;
 const CHARACTERS_PER_BATCH = 100_000;
 
 /** Each slice is some of the array's items with the commas between them, not yet checked. */
@@ -44,7 +44,7 @@ function endOfItem(items: string, start: number): number {
 /** Cuts a JSON array between its items, since one `JSON.parse` of a long list would stall typing. */
 export async function sliceList(
   text: string,
-  giveWay: GiveWay,
+  step: Step,
 ): Promise<SlicedList | 'wrapped' | 'paged' | 'malformed' | 'tooLong'> {
   const json = text.trim();
   if (json.startsWith('{')) return faultOfObject(json);
@@ -55,16 +55,15 @@ export async function sliceList(
   const slices: string[] = [];
   let itemCount = 0;
   let next = 0;
-  while (next < items.length) {
+  const cutSlice = (): void => {
     const start = next;
     const lastItem = itemCount + VALUES_PER_BATCH;
     while (itemCount < lastItem && next < Math.min(items.length, start + CHARACTERS_PER_BATCH)) {
       next = endOfItem(items, next) + 1;
       itemCount++;
     }
-    if (itemCount > MAX_LIST_VALUES) return 'tooLong';
     slices.push(items.slice(start, next - 1));
-    await giveWay();
-  }
-  return { slices, itemCount };
+  };
+  while (next < items.length && itemCount <= MAX_LIST_VALUES) await step(cutSlice);
+  return itemCount > MAX_LIST_VALUES ? 'tooLong' : { slices, itemCount };
 }

@@ -13,14 +13,14 @@ import { valueSchemaOf } from '@/libs/ap/list-items';
 import { logEvent } from '@/libs/log';
 import type { ListName, ListValue } from '@/libs/rules/lists';
 
-import { isAbort, type GiveWay } from './pace';
+import { isAbort, type Step } from './pace';
 import type { SlicedList } from './slices';
 
 export type ListTarget = {
   database: Database;
   accountId: number;
   list: ListName;
-  giveWay: GiveWay;
+  step: Step;
 };
 
 const MOST_NAMED_ITEMS = 5;
@@ -36,11 +36,11 @@ function nameOf(item: unknown, place: number, error: z.ZodError): string {
 
 /** Removes replaced and half-filled versions. What an abort leaves, the next refresh removes. */
 export async function removeUnpublished(target: ListTarget): Promise<void> {
-  const { database, accountId, list, giveWay } = target;
+  const { database, accountId, list, step } = target;
+  const removeBatch = (): Promise<boolean> =>
+    database.write((tx) => removeUnpublishedBatch(tx, accountId, list));
   try {
-    while (await database.write((tx) => removeUnpublishedBatch(tx, accountId, list))) {
-      await giveWay();
-    }
+    while (await step(removeBatch));
   } catch (error) {
     if (!isAbort(error)) throw error;
   }
@@ -48,7 +48,7 @@ export async function removeUnpublished(target: ListTarget): Promise<void> {
 
 /** Fills a new version beside the cached one, a batch at a time, and shows it only when whole. */
 export async function storeList(
-  { database, accountId, list, giveWay }: ListTarget,
+  { database, accountId, list, step }: ListTarget,
   { slices, itemCount }: SlicedList,
   origin: Pick<NewVersion, 'digest' | 'etag'>,
 ): Promise<'changed' | 'malformed'> {
@@ -58,9 +58,9 @@ export async function storeList(
   let place = 0;
   let skippedCount = 0;
 
-  for (const slice of slices) {
+  async function storeSlice(slice: string): Promise<boolean> {
     const items = readJson(`[${slice}]`, anyArray);
-    if (!items) return 'malformed';
+    if (!items) return false;
     const values: ListValue[] = [];
     for (const item of items) {
       place++;
@@ -69,14 +69,15 @@ export async function storeList(
       else if (skippedCount++ < MOST_NAMED_ITEMS) namedItems.push(nameOf(item, place, read.error));
     }
     await database.write((tx) => addBatch(tx, version, values));
-    await giveWay();
+    return true;
   }
 
+  for (const slice of slices) if (!(await step(() => storeSlice(slice)))) return 'malformed';
   if (skippedCount > 0) {
     logEvent('lists.skipped', `${list}: ${skippedCount} of ${itemCount}: ${namedItems.join(', ')}`);
     // With nothing readable this is some other list, and no reason to empty the cached one.
     if (skippedCount === itemCount) return 'malformed';
   }
-  await database.write((tx) => publishVersion(tx, { ...version, skippedCount }));
+  await step(() => database.write((tx) => publishVersion(tx, { ...version, skippedCount })));
   return 'changed';
 }

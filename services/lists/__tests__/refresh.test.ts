@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findClass, findCurrentVersion, findListValue, searchList } from '@/db/lists';
 import { readLog } from '@/libs/log';
@@ -134,7 +134,7 @@ test('the slices of any array are its items', async () => {
   await fc.assert(
     fc.asyncProperty(arrays, async ([items, times, indent]) => {
       const text = JSON.stringify(Array(times).fill(items).flat(), null, indent);
-      const { slices, itemCount } = await sliceList(text, async () => undefined);
+      const { slices, itemCount } = await sliceList(text, async (work) => work());
       const read = slices.flatMap((slice) => JSON.parse(`[${slice}]`));
       expect(JSON.stringify(read, null, indent)).toBe(text);
       expect(itemCount).toBe(read.length);

@@ -1,6 +1,6 @@
 import BetterSqlite from 'better-sqlite3';
 
-import { findClass, findSoleClasses, listElements, searchList } from '@/db/lists';
+import { findClass, findSoleClasses, listClasses, listElements, searchList } from '@/db/lists';
 
 import { CLASSES, classNamed, JOBS, numbered, startRig, storedFile } from './list-rig';
 
@@ -104,6 +104,11 @@ test('classes are read by kind, and give their elements in order', async () => {
   expect(await rig.search(CLASSES, 'car', 'monetary')).toEqual(['carwash']);
   expect(await rig.read(findSoleClasses)).toEqual({ mileage: await rig.read(findClass, 'car') });
   expect(await rig.read(listElements)).toEqual(['JOB', 'CC', 'ENT', 'DIV']);
+  expect(await rig.read(listClasses)).toMatchObject([
+    { id: 'a' },
+    { id: 'car' },
+    { id: 'carwash' },
+  ]);
   expect(await rig.read(findClass, 'meals')).toBeUndefined();
 });
 
