@@ -1,12 +1,12 @@
 import type { Database } from '@/db/database';
 import { publishVersion, VersionLostError } from '@/db/list-versions';
-import { findCurrentVersion } from '@/db/lists';
+import { findCurrentVersion, type ListVersion } from '@/db/lists';
 import type { Endpoint } from '@/libs/ap/http';
 import { downloadList } from '@/libs/ap/list-download';
 import { logEvent, logFault } from '@/libs/log';
 import type { ListName, RefreshOutcome } from '@/libs/rules/lists';
 
-import { createPacer, type GiveWay } from './pace';
+import { createPacer, type Step } from './pace';
 import { sliceList } from './slices';
 import { removeUnpublished, storeList, type ListTarget } from './store';
 import { createTurns } from './turns';
@@ -23,19 +23,22 @@ export type RefreshList = (
 const CHARACTERS_PER_DIGEST = 1_000_000;
 const REFUSALS: RefreshOutcome[] = ['malformed', 'wrapped', 'paged', 'tooLong', 'tooLarge'];
 
+const findCached = ({ database, accountId, list }: ListTarget): Promise<ListVersion | undefined> =>
+  database.read((tx) => findCurrentVersion(tx, accountId, list));
+
 /** Make one for a database: it is what keeps each list to one writer. */
 export function createListRefresher({ database, digestOf }: RefresherParts): RefreshList {
   const takeTurn = createTurns();
   const pacedBy = createPacer();
 
-  async function digestInParts(text: string, giveWay: GiveWay): Promise<string> {
+  async function digestInParts(text: string, step: Step): Promise<string> {
     let digest = '';
     for (let start = 0; start < text.length;) {
       // Cut at a comma, and so never inside a surrogate pair.
       const end = text.indexOf(',', start + CHARACTERS_PER_DIGEST) + 1 || text.length;
-      digest = await digestOf(digest + text.slice(start, end));
+      const part = digest + text.slice(start, end);
+      digest = await step(() => digestOf(part));
       start = end;
-      await giveWay();
     }
     return digest;
   }
@@ -45,8 +48,8 @@ export function createListRefresher({ database, digestOf }: RefresherParts): Ref
     target: ListTarget,
     signal: AbortSignal,
   ): Promise<RefreshOutcome> {
-    const { accountId, list, giveWay } = target;
-    const cached = await database.read((tx) => findCurrentVersion(tx, accountId, list));
+    const { list, step } = target;
+    const cached = await findCached(target);
     const keepCached = async (etag: string | null): Promise<RefreshOutcome> => {
       if (cached) await database.write((tx) => publishVersion(tx, { ...cached, etag }));
       return 'unchanged';
@@ -59,10 +62,10 @@ export function createListRefresher({ database, digestOf }: RefresherParts): Ref
 
     const { text, etag, totalCount } = body;
     // The same first page may now be one of two.
-    const digest = `${await digestInParts(text, giveWay)}/${totalCount}`;
+    const digest = `${await digestInParts(text, step)}/${totalCount}`;
     if (cached?.digest === digest) return keepCached(etag);
 
-    const sliced = await sliceList(text, giveWay);
+    const sliced = await sliceList(text, step);
     if (typeof sliced === 'string') return sliced;
     if (totalCount > sliced.itemCount) return 'paged';
     await removeUnpublished(target);
@@ -77,14 +80,21 @@ export function createListRefresher({ database, digestOf }: RefresherParts): Ref
       signal: callersSignal,
     };
     return takeTurn(request, async (signal) => {
-      const target = { database, accountId, list, giveWay: pacedBy(signal) };
-      const outcome = await update(session, target, signal).catch((error: unknown) => {
+      const target = { database, accountId, list, step: pacedBy(signal) };
+      const attempt = async (): Promise<RefreshOutcome> => {
+        const outcome = await update(session, target, signal);
+        await removeUnpublished(target);
+        // Removing the old version may be what meets a damaged page.
+        const isCached = outcome === 'changed' || outcome === 'unchanged';
+        if (isCached && !(await findCached(target))) throw new VersionLostError();
+        return outcome;
+      };
+      const outcome = await attempt().catch((error: unknown) => {
         if (!(error instanceof VersionLostError)) throw error;
         logFault('lists.store', error);
-        return update(session, target, signal);
+        return attempt();
       });
       if (REFUSALS.includes(outcome)) logEvent('lists.refused', `${list}: ${outcome}`);
-      await removeUnpublished(target);
       return outcome;
     });
   };
