@@ -1,6 +1,8 @@
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'],
+  // Reading a global is slow in Jest's sandbox, and Drizzle and React read these all the time.
+  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object', 'Reflect', 'Symbol'],
 };
 
 // Packages that ship untranspiled.
@@ -13,7 +15,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/__tests__/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test-kit/phone/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test-kit/short-stacks.js', '<rootDir>/test-kit/phone/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${SOURCE_PACKAGES})`],
 });
 

@@ -40,6 +40,11 @@ export function createRoutes(state: StandInState, appFolder?: string): Hono {
     // Somewhere for a fault to redirect to.
     .all('/portal/sign-in', webPage);
   if (appFolder) {
+    // These have their digests in their names.
+    routes.on('GET', ['/_expo/*', '/assets/*'], async (context, next) => {
+      await next();
+      if (context.res.ok) context.header('Cache-Control', 'max-age=31536000, immutable');
+    });
     routes.get('*', serveStatic({ root: appFolder }));
     routes.get('/:screen{[a-z-]+}', serveStatic({ root: appFolder, path: 'index.html' }));
   }

@@ -5,6 +5,7 @@ import { startStandIn, type StandIn } from '@/stand-in/server';
 
 import { App } from './app';
 import { feedOf, launchOptionsFor, PHONE, USUAL_FRAME } from './browser';
+import { WarmBrowser } from './warm-browser';
 
 type Fixtures = {
   standIn: StandIn;
@@ -14,8 +15,8 @@ type Fixtures = {
   app: App;
 };
 
-/** Each test has its own stand-in, and so its own origin and storage. */
-export const test = base.extend<Fixtures>({
+/** Each test has its own stand-in, and starts with nothing stored. */
+export const test = base.extend<Fixtures, { warmBrowser: WarmBrowser }>({
   ...{
     viewport: PHONE.viewport,
     permissions: PHONE.permissions,
@@ -25,11 +26,52 @@ export const test = base.extend<Fixtures>({
     async ({}, provide) => provide(launchOptionsFor(await feedOf(USUAL_FRAME))),
     { scope: 'worker' },
   ],
-  async standIn({}, provide, { outputDir }) {
-    const standIn = await startStandIn({ folder: outputDir, appFolder: APP_FOLDER });
+  warmBrowser: [
+    async ({ launchOptions, headless }, provide) => {
+      const warmBrowser = new WarmBrowser({ ...launchOptions, headless });
+      await provide(warmBrowser);
+      await warmBrowser.close();
+    },
+    { scope: 'worker' },
+  ],
+  async standIn({ warmBrowser }, provide, { outputDir }) {
+    const startOn = (port: number): Promise<StandIn> =>
+      startStandIn({ folder: outputDir, appFolder: APP_FOLDER, port });
+    const standIn = await startOn(warmBrowser.port).catch(() => startOn(0));
+    warmBrowser.port = standIn.port;
     await provide(standIn);
     await standIn.close();
   },
+  // An option that a test sets with `test.use` has to be named here.
+  async context(
+    {
+      warmBrowser,
+      standIn,
+      viewport,
+      permissions,
+      serviceWorkers,
+      colorScheme,
+      locale,
+      timezoneId,
+      hasTouch,
+      isMobile,
+      deviceScaleFactor,
+      contextOptions,
+    },
+    provide,
+    testInfo,
+  ) {
+    const context = await warmBrowser.lend(standIn.url, {
+      ...contextOptions,
+      ...{ viewport, permissions, serviceWorkers, colorScheme, locale, timezoneId },
+      ...{ hasTouch, isMobile, deviceScaleFactor },
+    });
+    await provide(context);
+    // Playwright describes a failed test's page as its context closes.
+    if (testInfo.status !== testInfo.expectedStatus) await context.close();
+    await warmBrowser.takeBack(context);
+  },
+  page: async ({ context }, provide) => provide(context.pages()[0]!),
   async newApp({ page, standIn }, provide) {
     const uncaught: Error[] = [];
     page.on('pageerror', (error) => uncaught.push(error));

@@ -28,18 +28,19 @@ export const server = {
   },
 };
 
+beforeAll(() => {
+  serverProcess = fork('test-kit/phone/stand-in-process.ts', { execArgv: ['--import', 'tsx'] });
+});
+
 beforeEach(async () => {
   serverFolder = scratchFolder();
-  serverProcess = fork('test-kit/phone/stand-in-process.ts', [serverFolder], {
-    execArgv: ['--import', 'tsx'],
-  });
+  serverProcess.send({ startIn: serverFolder });
   [server.url] = await once(serverProcess, 'message');
 });
 
-afterEach(() => {
-  serverProcess.disconnect();
-  kill();
-});
+afterEach(kill);
+
+afterAll(() => serverProcess.disconnect());
 
 let unmount;
 
