@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { searchFormOf, type ListName, type ListValue } from '@/libs/rules/lists';
+import { everyList, searchFormOf, type ListName, type ListValue } from '@/libs/rules/lists';
 import { CLASS_KINDS, type ClassKind, type ExpenseClass } from '@/libs/rules/model';
 import { wordsOf } from '@/libs/rules/text';
 
@@ -201,4 +201,14 @@ export async function listClasses(tx: Tx, accountId: number): Promise<ExpenseCla
     select ${expenseClass} from ${listValues} where ${valuesOf(accountId, 'expense-classes')}
     order by ${listValues.id}`);
   return rows.map(([json]) => readClass(json));
+}
+
+/** How many lists have never been fetched. Until it is 0, not everything works offline. */
+export async function countMissingLists(tx: Tx, accountId: number): Promise<number> {
+  const cached = await tx
+    .select({ list: listVersions.list })
+    .from(listVersions)
+    .where(and(eq(listVersions.accountId, accountId), isNotNull(listVersions.refreshedAt)));
+  const wanted = everyList(await listElements(tx, accountId));
+  return wanted.filter((name) => !cached.some(({ list }) => list === name)).length;
 }

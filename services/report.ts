@@ -14,7 +14,12 @@ import { editReport, type Workspace } from './workspace';
 export type ReportRow = ExpenseSummary & { stalePicks: NamedPick[] };
 
 export type ReportView = Report &
-  Totals & { currency: string; expenses: ReportRow[]; deliveries: Delivery[]; missingListCount: number };
+  Totals & {
+    currency: string;
+    expenses: ReportRow[];
+    deliveries: Delivery[];
+    missingListCount: number;
+  };
 
 export const viewReport = ({ database, accountId }: Workspace): Promise<ReportView> =>
   database.read(async (tx) => {

@@ -9,5 +9,7 @@ export function ListsStatus({ count }: { count: number }): ReactElement | null {
   const isOnline = useOnline();
   if (count === 0) return null;
   const reason = `${countOf(count, 'list')} to go${isOnline ? '' : ', once you are online'}`;
-  return <StatusLine icon="download-cloud" colour="quietInk" status="Loading lists" reason={reason} />;
+  return (
+    <StatusLine icon="download-cloud" colour="quietInk" status="Loading lists" reason={reason} />
+  );
 }

@@ -72,7 +72,7 @@ function Report({ report }: { report: ReportView }): ReactElement {
         currency={report.currency}
       />
       <LastUpload report={report} />
-<ListsStatus count={report.missingListCount} />
+      <ListsStatus count={report.missingListCount} />
     </View>
   );
 

@@ -22,7 +22,10 @@ export function useLeaveWhen(isFinished: boolean): void {
 type SheetClosing = { isClosed: boolean; close: () => void; cancel: () => void };
 
 /** Holds a form in place on Back or a swipe down while it has changes, to ask about them. */
-export function useSheetClosing(hasChanges: boolean, askToCancel: (close: () => void) => void): SheetClosing {
+export function useSheetClosing(
+  hasChanges: boolean,
+  askToCancel: (close: () => void) => void,
+): SheetClosing {
   const [isClosed, setClosed] = useState(false);
   const close = (): void => setClosed(true);
   const cancel = (): void => void (isClosed || askToCancel(close));

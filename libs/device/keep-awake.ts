@@ -8,5 +8,7 @@ const TAG = 'upload';
 export function keepAwake(): () => void {
   const isAwake = activateKeepAwakeAsync(TAG).then(() => true, loggedAs('keepAwake'));
   return () =>
-    void isAwake.then((is) => (is ? deactivateKeepAwake(TAG) : undefined)).catch(loggedAs('keepAwake'));
+    void isAwake
+      .then((is) => (is ? deactivateKeepAwake(TAG) : undefined))
+      .catch(loggedAs('keepAwake'));
 }

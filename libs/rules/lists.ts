@@ -24,7 +24,12 @@ export const MAX_LIST_BYTES = 20_000_000;
 export const elementList = (element: string): ListName => `lookups/${encodeURIComponent(element)}`;
 
 /** The customers come last, since they can be many and few expenses need one. */
-export const everyList = (elements: string[]): ListName[] => ['expense-classes', 'cards', ...elements.map(elementList), 'customers'];
+export const everyList = (elements: string[]): ListName[] => [
+  'expense-classes',
+  'cards',
+  ...elements.map(elementList),
+  'customers',
+];
 
 /** An element's code is what accountants know it by; the other lists' ids mean nothing to users. */
 export const showsCodes = (list: ListName): boolean => list.startsWith('lookups/');
