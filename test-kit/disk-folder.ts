@@ -38,5 +38,6 @@ export const pictureSavingAs = (bytes: Uint8Array): Picture => ({
     fs.writeFileSync(path, bytes);
     return path;
   },
+  cut: async () => pictureSavingAs(bytes),
   release: () => undefined,
 });

@@ -9,10 +9,17 @@ export type SqlConnection = {
 
 export type Size = { width: number; height: number };
 
+export type Rect = Size & { x: number; y: number };
+
 /** Upright pixels in memory. It holds a whole bitmap until released. */
 export type Picture = Size & {
   /** Returns the URI of a temporary JPEG without metadata. */
   saveJpeg(size: Size, quality: number): Promise<string>;
+  /**
+   * Turns the picture clockwise about its centre, and returns a part of it at full resolution, as
+   * a new picture. The part is in fractions of the box that bounds the turned picture.
+   */
+  cut(degrees: number, part: Rect): Promise<Picture>;
   release(): void;
 };
 

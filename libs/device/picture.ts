@@ -1,8 +1,16 @@
 import type { PictureRef } from 'expo-camera';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
-import type { Picture, Size } from './contracts';
+import type { Picture, Rect, Size } from './contracts';
+import { planCut } from './cut-plan';
+
+type Bitmap = PictureRef | ImageRef;
 
 /** Android's scaler skips pixels when it shrinks by more than half, which breaks up small print. */
 function resizeSteps(from: Size, to: Size): Size[] {
@@ -12,35 +20,57 @@ function resizeSteps(from: Size, to: Size): Size[] {
   return needsStep ? [...resizeSteps(from, doubled), to] : [to];
 }
 
+async function render(
+  source: Bitmap | string,
+  edit?: (context: ImageManipulatorContext) => void,
+): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    edit?.(context);
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+const crop = (context: ImageManipulatorContext, { x, y, width, height }: Rect): unknown =>
+  context.crop({ originX: x, originY: y, width, height });
+
 /** The bitmap stays in native memory, and goes to the manipulator by reference. */
-export function pictureOf(source: PictureRef | ImageRef): Picture {
+export function pictureOf(source: Bitmap): Picture {
   const { width, height } = source;
   return {
     width,
     height,
     async saveJpeg(size, quality) {
-      const context = ImageManipulator.manipulate(source);
-      let image: ImageRef | undefined;
-      try {
+      const image = await render(source, (context) => {
         for (const step of resizeSteps({ width, height }, size)) context.resize(step);
-        image = await context.renderAsync();
+      });
+      try {
         return (await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
       } finally {
-        image?.release();
-        context.release();
+        image.release();
+      }
+    },
+    async cut(degrees, part) {
+      const plan = planCut({ width, height }, degrees, part);
+      // iOS turns a picture on the main thread, so no more of it is turned than the part needs.
+      const turned = await render(source, (context) => {
+        crop(context, plan.region);
+        if (degrees % 360 !== 0) context.rotate(degrees);
+      });
+      try {
+        return pictureOf(await render(turned, (context) => crop(context, plan.partIn(turned))));
+      } finally {
+        turned.release();
       }
     },
     release: () => source.release(),
   };
 }
 
+export const loadPicture = async (uri: string): Promise<Picture> => pictureOf(await render(uri));
+
 /** Loads a JPEG, turned a quarter clockwise. */
-export async function loadTurnedPicture(uri: string): Promise<Picture> {
-  const context = ImageManipulator.manipulate(uri);
-  try {
-    context.rotate(90);
-    return pictureOf(await context.renderAsync());
-  } finally {
-    context.release();
-  }
-}
+export const loadTurnedPicture = async (uri: string): Promise<Picture> =>
+  pictureOf(await render(uri, (context) => context.rotate(90)));

@@ -1,6 +1,9 @@
-import type { Picture, Size } from './contracts';
+import type { Picture, Rect, Size } from './contracts';
+import { planCut } from './cut-plan';
 
 type Context = OffscreenCanvasRenderingContext2D;
+
+const BAND_PIXELS = 1_000_000;
 
 function paint({ width, height }: Size, draw: (context: Context) => void): OffscreenCanvas {
   const canvas = new OffscreenCanvas(width, height);
@@ -8,6 +11,28 @@ function paint({ width, height }: Size, draw: (context: Context) => void): Offsc
   context.imageSmoothingQuality = 'high';
   draw(context);
   return canvas;
+}
+
+/** Paints a band at a time and lets the screen draw in between, since 12 MP at once would stall it. */
+async function cutBitmap(bitmap: ImageBitmap, degrees: number, part: Rect): Promise<ImageBitmap> {
+  const { size, centre } = planCut(bitmap, degrees, part);
+  const canvas = new OffscreenCanvas(size.width, size.height);
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true }) as Context;
+  const rows = Math.ceil(BAND_PIXELS / size.width);
+  for (let top = 0; top < size.height; top += rows) {
+    context.save();
+    context.beginPath();
+    context.rect(0, top, size.width, rows);
+    context.clip();
+    context.translate(size.width / 2, size.height / 2);
+    context.rotate((degrees * Math.PI) / 180);
+    context.drawImage(bitmap, -centre.x, -centre.y);
+    context.restore();
+    // A canvas puts off its painting until it is read.
+    context.getImageData(0, top, 1, 1);
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+  return canvas.transferToImageBitmap();
 }
 
 /** The manipulator's browser build resamples in JavaScript and passes through PNG; a canvas does neither. */
@@ -20,15 +45,14 @@ export const pictureOf = (bitmap: ImageBitmap): Picture => ({
     );
     return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality }));
   },
+  cut: async (degrees, part) => pictureOf(await cutBitmap(bitmap, degrees, part)),
   release: () => bitmap.close(),
 });
 
+export const loadPicture = async (uri: string): Promise<Picture> =>
+  pictureOf(await createImageBitmap(await (await fetch(uri)).blob()));
+
 export async function loadTurnedPicture(uri: string): Promise<Picture> {
-  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
-  const canvas = paint({ width: bitmap.height, height: bitmap.width }, (context) => {
-    context.setTransform(0, 1, -1, 0, bitmap.height, 0);
-    context.drawImage(bitmap, 0, 0);
-  });
-  bitmap.close();
-  return pictureOf(canvas.transferToImageBitmap());
+  const picture = await loadPicture(uri);
+  return picture.cut(90, { x: 0, y: 0, width: 1, height: 1 }).finally(picture.release);
 }

@@ -51,27 +51,68 @@ export const camera = {
 
 const savedSizes = new Map();
 
+/** iOS rounds the box of a turned picture down, and Android to the nearest pixel. */
+function turnedSize({ width, height }, degrees) {
+  const radians = (degrees * Math.PI) / 180;
+  const [cos, sin] = [Math.abs(Math.cos(radians)), Math.abs(Math.sin(radians))];
+  const whole = Platform.OS === 'ios' ? Math.floor : Math.round;
+  return { width: whole(width * cos + height * sin), height: whole(width * sin + height * cos) };
+}
+
+/** Android refuses a rectangle that sticks out. iOS mostly returns the part that is inside. */
+function croppedSize(size, { originX, originY, width, height }) {
+  const side = (start, length, limit) => {
+    if (start > limit || length > limit) throw new Error('Invalid crop options');
+    if (Platform.OS === 'ios') {
+      const inside = Math.min(limit, Math.ceil(start + length)) - Math.max(0, Math.floor(start));
+      if (!(inside > 0)) throw new Error('Cropping the image has failed');
+      return inside;
+    }
+    const [from, kept] = [Math.trunc(start), Math.trunc(length)];
+    if (!(from >= 0 && kept > 0 && from + kept <= limit)) {
+      throw new Error('x + width must be <= bitmap.width()');
+    }
+    return kept;
+  };
+  return { width: side(originX, width, size.width), height: side(originY, height, size.height) };
+}
+
 function manipulate(source) {
   const isFile = typeof source === 'string';
   if (!isFile && !device.heldBitmaps.has(source)) throw new Error('The picture was released');
-  let { width, height } = isFile ? savedSizes.get(statSync(pathOf(source)).ino) : source;
+  // As on a phone, a bad file or a bad step fails only when it is rendered.
+  const steps = [];
   const resizes = [];
 
-  async function saveAsync(options) {
-    const path = join(device.container, 'cache', `${randomUUID()}.jpg`);
-    writeFileSync(path, device.nextJpeg ?? jpegOfSize(3000));
-    savedSizes.set(statSync(path).ino, { width, height });
-    device.encodings.push({ ...options, width, height, resizes });
-    return { uri: `file://${path}`, width, height };
-  }
-  return held({
+  const context = held({
     resize(size) {
       resizes.push(size);
-      ({ width, height } = size);
+      steps.push(() => size);
     },
-    rotate: () => ([width, height] = [height, width]),
-    renderAsync: async () => held({ width, height, saveAsync }),
+    rotate: (degrees) => void steps.push((size) => turnedSize(size, degrees)),
+    crop: (rect) => void steps.push((size) => croppedSize(size, rect)),
+    async renderAsync() {
+      await new Promise(setImmediate);
+      if (!device.heldBitmaps.has(context)) throw new Error('The context was released');
+      const loaded = isFile ? savedSizes.get(statSync(pathOf(source)).ino) : source;
+      if (!loaded) throw new Error('Could not load the image');
+      const { width, height } = steps.reduce((size, step) => step(size), loaded);
+      const image = held({
+        width,
+        height,
+        async saveAsync(options) {
+          if (!device.heldBitmaps.has(image)) throw new Error('The image was released');
+          const path = join(device.container, 'cache', `${randomUUID()}.jpg`);
+          writeFileSync(path, device.nextJpeg ?? jpegOfSize(3000));
+          savedSizes.set(statSync(path).ino, { width, height });
+          device.encodings.push({ ...options, width, height, resizes });
+          return { uri: `file://${path}`, width, height };
+        },
+      });
+      return image;
+    },
   });
+  return context;
 }
 
 export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
