@@ -1,0 +1,50 @@
+import { clamp, type Patch } from '../geometry';
+import type { Line, Models, Pixels } from '../types';
+import { samplePlanes } from './sample';
+
+const LINE_HEIGHT = 48;
+const STEP = 8;
+const LONGEST_LINE = 1_600;
+
+export type Text = Pick<Line, 'text' | 'confidence'> & { meanConfidence: number };
+
+/** Reads one line. The time goes by its width, so a `squeeze` below 1 is that much quicker. */
+export async function recogniseLine(
+  pixels: Pixels,
+  models: Models,
+  box: Patch,
+  squeeze: number,
+): Promise<Text> {
+  const naturalWidth = (box.width / box.height) * LINE_HEIGHT;
+  const width = clamp(Math.ceil((naturalWidth * squeeze) / STEP) * STEP, 4 * STEP, LONGEST_LINE);
+  const size = { width, height: LINE_HEIGHT };
+  const chances = await models.recognise(samplePlanes(pixels, box, size), size);
+  return decode(chances, models.alphabet);
+}
+
+/** The likeliest entry at each step. A repeat counts once, unless a blank comes between. */
+function decode(chances: Float32Array, alphabet: string[]): Text {
+  const characters: { character: string; chance: number }[] = [];
+  let previous = 0;
+  for (let start = 0; start < chances.length; start += alphabet.length) {
+    let best = 0;
+    for (let entry = 1; entry < alphabet.length; entry++) {
+      if (chances[start + entry]! > chances[start + best]!) best = entry;
+    }
+    const chance = chances[start + best]!;
+    const last = characters.at(-1);
+    if (best !== 0 && best !== previous) characters.push({ character: alphabet[best]!, chance });
+    else if (best !== 0 && last) last.chance = Math.max(last.chance, chance);
+    previous = best;
+  }
+
+  const text = characters.map(({ character }) => character).join('');
+  const weighed = characters
+    .filter(({ character }) => /[\p{L}\d]/u.test(character))
+    .map(({ chance }) => chance);
+  return {
+    text: text.normalize('NFKC').trim(),
+    confidence: weighed.length > 0 ? Math.min(...weighed) : 0,
+    meanConfidence: weighed.reduce((sum, chance) => sum + chance, 0) / (weighed.length || 1),
+  };
+}

@@ -1,0 +1,38 @@
+import { clamp, pointIn, turned, type Patch } from '../geometry';
+import type { Pixels, Size } from '../types';
+
+/** A patch of the picture, levelled and scaled to `size`, as the planes that the models take. */
+export function samplePlanes(pixels: Pixels, patch: Patch, size: Size): Float32Array {
+  const { data, width, height } = pixels;
+  const [stepX, stepY] = [patch.width / size.width, patch.height / size.height];
+  // Thin strokes would fall between single samples when shrinking.
+  const [tapsX, tapsY] = [Math.ceil(stepX / 1.5), Math.ceil(stepY / 1.5)];
+  const across = turned({ x: stepX / tapsX, y: 0 }, patch.angle);
+  const down = turned({ x: 0, y: stepY / tapsY }, patch.angle);
+  const first = pointIn(patch, {
+    x: (stepX / tapsX - patch.width) / 2,
+    y: (stepY / tapsY - patch.height) / 2,
+  });
+  const plane = size.width * size.height;
+  const planes = new Float32Array(3 * plane).fill(-1);
+  const weight = 2 / 255 / (tapsX * tapsY);
+  const stride = width * 4;
+
+  for (let row = 0; row < size.height * tapsY; row++) {
+    const rowStart = Math.floor(row / tapsY) * size.width;
+    for (let column = 0; column < size.width * tapsX; column++) {
+      const x = clamp(first.x + column * across.x + row * down.x - 0.5, 0, width - 1.001);
+      const y = clamp(first.y + column * across.y + row * down.y - 0.5, 0, height - 1.001);
+      const pastX = x - (x | 0);
+      const pastY = y - (y | 0);
+      const target = rowStart + ((column / tapsX) | 0);
+      for (let colour = 0; colour < 3; colour++) {
+        const at = (y | 0) * stride + (x | 0) * 4 + colour;
+        const upper = data[at]! * (1 - pastX) + data[at + 4]! * pastX;
+        const lower = data[at + stride]! * (1 - pastX) + data[at + stride + 4]! * pastX;
+        planes[(2 - colour) * plane + target]! += (upper * (1 - pastY) + lower * pastY) * weight;
+      }
+    }
+  }
+  return planes;
+}
