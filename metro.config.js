@@ -1,7 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { buildScanWorker } = require('./libs/scan/worker/build');
+
+buildScanWorker(__dirname);
+
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm'); // SQLite in the browser
+config.resolver.assetExts.push('onnx', 'txt'); // the scanner
 config.resolver.sourceExts.push('sql'); // migrations
 
 // Metro bundles whatever is imported. These are imported by libraries, for features that the app

@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Confirmation } from '@/components/ui/confirmation';
 import { Toasts } from '@/components/ui/toasts';
 import { useStartup } from '@/hooks/use-startup';
+import { ScannerHost } from '@/libs/device/scanner';
 
 import { Breakdown } from './breakdown';
 import { Navigator } from './navigator';
@@ -25,6 +26,7 @@ export function AppRoot(): ReactElement {
         <Started />
         <Confirmation />
         <Toasts />
+        <ScannerHost />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

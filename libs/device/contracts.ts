@@ -1,5 +1,8 @@
 // What the phone's modules, their browser twins and the tests' fakes all provide.
 
+import type { Rect } from '@/libs/scan/types';
+import type { ScanQueue } from '@/libs/scan/worker/queue';
+
 export type SqlValue = string | number | null;
 
 export type SqlConnection = {
@@ -8,8 +11,6 @@ export type SqlConnection = {
 };
 
 export type Size = { width: number; height: number };
-
-export type Rect = Size & { x: number; y: number };
 
 /** Upright pixels in memory. It holds a whole bitmap until released. */
 export type Picture = Size & {
@@ -21,6 +22,11 @@ export type Picture = Size & {
    */
   cut(degrees: number, part: Rect): Promise<Picture>;
   release(): void;
+};
+
+export type Scanner = ScanQueue & {
+  /** Has a browser fetch and keep the scanner's files. Call it once, after the app has started. */
+  keepForOffline(): Promise<void>;
 };
 
 export type DisplayedFile = { uri: string; release(): void };

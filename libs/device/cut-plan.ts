@@ -1,4 +1,4 @@
-import type { Rect, Size } from './contracts';
+import type { Rect, Size } from '@/libs/scan/types';
 
 type Point = { x: number; y: number };
 
@@ -59,10 +59,13 @@ export function planCut(picture: Size, degrees: number, wantedPart: Rect): CutPl
     width: Math.max(1, Math.round(part.width * box.width)),
     height: Math.max(1, Math.round(part.height * box.height)),
   };
+  // The part starts on a whole pixel, so that a cut at a right angle blurs nothing.
+  const fromMiddle = (start: number, length: number, side: number): number =>
+    Math.min(Math.round(start * side), Math.round(side) - length) + length / 2 - side / 2;
   const offCentre = turn(
     {
-      x: (part.x + part.width / 2 - 0.5) * box.width,
-      y: (part.y + part.height / 2 - 0.5) * box.height,
+      x: fromMiddle(part.x, size.width, box.width),
+      y: fromMiddle(part.y, size.height, box.height),
     },
     -degrees,
   );

@@ -7,7 +7,9 @@ import {
 } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
-import type { Picture, Rect, Size } from './contracts';
+import type { Rect } from '@/libs/scan/types';
+
+import type { Picture, Size } from './contracts';
 import { planCut } from './cut-plan';
 
 type Bitmap = PictureRef | ImageRef;

@@ -1,4 +1,6 @@
-import type { Picture, Rect, Size } from './contracts';
+import type { Rect } from '@/libs/scan/types';
+
+import type { Picture, Size } from './contracts';
 import { planCut } from './cut-plan';
 
 type Context = OffscreenCanvasRenderingContext2D;
