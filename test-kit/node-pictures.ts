@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 
-import { RECEIPT_LONG_SIDE, RECEIPT_QUALITY } from '@/libs/rules/limits';
-import type { Crop, Pixels } from '@/libs/scan/types';
+import { MAX_RECEIPTS, RECEIPT_LONG_SIDE, RECEIPT_QUALITY } from '@/libs/rules/limits';
+import { scanParts, scanPicture } from '@/libs/scan/scan';
+import type { Crop, Models, Pixels } from '@/libs/scan/types';
 
 export async function decode(image: Buffer): Promise<Pixels> {
   const upright = sharp(image).autoOrient().toColourspace('srgb').flatten({ background: 'white' });
@@ -34,4 +35,16 @@ export async function cutParts(picture: Pixels, crop: Crop | null): Promise<Buff
     return shrunk({ ...size, data: await cut.raw().toBuffer() });
   });
   return Promise.all(cuts);
+}
+
+/** Scans a full-size picture as the app does: shrunk first, then its parts if the print is small. */
+export async function scanPhoto(picture: Pixels, models: Models, maxParts = MAX_RECEIPTS) {
+  const fullSize = { width: picture.width, height: picture.height };
+  const scan = await scanPicture(await decode(await shrunk(picture)), models, {
+    fullSize,
+    maxParts,
+  });
+  if (!scan.needsCloserLook || !scan.crop) return scan;
+  const parts = await Promise.all((await cutParts(picture, scan.crop)).map(decode));
+  return scanParts(parts, models, scan.crop);
 }

@@ -2,21 +2,20 @@ import { clamp, type Patch } from '../geometry';
 import type { Line, Models, Pixels } from '../types';
 import { samplePlanes } from './sample';
 
-const LINE_HEIGHT = 48;
+export const LINE_HEIGHT = 48;
 const STEP = 8;
 const LONGEST_LINE = 1_600;
 
 export type Text = Pick<Line, 'text' | 'confidence'> & { meanConfidence: number };
 
-/** Reads one line. The time goes by its width, so a `squeeze` below 1 is that much quicker. */
+/** Reads one line, stretched or squeezed to about `wantedWidth`. */
 export async function recogniseLine(
   pixels: Pixels,
   models: Models,
   box: Patch,
-  squeeze: number,
+  wantedWidth: number,
 ): Promise<Text> {
-  const naturalWidth = (box.width / box.height) * LINE_HEIGHT;
-  const width = clamp(Math.ceil((naturalWidth * squeeze) / STEP) * STEP, 4 * STEP, LONGEST_LINE);
+  const width = clamp(Math.ceil(wantedWidth / STEP) * STEP, 4 * STEP, LONGEST_LINE);
   const size = { width, height: LINE_HEIGHT };
   const chances = await models.recognise(samplePlanes(pixels, box, size), size);
   return decode(chances, models.alphabet);

@@ -1,0 +1,88 @@
+import { cornersOf, median, pointIn, type Patch, type Point } from '../geometry';
+import { flood } from './flood';
+import type { Ground } from './ground';
+
+/** Light that changes by more than this share within three cells is an edge. */
+const EDGE = 0.1;
+/** The share of its brightness that paper keeps in a deep shadow. */
+const SHADOW = 0.3;
+const FAINT_INK = 0.17;
+const STRONG_INK = 0.38;
+/** Ink differs from its ground by more than a sensor's noise. */
+const NOISE = 22;
+const SAME_WARMTH = 0.1;
+
+/** Points, in the picture's pixels, whose bounds in any direction hold the paper or the ink. */
+export type Outlines = { paper: Point[]; ink: Point[] };
+
+/**
+ * The paper is whatever the text lies on, as far as an edge. On a pale table there may be none, so
+ * the ink is found too: any mark on that paper, and any strong one on what might also be paper.
+ */
+export function outlinesOf(ground: Ground, text: Patch[]): Outlines {
+  const { light, dimmest, brightest, darkest, warmth } = ground;
+  const seeds = text.flatMap((box) => cellsAlong(ground, box));
+  const paperLight = median(seeds.map((cell) => light[cell]!));
+  const paperWarmth = median(seeds.map((cell) => warmth[cell]!));
+
+  const isLit = (cell: number): boolean => dimmest[cell]! > SHADOW * paperLight;
+  const isEven = (cell: number): boolean => dimmest[cell]! > (1 - EDGE) * brightest[cell]!;
+  const onPaper = new Uint8Array(light.length);
+  const paper = flood(ground, seeds, onPaper, (cell) => isLit(cell) && isEven(cell));
+
+  const isDarkerBy = (cell: number, share: number): boolean =>
+    dimmest[cell]! - darkest[cell]! > Math.max(NOISE, share * dimmest[cell]!);
+  const mayBePaper = (cell: number): boolean =>
+    isLit(cell) && Math.abs(warmth[cell]! - paperWarmth) < SAME_WARMTH;
+  const isInk = (cell: number): boolean =>
+    onPaper[cell] ? isDarkerBy(cell, FAINT_INK) : mayBePaper(cell) && isDarkerBy(cell, STRONG_INK);
+  const strokes = patchesOf(ground, isInk).filter(
+    (cells) => cells.length >= (cells.some((cell) => onPaper[cell]) ? 4 : 12),
+  );
+  // A solid logo or a QR code is too broad for a stroke, and shows as a hole in the paper.
+  const holes = patchesOf(ground, (cell) => !onPaper[cell]).filter(
+    (cells) =>
+      !cells.some((cell) => isAtBorder(ground, cell)) &&
+      cells.some((cell) => light[cell]! < (1 - STRONG_INK) * paperLight),
+  );
+
+  return {
+    paper: outlineOf(ground, paper),
+    ink: [...outlineOf(ground, [...strokes, ...holes].flat()), ...text.flatMap(cornersOf)],
+  };
+}
+
+function cellsAlong({ width, height, cellSize }: Ground, box: Patch): number[] {
+  const cells: number[] = [];
+  for (let along = -box.width / 2; along < box.width / 2; along += cellSize) {
+    const { x, y } = pointIn(box, { x: along, y: 0 });
+    const [column, row] = [Math.floor(x / cellSize), Math.floor(y / cellSize)];
+    if (column >= 0 && column < width && row >= 0 && row < height) cells.push(row * width + column);
+  }
+  return cells;
+}
+
+function patchesOf(ground: Ground, belongs: (cell: number) => boolean): number[][] {
+  const seen = new Uint8Array(ground.light.length);
+  const patches: number[][] = [];
+  for (let cell = 0; cell < seen.length; cell++) {
+    if (!seen[cell] && belongs(cell)) patches.push(flood(ground, [cell], seen, belongs));
+  }
+  return patches;
+}
+
+const isAtBorder = ({ width, height }: Ground, cell: number): boolean =>
+  cell < width || cell >= width * (height - 1) || (cell + 1) % width <= 1;
+
+/** The outer ends of each row of cells. */
+function outlineOf({ width, cellSize }: Ground, cells: number[]): Point[] {
+  const ends = new Map<number, [number, number]>();
+  for (const cell of cells) {
+    const [row, column] = [Math.floor(cell / width), cell % width];
+    const [first, last] = ends.get(row) ?? [column, column];
+    ends.set(row, [Math.min(first, column), Math.max(last, column)]);
+  }
+  return [...ends].flatMap(([row, [first, last]]) =>
+    [first, last + 1].map((column) => ({ x: column * cellSize, y: (row + 0.5) * cellSize })),
+  );
+}

@@ -1,0 +1,56 @@
+import { clamp, fractionOf, quantile, turned, type Patch } from '../geometry';
+import type { Line, Models, Pixels, Rect } from '../types';
+import { recogniseLine, type Text } from './recognise';
+
+/** The width that a character gets in the reader's input. Narrower ones start to go missing. */
+const CHARACTER_WIDTH = { skim: 16, study: 23 };
+/** In line heights, until a receipt's own print has been measured. */
+const USUAL_PITCH = 0.42;
+
+export type Reader = Record<'skim' | 'study', (box: Patch) => Promise<Text>>;
+
+/** A line that has been found, and can be read if it is wanted. */
+export type Spot = Pick<Line, 'box' | 'slope'> & {
+  /** Its width in heights, which is what reading it costs. */
+  length: number;
+  skim(): Promise<Text>;
+  study(): Promise<Text>;
+};
+
+/** Reading takes time by the width, so lines are squeezed as far as this receipt's print allows. */
+export function readerOf(pixels: Pixels, models: Models): Reader {
+  const pitches: number[] = [];
+  const skimmed = new Map<Patch, Text>();
+
+  async function read(box: Patch, characterWidth: number): Promise<Text> {
+    const measured = pitches.length >= 2 ? quantile(pitches, 0.4) / box.height : USUAL_PITCH;
+    const characters = box.width / box.height / clamp(measured, 0.3, 0.6);
+    const text = await recogniseLine(pixels, models, box, characters * characterWidth);
+    const { length } = text.text;
+    if (length >= 5 && text.confidence > 0.8) pitches.push(box.width / (length + 1));
+    return text;
+  }
+
+  return {
+    async skim(box) {
+      const text = skimmed.get(box) ?? (await read(box, CHARACTER_WIDTH.skim));
+      skimmed.set(box, text);
+      return text;
+    },
+    study: (box) => read(box, CHARACTER_WIDTH.study),
+  };
+}
+
+/** `canvas` is where the crop's canvas lies, once the picture is turned to level `angle`. */
+export function spotOf(patch: Patch, reader: Reader, angle: number, canvas: Rect): Spot {
+  const { x, y } = turned(patch, -angle);
+  const { width, height } = patch;
+  const hasDirection = width > 2.8 * height;
+  return {
+    box: fractionOf(canvas, { x: x - width / 2, y: y - height / 2, width, height }),
+    ...(hasDirection && { slope: (Math.tan(patch.angle - angle) * canvas.width) / canvas.height }),
+    length: width / height,
+    skim: () => reader.skim(patch),
+    study: () => reader.study(patch),
+  };
+}

@@ -1,0 +1,38 @@
+import { turned, type Patch } from '../geometry';
+import { isLong } from './detect';
+import type { Text } from './recognise';
+
+const MOST_PROBES = 6;
+/** Letters read clearly. Digits do not count, since most read as well upside down. */
+const CLEAR_LEAD = 12;
+const FEWEST_CHARACTERS = 6;
+
+export const flipped = (box: Patch): Patch => ({ ...box, angle: box.angle + Math.PI });
+
+const clearCount = ({ text, meanConfidence }: Text, characters: RegExp): number =>
+  meanConfidence > 0.85 ? (text.match(characters)?.length ?? 0) : 0;
+
+/** Which way up the boxes read, or null when they hold nothing that can be read. */
+export async function wayUpOf(
+  boxes: Patch[],
+  angle: number,
+  skim: (box: Patch) => Promise<Text>,
+): Promise<'upright' | 'flipped' | null> {
+  // The top lines go first, because they are wanted anyway for the merchant's name.
+  const probes = boxes
+    .filter(isLong)
+    .sort((a, b) => turned(a, -angle).y - turned(b, -angle).y)
+    .filter((_box, index, all) => index < 2 || index % Math.ceil(all.length / MOST_PROBES) === 0);
+
+  let [lead, characters] = [0, 0];
+  for (const box of probes) {
+    const upright = await skim(box);
+    const letters = clearCount(upright, /\p{L}/gu);
+    const turnedOver = letters >= 6 && upright.confidence > 0.7 ? null : await skim(flipped(box));
+    lead += letters - (turnedOver ? clearCount(turnedOver, /\p{L}/gu) : 0);
+    characters += Math.max(...[upright, turnedOver ?? upright].map((at) => clearCount(at, /\w/g)));
+    if (Math.abs(lead) >= CLEAR_LEAD) break;
+  }
+  if (characters < FEWEST_CHARACTERS) return null;
+  return lead < -3 ? 'flipped' : 'upright';
+}

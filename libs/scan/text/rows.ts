@@ -1,0 +1,66 @@
+import { centre, median, overlap } from '../geometry';
+import type { Line } from '../types';
+
+type Placed = Pick<Line, 'box' | 'slope'>;
+
+const NEIGHBOURS = 5;
+
+/** Lines that are printed side by side, from top to bottom and then from left to right. */
+export function rowsOf<Item extends Placed>(items: Item[]): Item[][] {
+  const middle = median(items.map(({ box }) => centre(box).x));
+  const sloped = items.filter(({ slope }) => slope !== undefined);
+  // Paper curls, so each line is followed to the middle at the slope of the long lines near it.
+  const levelOf = (item: Item): number => {
+    const { x, y } = centre(item.box);
+    const distance = (other: Item): number => Math.abs(centre(other.box).y - y);
+    const near = [...sloped].sort((a, b) => distance(a) - distance(b)).slice(0, NEIGHBOURS);
+    return y + (middle - x) * median(near.map(({ slope }) => slope ?? 0));
+  };
+  const placed = items.map((item) => ({ item, level: levelOf(item) }));
+  type Row = typeof placed;
+
+  const pairs = placed
+    .flatMap((a, index) => placed.slice(index + 1).map((b) => ({ a, b })))
+    .map(({ a, b }) => {
+      const height = (a.item.box.height + b.item.box.height) / 2;
+      return { a, b, apart: Math.abs(a.level - b.level) / height };
+    })
+    .filter(({ apart }) => apart < 0.6)
+    .sort((first, second) => first.apart - second.apart);
+
+  // The best-aligned pairs join first, and a row never holds one line above another.
+  const rowOf = new Map(placed.map((each) => [each, [each]]));
+  const canJoin = (one: Row, other: Row): boolean =>
+    one.every((a) => other.every((b) => !areStacked(a.item, b.item)));
+  for (const { a, b } of pairs) {
+    const [one, other] = [rowOf.get(a)!, rowOf.get(b)!];
+    if (one === other || !canJoin(one, other)) continue;
+    const joined = [...one, ...other];
+    joined.forEach((each) => rowOf.set(each, joined));
+  }
+
+  const meanLevel = (row: Row): number =>
+    row.reduce((sum, { level }) => sum + level, 0) / row.length;
+  return [...new Set(rowOf.values())]
+    .sort((a, b) => meanLevel(a) - meanLevel(b))
+    .map((row) => row.map(({ item }) => item).sort((a, b) => a.box.x - b.box.x));
+}
+
+const areStacked = ({ box: a }: Placed, { box: b }: Placed): boolean =>
+  overlap(a, b).width > 0.5 * Math.min(a.width, b.width);
+
+export const textOf = (row: Line[]): string => row.map(({ text }) => text).join('  ');
+
+/** Lower case, without accents, and with the reader's full-width punctuation made plain. */
+export const plain = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[。·]/g, '.')
+    .replace(/[—–−]/g, '-')
+    .toLowerCase();
+
+export type Row = { page: number; lines: Line[] };
+
+export const rowsOfPages = (pages: Line[][]): Row[] =>
+  pages.flatMap((all, page) => rowsOf(all).map((lines) => ({ page, lines })));
