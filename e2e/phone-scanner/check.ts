@@ -3,9 +3,11 @@
 import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import { readReceipt } from '@/libs/scan/read-receipt';
+import type { Scan } from '@/libs/scan/types';
 import { ScannerFailure } from '@/libs/scan/worker/failure';
 import type { OnLost } from '@/libs/scan/worker/protocol';
 import { createScanQueue } from '@/libs/scan/worker/queue';
@@ -18,6 +20,11 @@ import { startOnPhone, type Phone } from './native-side';
 const EXPORT = resolve('.cache/native-bundles');
 const PHOTO = { width: 1200, height: 1600 };
 const OPTIONS = { fullSize: PHOTO, maxParts: 10 };
+const UNCROPPED = { degrees: 0, parts: [{ x: 0, y: 0, width: 1, height: 1 }] };
+const TOTAL_CENTS = 4500;
+
+const totalOf = ({ lines }: Scan): number | undefined =>
+  readReceipt([lines], { currency: 'USD', today: '2027-01-06', monthFirst: true }).total?.cents;
 
 const megabytes = (sizes: number[]): string =>
   `${(sizes.reduce((sum, size) => sum + size, 0) / 1e6).toFixed(1)} MB`;
@@ -41,7 +48,10 @@ function checkShipped(os: Phone['os'], files: Phone['files']): string {
 
   const pages = assets.filter(({ ext }) => ext === 'html');
   assert.equal(pages.length, 1, `${os} ships one page`);
-  return String(pages[0]?.path);
+  const page = String(pages[0]?.path);
+  const bundle = readFileSync(join(EXPORT, fileMetadata[os].bundle));
+  assert.ok(bundle.includes(basename(page)), `${os}'s bundle names that page`);
+  return page;
 }
 
 async function timed<Result>(work: () => Promise<Result>): Promise<[Result, string]> {
@@ -66,11 +76,9 @@ async function checkReading(name: string, phone: Phone): Promise<void> {
     const [, start] = await timed(scanner.warmUp);
     const [scan, first] = await timed(() => scanner.scan(photo, OPTIONS));
     const [again, second] = await timed(() => scanner.scan(photo, OPTIONS));
-    assert.ok(
-      scan.lines.some(({ text }) => text.includes('45.00')),
-      JSON.stringify(scan),
-    );
+    assert.equal(totalOf(scan), TOTAL_CENTS, JSON.stringify(scan));
     assert.deepEqual(again, scan);
+    assert.equal(totalOf(await scanner.scanParts([photo], UNCROPPED)), TOTAL_CENTS);
     console.log(`${name} read the total: start ${start}, first scan ${first}, next ${second}`);
   } finally {
     lose?.(new ScannerFailure('moved', 'The check is over'));

@@ -50,7 +50,7 @@ export async function openWebKit(): Promise<Tab> {
     detached: true,
     stdio: 'ignore',
   });
-  const stopDriver = (): unknown => driver.pid && process.kill(-driver.pid);
+  const stopDriver = (): void => void (driver.pid && process.kill(-driver.pid));
 
   async function command(method: string, path: string, body?: object): Promise<unknown> {
     const url = `http://127.0.0.1:${port}${path}`;
@@ -75,7 +75,7 @@ export async function openWebKit(): Promise<Tab> {
     return {
       open: (url) => command('POST', `${session}/url`, { url }),
       evaluate: (script) => command('POST', `${session}/execute/sync`, { script, args: [] }),
-      close: async () => void (await command('DELETE', session).finally(stopDriver)),
+      close: async () => stopDriver(),
     };
   } catch (error) {
     stopDriver();
