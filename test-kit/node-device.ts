@@ -26,6 +26,9 @@ export const GERMANY: Region = {
   currency: 'EUR',
 };
 
+const unavailable = (): Promise<never> => Promise.reject(new Error('This device has no scanner.'));
+const NO_SCANNER = { warmUp: unavailable, scan: unavailable, scanParts: unavailable };
+
 /** What a test can do to the device while the app runs. */
 export class Surroundings implements Presence {
   region = US;
@@ -70,6 +73,8 @@ export function nodeDevice(
     readRegion: () => surroundings.region,
     newId: () => randomUUID(),
     digestOf: async (content) => createHash('sha256').update(content).digest('hex'),
+    scanner: NO_SCANNER,
+    loadPicture: async () => pictureSavingAs(jpegOfSize(100)),
     loadTurnedPicture: async () => pictureSavingAs(jpegOfSize(100)),
     keepAwake: () => () => undefined,
   };

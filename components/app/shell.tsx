@@ -12,6 +12,7 @@ import { Toasts } from '@/components/ui/toasts';
 import { useOwnQueryClient } from '@/hooks/app/query-client';
 import { useStartup } from '@/hooks/app/use-startup';
 import { RunningContext } from '@/hooks/app/use-workspace';
+import { ScannerHost } from '@/libs/device/scanner';
 
 import { Breakdown } from './breakdown';
 import { Navigator } from './navigator';
@@ -28,6 +29,7 @@ export function Shell(): ReactElement {
         </QueryClientProvider>
         <Confirmation />
         <Toasts />
+        <ScannerHost />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -2,6 +2,8 @@
 
 import type { LogFile } from '@/libs/log';
 import type { Region } from '@/libs/rules/region';
+import type { Rect } from '@/libs/scan/types';
+import type { ScanQueue } from '@/libs/scan/worker/queue';
 
 export type SqlValue = string | number | null;
 
@@ -16,6 +18,11 @@ export type Size = { width: number; height: number };
 export type Picture = Size & {
   /** Returns the URI of a temporary JPEG without metadata. */
   saveJpeg(size: Size, quality: number): Promise<string>;
+  /**
+   * Turns the picture clockwise about its centre, and returns a part of it at full resolution, as
+   * a new picture. The part is in fractions of the box that bounds the turned picture.
+   */
+  cut(degrees: number, part: Rect): Promise<Picture>;
   release(): void;
 };
 
@@ -76,6 +83,8 @@ export type Device = {
   readRegion(): Region;
   newId(): string;
   digestOf(content: string | Uint8Array): Promise<string>;
+  scanner: ScanQueue;
+  loadPicture(uri: string): Promise<Picture>;
   loadTurnedPicture(uri: string): Promise<Picture>;
   /** Returns the function that lets the screen sleep again. */
   keepAwake(): () => void;

@@ -2,10 +2,11 @@ import type { Device } from './contracts';
 import { digestOf, newId } from './crypto';
 import { keepAwake } from './keep-awake';
 import { logFile } from './log-file';
-import { loadTurnedPicture } from './picture';
+import { loadPicture, loadTurnedPicture } from './picture';
 import { presence } from './presence';
 import { receiptFolder } from './receipt-folder';
 import { readRegion } from './region';
+import { scanner } from './scanner';
 import { secrets } from './secrets';
 import { connectToSqlite } from './sqlite';
 
@@ -18,6 +19,8 @@ export const thisDevice: Device = {
   readRegion,
   newId,
   digestOf,
+  scanner,
+  loadPicture,
   loadTurnedPicture,
   keepAwake,
 };
