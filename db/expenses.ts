@@ -9,6 +9,7 @@ import type {
 } from '@/libs/rules/model';
 
 import type { Tx } from './database';
+import { prunePhotos } from './photos';
 import { fileNamesOf, readReceipts, type DroppedFiles } from './receipts';
 import { expenses, receipts } from './schema';
 
@@ -82,7 +83,7 @@ export async function updateExpense(
 
 export async function removeExpense(tx: Tx, expense: ExpenseWithReceipts): Promise<DroppedFiles> {
   await tx.delete(expenses).where(eq(expenses.id, expense.id));
-  return fileNamesOf(expense.receipts);
+  return [...fileNamesOf(expense.receipts), ...(await prunePhotos(tx, expense.id))];
 }
 
 export async function relabelExpenses(tx: Tx, reportId: string, currency: string): Promise<void> {

@@ -212,3 +212,11 @@ export async function countMissingLists(tx: Tx, accountId: number): Promise<numb
   const wanted = everyList(await listElements(tx, accountId));
   return wanted.filter((name) => !cached.some(({ list }) => list === name)).length;
 }
+
+/** A card's label ends in its last four digits. */
+export async function findCardsEndingIn(tx: Tx, accountId: number, lastFour: string): Promise<string[]> {
+  const rows = await tx.values<[string]>(sql`
+    select ${code} from ${listValues}
+    where ${valuesOf(accountId, 'cards')} and ${label} glob ${`* •••• ${lastFour}`}`);
+  return rows.map(([cardId]) => cardId);
+}

@@ -1,5 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 
+import type { ListName } from '@/libs/rules/lists';
 import type { ListPick, NamedPick } from '@/libs/rules/picks';
 
 import type { Tx } from './database';
@@ -35,4 +36,15 @@ export async function namePicks(
       and picked.list = wanted.list and picked.code = wanted.code
     order by wanted.key`);
   return rows.map(([list, code, label, isStale]) => ({ list, code, label, isStale: !!isStale }));
+}
+
+/** The codes that were picked last and are still listed, latest first. */
+export async function listRecentCodes(tx: Tx, accountId: number, list: ListName, most: number): Promise<string[]> {
+  const recent = await tx
+    .select({ list: picks.list, code: picks.code })
+    .from(picks)
+    .where(and(eq(picks.accountId, accountId), eq(picks.list, list)))
+    .orderBy(desc(picks.pickedAt))
+    .limit(most);
+  return (await namePicks(tx, accountId, recent)).flatMap(({ code, isStale }) => (isStale ? [] : code));
 }

@@ -5,7 +5,7 @@ import type { Receipt } from '@/libs/rules/model';
 import { Refusal } from '@/libs/rules/refusal';
 
 import type { Tx } from './database';
-import { draftReceipts, knownFiles, receipts } from './schema';
+import { draftReceipts, knownFiles, photos, receipts } from './schema';
 
 type ReceiptTable = typeof receipts;
 
@@ -34,10 +34,11 @@ export async function replaceReceipts(
   await tx
     .insert(table)
     .values(list.map((receipt, index) => ({ ...receipt, expenseId, position: index + 1 })));
-  await tx
-    .insert(knownFiles)
-    .values(list.map(({ fileName }) => ({ fileName })))
-    .onConflictDoNothing();
+  await noteFiles(tx, fileNamesOf(list));
+}
+
+export async function noteFiles(tx: Tx, fileNames: string[]): Promise<void> {
+  await tx.insert(knownFiles).values(fileNames.map((fileName) => ({ fileName }))).onConflictDoNothing();
 }
 
 export type ReceiptMark = Partial<Pick<Receipt, 'sendTried' | 'remoteKey'>>;
@@ -50,7 +51,8 @@ const among = (fileNames: string[]): SQL =>
   sql`(select value from json_each(${JSON.stringify(fileNames)}))`;
 
 const IS_UNNAMED = sql`${knownFiles.fileName} not in (select file_name from ${receipts})
-  and ${knownFiles.fileName} not in (select file_name from ${draftReceipts})`;
+  and ${knownFiles.fileName} not in (select file_name from ${draftReceipts})
+  and not exists (select 1 from ${photos} where ${knownFiles.fileName} in (source_file, whole_file))`;
 
 /** Files that a row once named, and that no row of any account names now. */
 export async function findSpareFiles(tx: Tx, candidates?: string[]): Promise<string[]> {
@@ -64,3 +66,21 @@ export async function forgetFiles(tx: Tx, fileNames: string[]): Promise<void> {
 
 export const listKnownFiles = async (tx: Tx): Promise<string[]> =>
   fileNamesOf(await tx.select().from(knownFiles));
+
+/** What a row shows of an expense's receipts. */
+export type ReceiptGlance = { firstFile: string; count: number; fingerprints: string[] };
+
+/** By expense id, for the saved receipts or for the drafts'. */
+export async function glanceAtReceipts(tx: Tx, table: ReceiptTable): Promise<Map<string, ReceiptGlance>> {
+  // Beside `min`, SQLite takes a bare column from the row that has the minimum.
+  const rows = await tx.values<[string, string, number, string | null]>(sql`
+    select ${table.expenseId}, ${table.fileName}, count(*),
+      group_concat(coalesce(${photos.fingerprint}, ${table.digest})), min(${table.position})
+    from ${table} left join ${photos} on ${photos.id} = ${table.photoId} group by ${table.expenseId}`);
+  return new Map(
+    rows.map(([expenseId, firstFile, count, fingerprints]) => [
+      expenseId,
+      { firstFile, count, fingerprints: fingerprints?.split(',') ?? [] },
+    ]),
+  );
+}

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import {
   check,
+  index,
   integer,
   primaryKey,
   sqliteTable,
@@ -15,6 +16,8 @@ import { failureSchema } from '@/libs/rules/failure';
 import { MAX_AMOUNT_CENTS, MAX_RECEIPT_BYTES, MAX_RECEIPTS } from '@/libs/rules/limits';
 import type { ListName } from '@/libs/rules/lists';
 import { EXPENSE_TYPES, SERVER_COPIES, UPLOAD_STATUSES } from '@/libs/rules/model';
+import { boxSchema } from '@/libs/rules/photo';
+import { readingSchema } from '@/libs/rules/reading';
 
 import { storedJson } from './stored-json';
 
@@ -105,6 +108,8 @@ export const drafts = sqliteTable('drafts', {
     .references(() => accounts.id),
   form: storedJson('form', formSchema).notNull(),
   openedForm: storedJson('opened_form', formSchema).notNull(),
+  isUnfinished: integer('is_unfinished', { mode: 'boolean' }).notNull().default(false),
+  reading: storedJson('reading', readingSchema),
 });
 
 // The type is left to Drizzle, which derives the row's shape from it.
@@ -122,6 +127,8 @@ const receiptTable = (name: string, owner: () => SQLiteColumn) =>
       sendTried: integer('send_tried', { mode: 'boolean' }).notNull(),
       remoteKey: text('remote_key'),
       digest: text('digest'),
+      photoId: text('photo_id'),
+      part: storedJson('part', boxSchema.nullable().catch(null)),
     },
     (table) => [
       // Unique positions from 1 to 10 leave no room for an eleventh receipt.
@@ -133,6 +140,35 @@ const receiptTable = (name: string, owner: () => SQLiteColumn) =>
 
 export const receipts = receiptTable('receipts', () => expenses.id);
 export const draftReceipts = receiptTable('draft_receipts', () => drafts.expenseId);
+
+const scanSchema = z.object({
+  hasCrop: z.boolean().catch(false),
+  isLegible: z.boolean().catch(true),
+  lines: z.array(z.object({ text: z.string(), confidence: z.number(), box: boxSchema, slope: z.number().optional() })).catch(() => []),
+});
+const wholeSchema = z.object({ width: z.int(), height: z.int(), sizeBytes: z.int() }).nullable().catch(null);
+
+/** A photo lasts as long as a receipt of its expense, saved or in a draft, comes from it. */
+export const photos = sqliteTable(
+  'photos',
+  {
+    id: text('id').primaryKey(),
+    accountId: integer('account_id').notNull().references(() => accounts.id),
+    expenseId: text('expense_id').notNull(),
+    fingerprint: text('fingerprint').notNull(),
+    width: integer('width').notNull(),
+    height: integer('height').notNull(),
+    /** The full-size picture, until the scanner is done with it. Its file may lag behind. */
+    sourceFile: text('source_file'),
+    /** The uncropped receipt, until the scanner is done and the draft has closed. */
+    wholeFile: text('whole_file'),
+    whole: storedJson('whole', wholeSchema),
+    scan: storedJson('scan', scanSchema),
+    /** Counted before each scan, so that a photo that kills the app is given up on. */
+    tries: integer('tries').notNull().default(0),
+  },
+  (table) => [index('photos_expense').on(table.expenseId)],
+);
 
 /** The files that this database has named. No other file is ever removed unasked. */
 export const knownFiles = sqliteTable('known_files', { fileName: text('file_name').primaryKey() });

@@ -1,17 +1,19 @@
 import { baseCurrencyOf, readAccount, updateAccount, type Account } from '@/db/accounts';
 import type { Tx } from '@/db/database';
 import { listDraftRows, updateDraft } from '@/db/drafts';
-import { relabelExpenses } from '@/db/expenses';
+import { listExpenseSummaries, relabelExpenses, updateExpense } from '@/db/expenses';
 import { findSoleClasses } from '@/db/lists';
 import { namePicks, rememberPicks } from '@/db/picks';
 import { isAnythingSent, readReport } from '@/db/reports';
 import { parseCurrencyCode, type BaseCurrency } from '@/libs/rules/currency';
 import { withCurrency, type Prefill } from '@/libs/rules/expense-form';
+import { isStaleValue } from '@/libs/rules/failure';
 import { elementList, type ListName } from '@/libs/rules/lists';
-import type { Defaults } from '@/libs/rules/model';
-import { keyOfPick, picksOf } from '@/libs/rules/picks';
+import { isLocked, type Defaults } from '@/libs/rules/model';
+import { codeIn, keyOfPick, picksOf, withPick, type ListPick } from '@/libs/rules/picks';
 import { Refusal } from '@/libs/rules/refusal';
 
+import { refreshReading } from './receipts/reading';
 import { editReport, type Workspace } from './workspace';
 
 export type DefaultsForm = Defaults & { currency: string };
@@ -50,16 +52,57 @@ export const viewDefaults = ({ database, accountId }: Workspace): Promise<Defaul
     isAnythingSent: await isAnythingSent(tx, await readReport(tx, accountId)),
   }));
 
-export const saveDefaults = (workspace: Workspace, form: DefaultsForm): Promise<void> =>
+/** Gives the new defaults to one expense, saved or unfinished, that used an old one. */
+type Follower = () => Promise<void>;
+
+async function findFollowers(tx: Tx, account: Account, defaults: Defaults): Promise<Follower[]> {
+  const changes = picksOf(account.defaults).flatMap(({ list, code: old }) => {
+    const code = codeIn(defaults, list);
+    return code === null || code === old ? [] : [{ list, old, code }];
+  });
+  if (changes.length === 0) return [];
+  function follow({ cardId, customerId, glValues }: Defaults): Defaults | null {
+    const fields = { cardId, customerId, glValues };
+    const own = changes.filter(({ list, old }) => codeIn(fields, list) === old);
+    return own.length > 0 ? own.reduce(withPick<Defaults>, fields) : null;
+  }
+
+  const followers: Follower[] = [];
+  for (const expense of await listExpenseSummaries(tx, (await readReport(tx, account.id)).id)) {
+    // One that the server may have must stay as it was sent.
+    const fields = !isLocked(expense) && !expense.failure?.mayBeRepeat && follow(expense);
+    const mended = isStaleValue(expense.failure) && { uploadStatus: 'pending', failure: null } as const;
+    if (fields) followers.push(() => updateExpense(tx, expense.id, { ...fields, ...mended }));
+  }
+  for (const { expenseId, form, isUnfinished } of await listDraftRows(tx, account.id)) {
+    const fields = isUnfinished && follow(form);
+    const followed = { ...form, ...fields };
+    if (fields) followers.push(() => updateDraft(tx, expenseId, { form: followed, openedForm: followed }));
+  }
+  return followers;
+}
+
+/** How many expenses use a default that this form changes. */
+export const countFollowers = ({ database, accountId }: Workspace, form: DefaultsForm): Promise<number> =>
+  database.read(async (tx) => (await findFollowers(tx, await readAccount(tx, accountId), form)).length);
+
+export const saveDefaults = (workspace: Workspace, form: DefaultsForm, updatesExpenses = false): Promise<void> =>
   editReport(workspace, async (tx) => {
     const { currency, ...defaults } = form;
     const account = await readAccount(tx, workspace.accountId);
-    if (currency !== account.currency) await changeCurrency(tx, account, currency);
+    if (currency !== account.currency) await changeCurrency(tx, workspace, account, currency);
+    if (updatesExpenses) for (const write of await findFollowers(tx, account, defaults)) await write();
     await updateAccount(tx, account.id, { defaults });
     await rememberPicks(tx, account.id, picksOf(defaults));
   });
 
-async function changeCurrency(tx: Tx, account: Account, typed: string): Promise<void> {
+export const makeDefault = ({ database, accountId }: Workspace, pick: ListPick): Promise<void> =>
+  database.write(async (tx) => {
+    const { defaults } = await readAccount(tx, accountId);
+    await updateAccount(tx, accountId, { defaults: withPick(defaults, pick) });
+  });
+
+async function changeCurrency(tx: Tx, { device }: Workspace, account: Account, typed: string): Promise<void> {
   const { value: currency, error } = parseCurrencyCode(typed);
   if (error !== undefined) throw new Refusal(error);
   const report = await readReport(tx, account.id);
@@ -73,5 +116,6 @@ async function changeCurrency(tx: Tx, account: Account, typed: string): Promise<
       form: withCurrency(form, currency),
       openedForm: withCurrency(openedForm, currency),
     });
+    await refreshReading(tx, device, expenseId);
   }
 }

@@ -4,7 +4,8 @@ import {
   countNewDrafts,
   findDraft,
   insertDraft,
-  listDraftRows,
+  findOpenDraftId,
+  listUnfinishedIds,
   removeDraft,
   updateDraft,
 } from '@/db/drafts';
@@ -16,19 +17,21 @@ import {
   updateExpense,
 } from '@/db/expenses';
 import { findClass } from '@/db/lists';
+import { readPhotos } from '@/db/photos';
 import { rememberPicks } from '@/db/picks';
 import { fileNamesOf, replaceReceipts } from '@/db/receipts';
 import { readReport } from '@/db/reports';
 import { receipts } from '@/db/schema';
 import { todayIn } from '@/libs/rules/days';
 import { checkDraft, failureAfterSave, type Draft } from '@/libs/rules/draft';
-import { formOf, newForm, type ExpenseForm } from '@/libs/rules/expense-form';
+import { formOf, newForm, repeatOf, type ExpenseForm, type Prefill } from '@/libs/rules/expense-form';
 import { MAX_EXPENSES } from '@/libs/rules/limits';
 import { picksOf } from '@/libs/rules/picks';
 import { Refusal } from '@/libs/rules/refusal';
-import { formatDecimal } from '@/libs/rules/region';
+import { formatDecimal, type Region } from '@/libs/rules/region';
 
 import { readFormContext } from './defaults';
+import type { Destination } from './receipts/attach';
 import { editReport, type Workspace } from './workspace';
 
 export const viewDraft = (
@@ -39,24 +42,59 @@ export const viewDraft = (
 /** The draft that a kill or a sign-out left open, if any. */
 export const findOpenDraft = ({ database, accountId }: Workspace): Promise<Draft | null> =>
   database.read(async (tx) => {
-    const latest = (await listDraftRows(tx, accountId)).at(-1);
-    return latest ? findDraft(tx, accountId, latest.expenseId) : null;
+    const openId = await findOpenDraftId(tx, accountId);
+    return openId === null ? null : findDraft(tx, accountId, openId);
   });
 
+/** The unfinished expense that follows this one in the pile. After the last comes the first. */
+export const findNextUnfinished = ({ database, accountId }: Workspace, afterId: string): Promise<Draft | null> =>
+  database.read(async (tx) => {
+    const ids = await listUnfinishedIds(tx, accountId);
+    const nextId = ids[(ids.indexOf(afterId) + 1) % ids.length];
+    return nextId === undefined || nextId === afterId ? null : findDraft(tx, accountId, nextId);
+  });
+
+const NOTHING_YET = { receipts: [], photos: [], reading: null, saved: null };
+
+async function insertNewDraft(
+  tx: Tx,
+  { accountId, device }: Workspace,
+  { expenseId, isUnfinished }: Pick<Draft, 'expenseId' | 'isUnfinished'>,
+  formFor: (prefill: Prefill, region: Region) => ExpenseForm,
+): Promise<Draft> {
+  const region = device.readRegion();
+  const saved = await countExpenses(tx, (await readReport(tx, accountId)).id);
+  if (saved + (await countNewDrafts(tx, accountId)) >= MAX_EXPENSES) {
+    throw new Refusal(
+      `A report can hold ${formatDecimal(MAX_EXPENSES, region)} expenses. Upload this one, then add more.`,
+    );
+  }
+  const form = formFor(await readFormContext(tx, accountId), region);
+  const draft = { expenseId, form, openedForm: form, isUnfinished, ...NOTHING_YET };
+  await insertDraft(tx, accountId, draft);
+  return draft;
+}
+
+const blankForm = (prefill: Prefill, region: Region): ExpenseForm => newForm(todayIn(region), prefill);
+
 export const draftNewExpense = (workspace: Workspace): Promise<Draft> =>
+  editReport(workspace, (tx) =>
+    insertNewDraft(tx, workspace, { expenseId: workspace.device.newId(), isUnfinished: false }, blankForm),
+  );
+
+/** For an expense that starts with its photo, and does not exist without it. */
+export function beginExpense(workspace: Workspace, isUnfinished: boolean): Destination {
+  const expenseId = workspace.device.newId();
+  return { expenseId, begin: (tx) => insertNewDraft(tx, workspace, { expenseId, isUnfinished }, blankForm) };
+}
+
+/** The next day's copy of a saved expense, without its receipts. */
+export const draftRepeat = (workspace: Workspace, savedId: string): Promise<Draft> =>
   editReport(workspace, async (tx) => {
-    const { accountId, device } = workspace;
-    const region = device.readRegion();
-    const saved = await countExpenses(tx, (await readReport(tx, accountId)).id);
-    if (saved + (await countNewDrafts(tx, accountId)) >= MAX_EXPENSES) {
-      throw new Refusal(
-        `A report can hold ${formatDecimal(MAX_EXPENSES, region)} expenses. Upload this one, then add more.`,
-      );
-    }
-    const form = newForm(todayIn(region), await readFormContext(tx, accountId));
-    const draft = { expenseId: device.newId(), form, openedForm: form, receipts: [], saved: null };
-    await insertDraft(tx, accountId, draft);
-    return draft;
+    const saved = expectRow((await findExpense(tx, savedId)) ?? undefined);
+    const expenseClass = await findClass(tx, workspace.accountId, saved.classId);
+    const target = { expenseId: workspace.device.newId(), isUnfinished: false };
+    return insertNewDraft(tx, workspace, target, (prefill, region) => repeatOf(saved, region, prefill, expenseClass));
   });
 
 /** Returns the expense's draft if it has one already. */
@@ -71,7 +109,8 @@ export async function draftSavedExpense(workspace: Workspace, expenseId: string)
     // Under the id of an uploaded expense, the server would acknowledge a new one without storing it.
     if (!saved) throw new Refusal('This expense is no longer on this device.');
     const form = formOf(saved, device.readRegion());
-    const draft = { expenseId, form, openedForm: form, receipts: saved.receipts, saved };
+    const own = { saved, receipts: saved.receipts, photos: await readPhotos(tx, expenseId) };
+    const draft = { expenseId, form, openedForm: form, isUnfinished: false, reading: null, ...own };
     await insertDraft(tx, accountId, draft);
     return draft;
   });
@@ -82,6 +121,14 @@ export const storeForm = (
   expenseId: string,
   form: ExpenseForm,
 ): Promise<void> => database.write((tx) => updateDraft(tx, expenseId, { form }));
+
+/** Keeps a new expense on the report as this form has it, to be finished later. */
+export const leaveUnfinished = (workspace: Workspace, expenseId: string, form: ExpenseForm): Promise<void> =>
+  workspace.keeper.drop(async (tx) => {
+    if (await findExpense(tx, expenseId)) throw new Refusal('Save this expense, or cancel the changes.');
+    await updateDraft(tx, expenseId, { form, openedForm: form, isUnfinished: true });
+    return [];
+  });
 
 /** Saves fields and photos together. `form` is the one on screen, in case its last write failed. */
 export const saveDraft = (
@@ -118,16 +165,19 @@ async function storeAsExpense(tx: Tx, workspace: Workspace, draft: Draft): Promi
   if (fields) await rememberPicks(tx, accountId, picksOf(fields));
 }
 
+/** An unfinished expense goes back to how it was last left, and keeps its photos. */
 export const discardDraft = ({ keeper, accountId }: Workspace, expenseId: string): Promise<void> =>
   keeper.drop(async (tx) => {
     const draft = await findDraft(tx, accountId, expenseId);
-    return draft ? removeDraft(tx, draft) : [];
+    if (draft?.isUnfinished) await updateDraft(tx, expenseId, { form: draft.openedForm });
+    return draft && !draft.isUnfinished ? removeDraft(tx, draft) : [];
   });
 
-/** Deletes the expense that the draft was opened on, and the draft with it. */
+/** Deletes the draft, and the saved expense that it was opened on. */
 export const deleteExpense = ({ keeper, accountId }: Workspace, expenseId: string): Promise<void> =>
   keeper.drop(async (tx) => {
     const draft = await findDraft(tx, accountId, expenseId);
-    if (!draft?.saved) return [];
-    return [...(await removeDraft(tx, draft)), ...(await removeExpense(tx, draft.saved))];
+    if (!draft) return [];
+    const dropped = await removeDraft(tx, draft);
+    return draft.saved ? [...dropped, ...(await removeExpense(tx, draft.saved))] : dropped;
   });

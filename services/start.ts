@@ -4,6 +4,7 @@ import { keepLogIn, loggedAs } from '@/libs/log';
 
 import { createListRefresher } from './lists/refresh';
 import { createReceiptKeeper } from './receipts/keeper';
+import { Scanning } from './receipts/scanning';
 import { UploadMonitor } from './upload/monitor';
 import { wipeLeftovers } from './upload/wipe';
 import type { App } from './workspace';
@@ -17,7 +18,9 @@ export async function startApp(
   const database = await openDatabase(connection, migrations, { onListsRebuilt });
   await database.write((tx) => wipeLeftovers(tx, device));
   const keeper = createReceiptKeeper(database, device);
-  keeper.sweep().catch(loggedAs('start.sweep'));
+  const parts = { device, database, keeper, uploads: new UploadMonitor() };
+  const scanning = new Scanning(parts);
+  void keeper.sweep().catch(loggedAs('start.sweep')).then(() => scanning.catchUp());
   const refreshList = createListRefresher({ database, digestOf: device.digestOf });
-  return { device, database, keeper, refreshList, uploads: new UploadMonitor() };
+  return { ...parts, scanning, refreshList };
 }

@@ -5,6 +5,7 @@ import { Refusal } from '@/libs/rules/refusal';
 
 import type { RefreshList } from './lists/refresh';
 import type { ReceiptKeeper } from './receipts/keeper';
+import type { Scanning } from './receipts/scanning';
 import type { UploadMonitor } from './upload/monitor';
 
 /** The running app's long-lived parts. */
@@ -14,6 +15,7 @@ export type App = {
   keeper: ReceiptKeeper;
   refreshList: RefreshList;
   uploads: UploadMonitor;
+  scanning: Scanning;
 } & Pick<ClientOptions, 'adapter' | 'patience'>;
 
 export type Session = {

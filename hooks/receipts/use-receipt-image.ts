@@ -5,7 +5,7 @@ import type { DisplayedFile } from '@/libs/device/contracts';
 import { thisDevice } from '@/libs/device/this-device';
 import { loggedAs } from '@/libs/log';
 import type { Receipt } from '@/libs/rules/model';
-import type { FileState } from '@/services/receipts/keeper';
+import type { FileState } from '@/services/receipts/files';
 
 export type ReceiptImage = { uri: string } | Exclude<FileState, 'intact'> | 'loading';
 

@@ -6,6 +6,8 @@ import { needsCard, needsCustomer, type ExpenseForm } from './expense-form';
 import type { Failure } from './failure';
 import { isLocked, kindOf } from './model';
 import type { ExpenseFields, ExpenseWithReceipts, Receipt } from './model';
+import type { Photo } from './photo';
+import type { DraftReading } from './reading';
 
 export type Draft = {
   expenseId: string;
@@ -14,13 +16,17 @@ export type Draft = {
   receipts: Receipt[];
   /** Null for a new expense. */
   saved: ExpenseWithReceipts | null;
+  /** A new expense that waits on the report to be finished later. */
+  isUnfinished: boolean;
+  photos: Photo[];
+  reading: DraftReading | null;
 };
 
 const idsOf = (receipts: Receipt[]): string[] => receipts.map(({ id }) => id);
 
 /** Without what the form only remembers, so that changing the type and back changes nothing. */
 function shownPartOf(form: ExpenseForm): object {
-  const { dateSetOn, setAside, wasRebilled, paidWithCard, ...shown } = form;
+  const { dateSetOn, setAside, wasRebilled, paidWithCard, touched, ...shown } = form;
   return {
     ...shown,
     amount: kindOf(form.type) === 'monetary' && form.amount,
@@ -29,9 +35,10 @@ function shownPartOf(form: ExpenseForm): object {
   };
 }
 
-export const hasChanges = ({ form, openedForm, receipts, saved }: Draft): boolean =>
+/** Whether Cancel would lose anything. An unfinished expense keeps its photos either way. */
+export const hasChanges = ({ form, openedForm, receipts, saved, isUnfinished }: Draft): boolean =>
   !isSame(shownPartOf(form), shownPartOf(openedForm)) ||
-  !isSame(idsOf(receipts), idsOf(saved?.receipts ?? []));
+  (!isUnfinished && !isSame(idsOf(receipts), idsOf(saved?.receipts ?? [])));
 
 /** `fields` is null when there are errors, and for a locked expense, whose fields stay as they are. */
 export function checkDraft(

@@ -47,9 +47,7 @@ export function checkExpense(
   const glValues = pickGlValues(elements, form.glValues);
   const rate = monetary ? null : rateOf(form, expenseClass);
   const quantity = monetary ? null : checkQuantity(form, region);
-  const amount = monetary
-    ? checkTypedAmount(form.amount, baseCurrency, region)
-    : computeAmount(form, rate, region);
+  const amount = checkAmount(form, rate, baseCurrency, region);
   const errors: FieldErrors = {};
 
   if (expenseClass?.requiresReceipt && context.receiptCount === 0) {
@@ -106,6 +104,14 @@ export function checkExpense(
   };
   return { fields, errors };
 }
+
+/** What the form comes to so far, or null. */
+export function centsSoFar(form: ExpenseForm, { expenseClass, baseCurrency, region }: Omit<CheckContext, 'receiptCount'>): number | null {
+  return checkAmount(form, rateOf(form, expenseClass), baseCurrency, region)?.value ?? null;
+}
+
+const checkAmount = (form: ExpenseForm, rate: string | null, currency: BaseCurrency, region: Region): Checked<number> | null =>
+  kindOf(form.type) === 'monetary' ? checkTypedAmount(form.amount, currency, region) : computeAmount(form, rate, region);
 
 /** Quantity × rate in cents, or null while either is missing. */
 export function computeAmount(

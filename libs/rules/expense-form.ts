@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { addDays, todayIn } from './days';
 import { pickGlValues } from './gl-values';
 import { CLASS_KINDS, EXPENSE_TYPES, kindOf } from './model';
 import type { ClassKind, Day, Defaults, ExpenseClass, ExpenseFields, ExpenseType } from './model';
@@ -9,6 +10,10 @@ import { asTyped, type Region } from './region';
 const text = z.string().catch('');
 const picked = z.string().nullable().catch(null);
 const flag = z.boolean().catch(false);
+
+/** What a receipt can fill in. The payer is the type and the card. */
+export const FILLABLE = ['amount', 'date', 'note', 'payer'] as const;
+export type Fillable = (typeof FILLABLE)[number];
 
 export const glValuesSchema = z.record(z.string(), z.string()).catch(() => ({}));
 
@@ -39,6 +44,8 @@ export const formSchema = kindFields.extend({
   wasRebilled: flag,
   cardId: picked,
   customerId: picked,
+  /** What a receipt must leave alone: all of it, but in a new form. */
+  touched: z.array(z.enum(FILLABLE)).catch(() => [...FILLABLE]),
   /** What was entered under the kinds that the form has had before. */
   setAside: z.partialRecord(z.enum(CLASS_KINDS), kindFields).catch(() => ({})),
 });
@@ -63,7 +70,7 @@ export const rateOf = (form: ExpenseForm, expenseClass: ExpenseClass | undefined
 
 export function newForm(day: Day, prefill: Prefill): ExpenseForm {
   const { currency, defaults } = prefill;
-  const form = { date: day, dateSetOn: day, currency, glValues: defaults.glValues };
+  const form = { date: day, dateSetOn: day, currency, glValues: defaults.glValues, touched: [] };
   return withSoleClass(formSchema.parse(form), prefill);
 }
 
@@ -77,6 +84,14 @@ export function formOf(expense: ExpenseFields, region: Region): ExpenseForm {
     frozenRate: rate,
     paidWithCard: expense.type === 'rebilled' && expense.cardId !== null,
   });
+}
+
+/** A new expense like this one, a day later but not in the future, at its class's present rate. */
+export function repeatOf(expense: ExpenseFields, region: Region, prefill: Prefill, expenseClass?: ExpenseClass): ExpenseForm {
+  const today = todayIn(region);
+  const nextDay = addDays(expense.date, 1);
+  const form = { ...formOf(expense, region), date: nextDay < today ? nextDay : today, dateSetOn: today };
+  return expenseClass ? withClass(form, expenseClass, prefill) : form;
 }
 
 export const withClass = (

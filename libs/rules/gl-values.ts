@@ -15,9 +15,9 @@ export const elementsInUse = (
   glValues: GlValues,
 ): string[] => expenseClass?.variableElements ?? Object.keys(glValues);
 
-/** `6100-{ENT}-{CC}` as `6100-01-400`. An unfilled element stays in its braces. */
+/** `6100-{ENT}-{CC}` as `6100-01-400`. An unfilled element is three dots. */
 export const glAccountOf = (mask: string, glValues: GlValues): string =>
-  mask.replace(/\{([^{}]+)\}/g, (placeholder, element: string) => glValues[element] ?? placeholder);
+  mask.replace(/\{([^{}]+)\}/g, (_placeholder, element: string) => Object.hasOwn(glValues, element) ? String(glValues[element]) : '…');
 
 /** Sets an element's value in a form, or clears it with null. */
 export function withGlValue<Form extends { glValues: GlValues }>(

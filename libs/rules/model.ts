@@ -1,4 +1,5 @@
 import type { Failure } from './failure';
+import type { Box } from './photo';
 
 export const EXPENSE_TYPES = ['regular', 'companyCard', 'rebilled', 'mileage', 'perDiem'] as const;
 export const CLASS_KINDS = ['monetary', 'mileage', 'perDiem'] as const;
@@ -74,6 +75,10 @@ export type Receipt = {
   /** It was sent, and not clearly refused. */
   sendTried: boolean;
   remoteKey: string | null;
+  /** Null for a receipt from before the scanner. */
+  photoId: string | null;
+  /** Where the scanner cut it from its photo. */
+  part: Box | null;
 };
 
 export type ExpenseWithReceipts = Expense & { receipts: Receipt[] };

@@ -1,4 +1,5 @@
-import { elementList, showsCodes, type ListName } from './lists';
+import { withGlValue } from './gl-values';
+import { elementList, elementOf, showsCodes, type ListName } from './lists';
 import type { GlValues } from './model';
 
 /** A value that was picked from one of the server's lists. */
@@ -33,4 +34,14 @@ export const keyOfPick = ({ list, code }: ListPick): string => `${list} ${code}`
 export function nameOf({ list, code, label }: NamedPick, lastKnownLabel?: string): string {
   if (label === null) return lastKnownLabel ?? code;
   return showsCodes(list) ? `${code} · ${label}` : label;
+}
+
+export const codeIn = (picker: Picker, list: ListName): string | null =>
+  picksOf(picker).find((pick) => pick.list === list)?.code ?? null;
+
+/** Sets the card, the customer or an element's value. */
+export function withPick<Fields extends Picker>(fields: Fields, { list, code }: ListPick): Fields {
+  if (list === 'cards') return { ...fields, cardId: code };
+  if (list === 'customers') return { ...fields, customerId: code };
+  return withGlValue(fields, elementOf(list), code);
 }

@@ -1,14 +1,16 @@
-import { findCurrentVersion, listClasses, listElements, searchList } from '@/db/lists';
+import { findCurrentVersion, findListValue, listClasses, listElements, searchList } from '@/db/lists';
 import type { ListPage, ListSearch, ListVersion } from '@/db/lists';
-import { namePicks, rememberPicks } from '@/db/picks';
+import { listRecentCodes, namePicks, rememberPicks } from '@/db/picks';
 import { expectRow } from '@/db/database';
-import type { ListName, RefreshOutcome } from '@/libs/rules/lists';
+import type { ListName, ListValue, RefreshOutcome } from '@/libs/rules/lists';
 import type { ExpenseClass } from '@/libs/rules/model';
 import type { ListPick, NamedPick } from '@/libs/rules/picks';
 
 import type { Workspace } from '../workspace';
 
 export type { ListCursor, ListSearch, ListVersion } from '@/db/lists';
+
+const MOST_RECENT = 8;
 
 /** Uploads go first: a refresh waits for one, and starts over if one begins. */
 export async function refreshBetweenUploads(
@@ -47,8 +49,21 @@ export const viewClasses = ({ database, accountId }: Workspace): Promise<Expense
 export const viewElements = ({ database, accountId }: Workspace): Promise<string[]> =>
   database.read((tx) => listElements(tx, accountId));
 
-export const search = ({ database, accountId }: Workspace, wanted: ListSearch): Promise<ListPage> =>
-  database.read((tx) => searchList(tx, accountId, wanted));
+/** Before anything is typed, the values that were picked last come first. */
+export const search = ({ database, accountId }: Workspace, wanted: ListSearch): Promise<ListPage & { recent: ListValue[] }> =>
+  database.read(async (tx) => {
+    const { list, kind, typed, cursor } = wanted;
+    const codes = typed.trim() === '' && !cursor ? await listRecentCodes(tx, accountId, list, MOST_RECENT) : [];
+    const recent: ListValue[] = [];
+    for (const code of codes) {
+      const value = await findListValue(tx, accountId, list, code);
+      if (value && (!kind || value.expenseClass?.kind === kind)) recent.push(value);
+    }
+    return { recent, ...(await searchList(tx, accountId, wanted)) };
+  });
+
+export const viewRecentClassIds = ({ database, accountId }: Workspace): Promise<string[]> =>
+  database.read((tx) => listRecentCodes(tx, accountId, 'expense-classes', MOST_RECENT));
 
 export const viewPick = async (
   { database, accountId }: Workspace,

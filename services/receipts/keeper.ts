@@ -1,47 +1,57 @@
 import { Mutex } from 'async-mutex';
 
-import { expectRow, type Database, type Tx } from '@/db/database';
-import { changeDraftReceipts, readDraftReceipts } from '@/db/drafts';
-import { findSpareFiles, forgetFiles, listKnownFiles, type DroppedFiles } from '@/db/receipts';
-import type { Device, Picture } from '@/libs/device/contracts';
-import { loggedAs } from '@/libs/log';
-import { RECEIPT_QUALITY } from '@/libs/rules/limits';
+import type { Database, Tx } from '@/db/database';
+import { readDraftReceipts } from '@/db/drafts';
+import { findPhoto, prunePhotos, wholeReceiptOf } from '@/db/photos';
+import { fileNamesOf, noteFiles, replaceReceipts, type DroppedFiles } from '@/db/receipts';
+import { draftReceipts } from '@/db/schema';
+import type { Device } from '@/libs/device/contracts';
 import { canRemove, canRotate, type Receipt } from '@/libs/rules/model';
+import { withPhotoReplaced } from '@/libs/rules/photo';
 import { Refusal } from '@/libs/rules/refusal';
 
-import { checkNewFile, isWholeJpeg } from './check-file';
-import { receiptSizeFor } from './shrink';
+import { createReceiptFiles, fileNameOf, type ReceiptFiles } from './files';
+import { refreshReading } from './reading';
 
-export type ReceiptFile = Pick<Receipt, 'fileName' | 'sizeBytes' | 'digest'>;
-export type FileState = 'intact' | 'missing' | 'damaged';
+type ReceiptChange = (expenseId: string, receiptId: string) => Promise<void>;
 
 /**
  * The one owner of receipt files. A file is in place before its row is written and goes after its
  * last row, so a kill never leaves a row without its file. Changes run in the order asked for, so
- * Save waits for a turn that is under way. `attach`, `rotate` and `detach` work on a draft, and
- * return its receipts.
+ * Save waits for a turn that is under way. Those that name a receipt work on a draft.
  */
-export type ReceiptKeeper = {
-  attach(expenseId: string, picture: Picture): Promise<Receipt[]>;
-  rotate(expenseId: string, receiptId: string): Promise<Receipt[]>;
-  detach(expenseId: string, receiptId: string): Promise<Receipt[]>;
+export type ReceiptKeeper = Pick<ReceiptFiles, 'inspect' | 'release' | 'sweep' | 'listStrays' | 'removeStrays'> & {
+  rotate: ReceiptChange;
+  detach: ReceiptChange;
+  /** Undoes the scanner's crop. */
+  restoreWhole: ReceiptChange;
   /** A turn makes a new receipt, and a second tap may still name the old one. */
   latestIdOf(receiptId: string): string;
   /** Runs a write that drops receipt rows, then removes their files. */
   drop(write: (tx: Tx) => Promise<DroppedFiles>): Promise<void>;
-  /** Removes those of these files that no row names any more. Never fails. */
-  release(dropped: DroppedFiles): Promise<void>;
-  sweep(): Promise<void>;
+  /** For work that adds files and their rows. */
+  inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Resolves once the changes asked for so far are done. */
   settle(): Promise<void>;
-  inspect(file: ReceiptFile): Promise<FileState>;
-  /** Files that this database has never named, as after its loss. They stay until the user says. */
-  listStrays(): Promise<string[]>;
-  removeStrays(fileNames: string[]): Promise<void>;
+  files: Pick<ReceiptFiles, 'write' | 'writeSource' | 'undo'>;
 };
 
+/** Changes a draft's receipts, and with them its photos and what it has read. */
+export async function changeReceipts(
+  tx: Tx,
+  device: Device,
+  expenseId: string,
+  change: (current: Receipt[]) => Receipt[],
+): Promise<DroppedFiles> {
+  const before = await readDraftReceipts(tx, expenseId);
+  await replaceReceipts(tx, draftReceipts, expenseId, change(before));
+  const dropped = await prunePhotos(tx, expenseId);
+  await refreshReading(tx, device, expenseId);
+  return [...fileNamesOf(before), ...dropped];
+}
+
 export function createReceiptKeeper(database: Database, device: Device): ReceiptKeeper {
-  const { folder } = device;
+  const files = createReceiptFiles(database, device);
   const mutex = new Mutex();
   const successors = new Map<string, string>();
 
@@ -50,127 +60,63 @@ export function createReceiptKeeper(database: Database, device: Device): Receipt
     return successor ? latestIdOf(successor) : receiptId;
   }
 
-  async function removeFile(fileName: string): Promise<void> {
-    if ((await folder.sizeOf(fileName)) !== null) await folder.remove(fileName);
-  }
+  const drop = async (write: (tx: Tx) => Promise<DroppedFiles>): Promise<void> =>
+    files.release(await database.write(write));
 
-  async function removeSpare(candidates?: string[]): Promise<string[]> {
-    const spare = await database.read((tx) => findSpareFiles(tx, candidates));
-    await Promise.all(spare.map(removeFile));
-    return spare;
-  }
+  const replace = (expenseId: string, change: (current: Receipt[]) => Receipt[]): Promise<void> =>
+    drop((tx) => changeReceipts(tx, device, expenseId, change));
 
-  // The rows are already right, and the next start sweeps what is left.
-  async function release(dropped: DroppedFiles): Promise<void> {
-    if (dropped.length > 0) await removeSpare(dropped).catch(loggedAs('receipts.release'));
-  }
+  const onReceipt =
+    (work: (expenseId: string, receipt: Receipt) => Promise<void>): ReceiptChange =>
+    (expenseId, receiptId) =>
+      mutex.runExclusive(async () => {
+        const current = await database.read((tx) => readDraftReceipts(tx, expenseId));
+        const receipt = current.find(({ id }) => id === receiptId || id === latestIdOf(receiptId));
+        if (!receipt) throw new Refusal('This receipt has just changed. Look at it, and try again.');
+        return work(expenseId, receipt);
+      });
 
-  async function inspect({ fileName, sizeBytes, digest }: ReceiptFile): Promise<FileState> {
-    const size = await folder.sizeOf(fileName);
-    if (size !== sizeBytes) return size === null ? 'missing' : 'damaged';
-    const bytes = await folder.read(fileName).catch(loggedAs('receipts.read'));
-    if (!bytes) return 'damaged';
-    const isIntact =
-      digest === null ? isWholeJpeg(bytes) : digest === (await device.digestOf(bytes));
-    return isIntact ? 'intact' : 'damaged';
-  }
-
-  async function store(
-    expenseId: string,
-    picture: Picture,
-    place: (current: Receipt[], added: Receipt) => Receipt[],
-  ): Promise<Receipt[]> {
-    const id = device.newId();
-    const fileName = `${id}.jpg`;
-    const size = receiptSizeFor(picture);
-    const uri = await picture.saveJpeg(size, RECEIPT_QUALITY).finally(picture.release);
-    try {
-      await folder.adopt(uri, fileName);
-      const bytes = await folder.read(fileName);
-      checkNewFile(bytes);
-      const file = { fileName, sizeBytes: bytes.length, digest: await device.digestOf(bytes) };
-      const added = { id, ...size, ...file, sendTried: false, remoteKey: null };
-      return await database.write((tx) =>
-        changeDraftReceipts(tx, expenseId, (current) => place(current, added)),
-      );
-    } catch (error) {
-      await removeFile(fileName).catch(loggedAs('receipts.undo'));
-      throw error;
-    }
-  }
-
-  async function findCurrent(
-    expenseId: string,
-    receiptId: string,
-  ): Promise<Receipt & { index: number }> {
-    const current = await database.read((tx) => readDraftReceipts(tx, expenseId));
-    const receipt = current.find(({ id }) => id === receiptId || id === latestIdOf(receiptId));
-    if (!receipt) throw new Refusal('This receipt is no longer attached.');
-    return { ...receipt, index: current.indexOf(receipt) };
-  }
-
-  async function rotate(expenseId: string, receiptId: string): Promise<Receipt[]> {
-    const receipt = await findCurrent(expenseId, receiptId);
+  async function rotate(expenseId: string, receipt: Receipt): Promise<void> {
     if (!canRotate(receipt)) throw new Refusal('The server may already have this photo.');
-    const state = await inspect(receipt);
+    const state = await files.inspect(receipt);
     if (state !== 'intact') throw new Refusal(`This photo is ${state}, and cannot be rotated.`);
-    const file = await folder.display(receipt.fileName);
-    const turned = await device.loadTurnedPicture(file.uri).finally(file.release);
-    const receipts = await store(expenseId, turned, (current, added) =>
-      current.map((each) => (each.id === receipt.id ? added : each)),
-    );
-    successors.set(receipt.id, expectRow(receipts[receipt.index]).id);
-    await release([receipt.fileName]);
-    return receipts;
+    const id = device.newId();
+    await database.write((tx) => noteFiles(tx, [fileNameOf(id)]));
+    const file = await device.folder.display(receipt.fileName);
+    const picture = await device.loadTurnedPicture(file.uri).finally(file.release);
+    const turned = await files.write(picture, id, receipt.photoId).finally(picture.release);
+    await replace(expenseId, (current) =>
+      current.map((each) => (each.id === receipt.id ? turned : each)),
+    ).finally(() => files.release([turned.fileName]));
+    successors.set(receipt.id, id);
   }
 
-  async function detach(expenseId: string, receiptId: string): Promise<Receipt[]> {
-    const receipt = await findCurrent(expenseId, receiptId);
+  async function detach(expenseId: string, receipt: Receipt): Promise<void> {
     if (!canRemove(receipt)) throw new Refusal('The server already has this photo.');
-    const receipts = await database.write((tx) =>
-      changeDraftReceipts(tx, expenseId, (current) =>
-        current.filter(({ id }) => id !== receipt.id),
-      ),
-    );
-    await release([receipt.fileName]);
-    return receipts;
+    await replace(expenseId, (current) => current.filter(({ id }) => id !== receipt.id));
   }
 
-  async function sweep(): Promise<void> {
-    const removed = await removeSpare();
-    if (removed.length > 0) await database.write((tx) => forgetFiles(tx, removed));
+  async function restoreWhole(expenseId: string, { photoId }: Receipt): Promise<void> {
+    const photo = await database.read((tx) => findPhoto(tx, photoId ?? ''));
+    const whole = photo && wholeReceiptOf(photo);
+    if (!whole) throw new Refusal('The whole photo is no longer on this device.');
+    successors.delete(whole.id);
+    await replace(expenseId, (current) => withPhotoReplaced(current, whole.id, [whole]));
   }
-
-  async function listStrays(): Promise<string[]> {
-    const known = new Set(await database.read(listKnownFiles));
-    const unknown = (await folder.list()).filter((fileName) => !known.has(fileName));
-    const sizes = await Promise.all(unknown.map(folder.sizeOf));
-    return unknown.filter((_fileName, index) => sizes[index]);
-  }
-
-  async function removeStrays(fileNames: string[]): Promise<void> {
-    const strays = await listStrays();
-    await Promise.all(strays.filter((name) => fileNames.includes(name)).map(removeFile));
-  }
-
-  const inTurn =
-    <Inputs extends unknown[], Result>(work: (...inputs: Inputs) => Promise<Result>) =>
-    (...inputs: Inputs): Promise<Result> =>
-      mutex.runExclusive(() => work(...inputs));
 
   return {
-    attach: inTurn((expenseId, picture) =>
-      store(expenseId, picture, (current, added) => [...current, added]),
-    ),
-    rotate: inTurn(rotate),
-    detach: inTurn(detach),
-    drop: inTurn(async (write) => release(await database.write(write))),
-    sweep: inTurn(sweep),
-    listStrays: inTurn(listStrays),
-    removeStrays: inTurn(removeStrays),
-    settle: inTurn(async () => undefined),
+    rotate: onReceipt(rotate),
+    detach: onReceipt(detach),
+    restoreWhole: onReceipt(restoreWhole),
+    drop: (write) => mutex.runExclusive(() => drop(write)),
+    inTurn: (work) => mutex.runExclusive(work),
+    settle: () => mutex.runExclusive(() => undefined),
+    sweep: () => mutex.runExclusive(files.sweep),
+    listStrays: () => mutex.runExclusive(files.listStrays),
+    removeStrays: (fileNames) => mutex.runExclusive(() => files.removeStrays(fileNames)),
+    release: files.release,
+    inspect: files.inspect,
     latestIdOf,
-    release,
-    inspect,
+    files,
   };
 }

@@ -22,6 +22,8 @@ export type UploadPlan = {
 /** What Upload asks the user to confirm. */
 export type UploadPreview = Totals & { tripDescription: string; count: number; currency: string };
 
+const LONGEST_CROP_WAIT_MS = 30_000;
+
 type Passed = {
   report: StoredReport;
   currency: string;
@@ -51,9 +53,18 @@ async function passGate(tx: Tx, { accountId, device }: Workspace): Promise<Passe
   return blocker ?? { report, currency: baseCurrency.code, isRetry, expenses, classes };
 }
 
+/** A receipt that was saved a moment ago still gets its crop, unless the scanner hangs. */
+function waitForCrops({ scanning }: Workspace): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, LONGEST_CROP_WAIT_MS);
+    void scanning.catchUp().then(() => clearTimeout(timer)).then(resolve);
+  });
+}
+
 export async function previewUpload(workspace: Workspace): Promise<UploadPreview | Blocker> {
   const passed = await workspace.database.read((tx) => passGate(tx, workspace));
   if ('cause' in passed) return passed;
+  await waitForCrops(workspace);
   const { report, expenses, currency } = passed;
   const tripDescription = report.tripDescription.trim();
   return { ...sumTotals(expenses, currency), tripDescription, count: expenses.length, currency };

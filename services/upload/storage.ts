@@ -5,7 +5,7 @@ import { updateReport } from '@/db/reports';
 import type { Receipt } from '@/libs/rules/model';
 import type { ExpenseMark } from '@/libs/rules/upload-progress';
 
-import type { FileState } from '../receipts/keeper';
+import type { FileState } from '../receipts/files';
 import type { Workspace } from '../workspace';
 import { wipeExpense } from './wipe';
 
