@@ -26,6 +26,23 @@ export type Picture = Size & {
   release(): void;
 };
 
+/** A photo or a file from one of the system's pickers. */
+export type ChosenFile = {
+  name: string;
+  uri: string;
+  sizeBytes: number;
+  /** Removes the picker's temporary copy, which an opened file needs until it is closed. */
+  release(): void;
+};
+
+/** An image has one page. */
+export type OpenedFile = {
+  pageCount: number;
+  /** An opaque picture of the page, counted from 0. Throws a `Refusal` for a damaged one. */
+  loadPage(index: number): Promise<Picture>;
+  close(): void;
+};
+
 export type DisplayedFile = { uri: string; release(): void };
 
 /** Files are known by name alone, since the folder's path changes with app updates. */

@@ -11,4 +11,12 @@ export const MAX_RECEIPT_BYTES = 2_000_000;
 export const RECEIPT_LONG_SIDE = 1_600;
 export const RECEIPT_QUALITY = 0.7;
 
+export const MAX_FILE_BYTES = 25_000_000;
+/** Leaves room for the 108 MP cameras. */
+export const MAX_IMAGE_PIXELS = 110_000_000;
+/** A chosen image or page is shrunk to this. iOS has no canvas above 4,096 × 4,096. */
+export const PICTURE_PIXELS = 16_000_000;
+/** What an expense's receipts can hold, laid end to end. */
+export const PICTURE_LONG_SIDE = MAX_RECEIPTS * RECEIPT_LONG_SIDE;
+
 export const RECEIPTS_AT_ONCE = 4;
