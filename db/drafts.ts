@@ -69,16 +69,24 @@ export async function removeDraft(tx: Tx, draft: Draft): Promise<DroppedFiles> {
   return [...fileNamesOf(draft.receipts), ...(await prunePhotos(tx, draft.expenseId))];
 }
 
-export const findDraftRow = (tx: Tx, expenseId: string): Promise<typeof drafts.$inferSelect | undefined> =>
+export const findDraftRow = (
+  tx: Tx,
+  expenseId: string,
+): Promise<typeof drafts.$inferSelect | undefined> =>
   tx.select().from(drafts).where(eq(idColumn, expenseId)).get();
 
 async function listIds(tx: Tx, accountId: number, isUnfinished: boolean): Promise<string[]> {
   const isWanted = and(eq(drafts.accountId, accountId), eq(drafts.isUnfinished, isUnfinished));
-  const rows = await tx.select({ id: idColumn }).from(drafts).where(isWanted).orderBy(sql`rowid`);
+  const rows = await tx
+    .select({ id: idColumn })
+    .from(drafts)
+    .where(isWanted)
+    .orderBy(sql`rowid`);
   return rows.map(({ id }) => id);
 }
 
-export const listUnfinishedIds = (tx: Tx, accountId: number): Promise<string[]> => listIds(tx, accountId, true);
+export const listUnfinishedIds = (tx: Tx, accountId: number): Promise<string[]> =>
+  listIds(tx, accountId, true);
 
 export const findOpenDraftId = async (tx: Tx, accountId: number): Promise<string | null> =>
   (await listIds(tx, accountId, false)).at(-1) ?? null;

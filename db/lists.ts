@@ -214,9 +214,16 @@ export async function countMissingLists(tx: Tx, accountId: number): Promise<numb
 }
 
 /** A card's label ends in its last four digits. */
-export async function findCardsEndingIn(tx: Tx, accountId: number, lastFour: string): Promise<string[]> {
+export async function findCardsEndingIn(
+  tx: Tx,
+  accountId: number,
+  lastFour: string,
+): Promise<string[]> {
   const rows = await tx.values<[string]>(sql`
     select ${code} from ${listValues}
     where ${valuesOf(accountId, 'cards')} and ${label} glob ${`* •••• ${lastFour}`}`);
   return rows.map(([cardId]) => cardId);
 }
+
+export const countListValues = async (tx: Tx, accountId: number, list: ListName): Promise<number> =>
+  tx.$count(listValues, valuesOf(accountId, list));

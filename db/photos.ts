@@ -16,27 +16,44 @@ export const findPhoto = (tx: Tx, photoId: string): Promise<StoredPhoto | undefi
   tx.select().from(photos).where(eq(photos.id, photoId)).get();
 
 export const readPhotos = async (tx: Tx, expenseId: string): Promise<Photo[]> =>
-  (await readStoredPhotos(tx, expenseId)).map(({ id, fingerprint, sourceFile, wholeFile, scan }) => ({
-    id,
-    fingerprint,
-    isScanning: sourceFile !== null,
-    isHardToRead: scan?.isLegible === false,
-    hasCrop: scan?.hasCrop ?? false,
-    hasWhole: wholeFile !== null,
-  }));
+  (await readStoredPhotos(tx, expenseId)).map(
+    ({ id, fingerprint, sourceFile, wholeFile, scan }) => ({
+      id,
+      fingerprint,
+      isScanning: sourceFile !== null,
+      isHardToRead: scan?.isLegible === false,
+      hasCrop: scan?.hasCrop ?? false,
+      hasWhole: wholeFile !== null,
+    }),
+  );
 
 export function wholeReceiptOf({ id, whole, wholeFile, fingerprint }: StoredPhoto): Receipt | null {
   if (!whole || wholeFile === null) return null;
   const unsent = { sendTried: false, remoteKey: null };
-  return { id, photoId: id, part: null, fileName: wholeFile, digest: fingerprint, ...whole, ...unsent };
+  return {
+    id,
+    photoId: id,
+    part: null,
+    fileName: wholeFile,
+    digest: fingerprint,
+    ...whole,
+    ...unsent,
+  };
 }
 
-export async function insertPhoto(tx: Tx, photo: typeof photos.$inferInsert & { sourceFile: string }): Promise<void> {
+export async function insertPhoto(
+  tx: Tx,
+  photo: typeof photos.$inferInsert & { sourceFile: string },
+): Promise<void> {
   await tx.insert(photos).values(photo);
   await noteFiles(tx, [photo.sourceFile]);
 }
 
-export async function updatePhoto(tx: Tx, photoId: string, changes: Partial<StoredPhoto>): Promise<void> {
+export async function updatePhoto(
+  tx: Tx,
+  photoId: string,
+  changes: Partial<StoredPhoto>,
+): Promise<void> {
   await tx.update(photos).set(changes).where(eq(photos.id, photoId));
 }
 
@@ -46,7 +63,10 @@ export const findNextToScan = (tx: Tx): Promise<StoredPhoto | undefined> =>
     .select()
     .from(photos)
     .where(isNotNull(photos.sourceFile))
-    .orderBy(sql`expense_id not in (select expense_id from ${drafts} where not is_unfinished)`, sql`rowid`)
+    .orderBy(
+      sql`expense_id not in (select expense_id from ${drafts} where not is_unfinished)`,
+      sql`rowid`,
+    )
     .limit(1)
     .get();
 
@@ -70,6 +90,9 @@ export async function prunePhotos(tx: Tx, expenseId: string): Promise<DroppedFil
 }
 
 export async function listScanningExpenseIds(tx: Tx): Promise<string[]> {
-  const rows = await tx.select({ id: photos.expenseId }).from(photos).where(isNotNull(photos.sourceFile));
+  const rows = await tx
+    .select({ id: photos.expenseId })
+    .from(photos)
+    .where(isNotNull(photos.sourceFile));
   return rows.map(({ id }) => id);
 }

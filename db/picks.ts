@@ -39,12 +39,19 @@ export async function namePicks(
 }
 
 /** The codes that were picked last and are still listed, latest first. */
-export async function listRecentCodes(tx: Tx, accountId: number, list: ListName, most: number): Promise<string[]> {
+export async function listRecentCodes(
+  tx: Tx,
+  accountId: number,
+  list: ListName,
+  most: number,
+): Promise<string[]> {
   const recent = await tx
     .select({ list: picks.list, code: picks.code })
     .from(picks)
     .where(and(eq(picks.accountId, accountId), eq(picks.list, list)))
     .orderBy(desc(picks.pickedAt))
     .limit(most);
-  return (await namePicks(tx, accountId, recent)).flatMap(({ code, isStale }) => (isStale ? [] : code));
+  return (await namePicks(tx, accountId, recent)).flatMap(({ code, isStale }) =>
+    isStale ? [] : code,
+  );
 }

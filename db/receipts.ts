@@ -38,7 +38,10 @@ export async function replaceReceipts(
 }
 
 export async function noteFiles(tx: Tx, fileNames: string[]): Promise<void> {
-  await tx.insert(knownFiles).values(fileNames.map((fileName) => ({ fileName }))).onConflictDoNothing();
+  await tx
+    .insert(knownFiles)
+    .values(fileNames.map((fileName) => ({ fileName })))
+    .onConflictDoNothing();
 }
 
 export type ReceiptMark = Partial<Pick<Receipt, 'sendTried' | 'remoteKey'>>;
@@ -71,7 +74,10 @@ export const listKnownFiles = async (tx: Tx): Promise<string[]> =>
 export type ReceiptGlance = { firstFile: string; count: number; fingerprints: string[] };
 
 /** By expense id, for the saved receipts or for the drafts'. */
-export async function glanceAtReceipts(tx: Tx, table: ReceiptTable): Promise<Map<string, ReceiptGlance>> {
+export async function glanceAtReceipts(
+  tx: Tx,
+  table: ReceiptTable,
+): Promise<Map<string, ReceiptGlance>> {
   // Beside `min`, SQLite takes a bare column from the row that has the minimum.
   const rows = await tx.values<[string, string, number, string | null]>(sql`
     select ${table.expenseId}, ${table.fileName}, count(*),

@@ -144,16 +144,30 @@ export const draftReceipts = receiptTable('draft_receipts', () => drafts.expense
 const scanSchema = z.object({
   hasCrop: z.boolean().catch(false),
   isLegible: z.boolean().catch(true),
-  lines: z.array(z.object({ text: z.string(), confidence: z.number(), box: boxSchema, slope: z.number().optional() })).catch(() => []),
+  lines: z
+    .array(
+      z.object({
+        text: z.string(),
+        confidence: z.number(),
+        box: boxSchema,
+        slope: z.number().optional(),
+      }),
+    )
+    .catch(() => []),
 });
-const wholeSchema = z.object({ width: z.int(), height: z.int(), sizeBytes: z.int() }).nullable().catch(null);
+const wholeSchema = z
+  .object({ width: z.int(), height: z.int(), sizeBytes: z.int() })
+  .nullable()
+  .catch(null);
 
 /** A photo lasts as long as a receipt of its expense, saved or in a draft, comes from it. */
 export const photos = sqliteTable(
   'photos',
   {
     id: text('id').primaryKey(),
-    accountId: integer('account_id').notNull().references(() => accounts.id),
+    accountId: integer('account_id')
+      .notNull()
+      .references(() => accounts.id),
     expenseId: text('expense_id').notNull(),
     fingerprint: text('fingerprint').notNull(),
     width: integer('width').notNull(),

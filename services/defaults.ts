@@ -71,27 +71,39 @@ async function findFollowers(tx: Tx, account: Account, defaults: Defaults): Prom
   for (const expense of await listExpenseSummaries(tx, (await readReport(tx, account.id)).id)) {
     // One that the server may have must stay as it was sent.
     const fields = !isLocked(expense) && !expense.failure?.mayBeRepeat && follow(expense);
-    const mended = isStaleValue(expense.failure) && { uploadStatus: 'pending', failure: null } as const;
+    const mended =
+      isStaleValue(expense.failure) && ({ uploadStatus: 'pending', failure: null } as const);
     if (fields) followers.push(() => updateExpense(tx, expense.id, { ...fields, ...mended }));
   }
   for (const { expenseId, form, isUnfinished } of await listDraftRows(tx, account.id)) {
     const fields = isUnfinished && follow(form);
     const followed = { ...form, ...fields };
-    if (fields) followers.push(() => updateDraft(tx, expenseId, { form: followed, openedForm: followed }));
+    if (fields)
+      followers.push(() => updateDraft(tx, expenseId, { form: followed, openedForm: followed }));
   }
   return followers;
 }
 
 /** How many expenses use a default that this form changes. */
-export const countFollowers = ({ database, accountId }: Workspace, form: DefaultsForm): Promise<number> =>
-  database.read(async (tx) => (await findFollowers(tx, await readAccount(tx, accountId), form)).length);
+export const countFollowers = (
+  { database, accountId }: Workspace,
+  form: DefaultsForm,
+): Promise<number> =>
+  database.read(
+    async (tx) => (await findFollowers(tx, await readAccount(tx, accountId), form)).length,
+  );
 
-export const saveDefaults = (workspace: Workspace, form: DefaultsForm, updatesExpenses = false): Promise<void> =>
+export const saveDefaults = (
+  workspace: Workspace,
+  form: DefaultsForm,
+  updatesExpenses = false,
+): Promise<void> =>
   editReport(workspace, async (tx) => {
     const { currency, ...defaults } = form;
     const account = await readAccount(tx, workspace.accountId);
     if (currency !== account.currency) await changeCurrency(tx, workspace, account, currency);
-    if (updatesExpenses) for (const write of await findFollowers(tx, account, defaults)) await write();
+    if (updatesExpenses)
+      for (const write of await findFollowers(tx, account, defaults)) await write();
     await updateAccount(tx, account.id, { defaults });
     await rememberPicks(tx, account.id, picksOf(defaults));
   });
@@ -102,7 +114,12 @@ export const makeDefault = ({ database, accountId }: Workspace, pick: ListPick):
     await updateAccount(tx, accountId, { defaults: withPick(defaults, pick) });
   });
 
-async function changeCurrency(tx: Tx, { device }: Workspace, account: Account, typed: string): Promise<void> {
+async function changeCurrency(
+  tx: Tx,
+  { device }: Workspace,
+  account: Account,
+  typed: string,
+): Promise<void> {
   const { value: currency, error } = parseCurrencyCode(typed);
   if (error !== undefined) throw new Refusal(error);
   const report = await readReport(tx, account.id);

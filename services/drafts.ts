@@ -24,7 +24,13 @@ import { readReport } from '@/db/reports';
 import { receipts } from '@/db/schema';
 import { todayIn } from '@/libs/rules/days';
 import { checkDraft, failureAfterSave, type Draft } from '@/libs/rules/draft';
-import { formOf, newForm, repeatOf, type ExpenseForm, type Prefill } from '@/libs/rules/expense-form';
+import {
+  formOf,
+  newForm,
+  repeatOf,
+  type ExpenseForm,
+  type Prefill,
+} from '@/libs/rules/expense-form';
 import { MAX_EXPENSES } from '@/libs/rules/limits';
 import { picksOf } from '@/libs/rules/picks';
 import { Refusal } from '@/libs/rules/refusal';
@@ -44,14 +50,6 @@ export const findOpenDraft = ({ database, accountId }: Workspace): Promise<Draft
   database.read(async (tx) => {
     const openId = await findOpenDraftId(tx, accountId);
     return openId === null ? null : findDraft(tx, accountId, openId);
-  });
-
-/** The unfinished expense that follows this one in the pile. After the last comes the first. */
-export const findNextUnfinished = ({ database, accountId }: Workspace, afterId: string): Promise<Draft | null> =>
-  database.read(async (tx) => {
-    const ids = await listUnfinishedIds(tx, accountId);
-    const nextId = ids[(ids.indexOf(afterId) + 1) % ids.length];
-    return nextId === undefined || nextId === afterId ? null : findDraft(tx, accountId, nextId);
   });
 
 const NOTHING_YET = { receipts: [], photos: [], reading: null, saved: null };
@@ -75,29 +73,29 @@ async function insertNewDraft(
   return draft;
 }
 
-const blankForm = (prefill: Prefill, region: Region): ExpenseForm => newForm(todayIn(region), prefill);
+const blankForm = (prefill: Prefill, region: Region): ExpenseForm =>
+  newForm(todayIn(region), prefill);
 
 export const draftNewExpense = (workspace: Workspace): Promise<Draft> =>
   editReport(workspace, (tx) =>
-    insertNewDraft(tx, workspace, { expenseId: workspace.device.newId(), isUnfinished: false }, blankForm),
+    insertNewDraft(
+      tx,
+      workspace,
+      { expenseId: workspace.device.newId(), isUnfinished: false },
+      blankForm,
+    ),
   );
 
 /** For an expense that starts with its photo, and does not exist without it. */
 export function beginExpense(workspace: Workspace, isUnfinished: boolean): Destination {
   const expenseId = workspace.device.newId();
-  return { expenseId, begin: (tx) => insertNewDraft(tx, workspace, { expenseId, isUnfinished }, blankForm) };
+  return {
+    expenseId,
+    begin: (tx) => insertNewDraft(tx, workspace, { expenseId, isUnfinished }, blankForm),
+  };
 }
 
-/** The next day's copy of a saved expense, without its receipts. */
-export const draftRepeat = (workspace: Workspace, savedId: string): Promise<Draft> =>
-  editReport(workspace, async (tx) => {
-    const saved = expectRow((await findExpense(tx, savedId)) ?? undefined);
-    const expenseClass = await findClass(tx, workspace.accountId, saved.classId);
-    const target = { expenseId: workspace.device.newId(), isUnfinished: false };
-    return insertNewDraft(tx, workspace, target, (prefill, region) => repeatOf(saved, region, prefill, expenseClass));
-  });
-
-/** Returns the expense's draft if it has one already. */
+/** Returns its draft if it has one already, as an unfinished expense does. */
 export async function draftSavedExpense(workspace: Workspace, expenseId: string): Promise<Draft> {
   // After Back, its last draft may still be on its way out.
   await workspace.keeper.settle();
@@ -123,24 +121,56 @@ export const storeForm = (
 ): Promise<void> => database.write((tx) => updateDraft(tx, expenseId, { form }));
 
 /** Keeps a new expense on the report as this form has it, to be finished later. */
-export const leaveUnfinished = (workspace: Workspace, expenseId: string, form: ExpenseForm): Promise<void> =>
-  workspace.keeper.drop(async (tx) => {
-    if (await findExpense(tx, expenseId)) throw new Refusal('Save this expense, or cancel the changes.');
-    await updateDraft(tx, expenseId, { form, openedForm: form, isUnfinished: true });
-    return [];
-  });
-
-/** Saves fields and photos together. `form` is the one on screen, in case its last write failed. */
-export const saveDraft = (
+export const leaveUnfinished = (
   workspace: Workspace,
   expenseId: string,
   form: ExpenseForm,
 ): Promise<void> =>
   workspace.keeper.drop(async (tx) => {
-    const stored = expectRow((await findDraft(tx, workspace.accountId, expenseId)) ?? undefined);
-    await storeAsExpense(tx, workspace, { ...stored, form });
-    return [...(await removeDraft(tx, stored)), ...fileNamesOf(stored.saved?.receipts ?? [])];
+    if (await findExpense(tx, expenseId))
+      throw new Refusal('Save this expense, or cancel the changes.');
+    await updateDraft(tx, expenseId, { form, openedForm: form, isUnfinished: true });
+    return [];
   });
+
+type Save = (workspace: Workspace, expenseId: string, form: ExpenseForm) => Promise<Draft | null>;
+
+/**
+ * Saves fields and photos together, and returns the draft that `findNext` gives. `form` is the one
+ * on screen, with what the receipt has filled in.
+ */
+const savingThen =
+  (
+    findNext: (tx: Tx, workspace: Workspace, saved: Draft, pile: string[]) => Promise<Draft | null>,
+  ): Save =>
+  async (workspace, expenseId, form) => {
+    let next: Draft | null = null;
+    await workspace.keeper.drop(async (tx) => {
+      const stored = expectRow((await findDraft(tx, workspace.accountId, expenseId)) ?? undefined);
+      const pile = stored.isUnfinished ? await listUnfinishedIds(tx, workspace.accountId) : [];
+      await storeAsExpense(tx, workspace, { ...stored, form });
+      const dropped = await removeDraft(tx, stored);
+      next = await findNext(tx, workspace, stored, pile);
+      return [...dropped, ...fileNamesOf(stored.saved?.receipts ?? [])];
+    });
+    return next;
+  };
+
+/** One of a pile is followed by the next, and the last by the first. */
+export const saveDraft = savingThen(async (tx, { accountId }, { expenseId }, pile) => {
+  const nextId = pile[(pile.indexOf(expenseId) + 1) % pile.length];
+  return nextId === undefined ? null : findDraft(tx, accountId, nextId);
+});
+
+/** Goes on to the next day's copy, without the receipts. */
+export const saveAndRepeat = savingThen(async (tx, workspace, { expenseId }) => {
+  const saved = expectRow((await findExpense(tx, expenseId)) ?? undefined);
+  const expenseClass = await findClass(tx, workspace.accountId, saved.classId);
+  const copy = { expenseId: workspace.device.newId(), isUnfinished: false };
+  return insertNewDraft(tx, workspace, copy, (prefill, region) =>
+    repeatOf(saved, region, prefill, expenseClass),
+  );
+});
 
 async function storeAsExpense(tx: Tx, workspace: Workspace, draft: Draft): Promise<void> {
   const { accountId, device } = workspace;

@@ -11,7 +11,14 @@ import { draftReceipts, receipts } from '@/db/schema';
 import { listScanningExpenseIds } from '@/db/photos';
 import { duplicatesAmong, type Likeness } from '@/libs/rules/duplicates';
 import { centsSoFar } from '@/libs/rules/expense-check';
-import { isLocked, kindOf, type Delivery, type ExpenseSummary, type ExpenseType, type Report } from '@/libs/rules/model';
+import {
+  isLocked,
+  kindOf,
+  type Delivery,
+  type ExpenseSummary,
+  type ExpenseType,
+  type Report,
+} from '@/libs/rules/model';
 import { sumTotals, type Totals } from '@/libs/rules/money';
 import { keyOfPick, picksOf, type NamedPick } from '@/libs/rules/picks';
 import { withReading } from '@/libs/rules/reading';
@@ -22,9 +29,17 @@ import type { Workspace } from './workspace';
 type Pictured = Likeness & { firstFile: string | null };
 type Marked = { isDuplicate: boolean };
 
-export type ReportRow = ExpenseSummary & Pictured & Marked & { customer: string | null; stalePicks: NamedPick[] };
+export type ReportRow = ExpenseSummary &
+  Pictured &
+  Marked & { customer: string | null; stalePicks: NamedPick[] };
 
-type Unfinished = Pictured & { type: ExpenseType; note: string; className: string; receiptCount: number; isScanning: boolean };
+type Unfinished = Pictured & {
+  type: ExpenseType;
+  note: string;
+  className: string;
+  receiptCount: number;
+  isScanning: boolean;
+};
 export type UnfinishedRow = Unfinished & Marked;
 
 export type ReportView = Report &
@@ -42,7 +57,11 @@ const picturedBy = (glance?: ReceiptGlance): Pick<Pictured, 'firstFile' | 'finge
   fingerprints: glance?.fingerprints ?? [],
 });
 
-async function listSaved(tx: Tx, accountId: number, reportId: string): Promise<Omit<ReportRow, 'isDuplicate'>[]> {
+async function listSaved(
+  tx: Tx,
+  accountId: number,
+  reportId: string,
+): Promise<Omit<ReportRow, 'isDuplicate'>[]> {
   const summaries = await listExpenseSummaries(tx, reportId);
   const glances = await glanceAtReceipts(tx, receipts);
   const picks = new Map(summaries.flatMap(picksOf).map((pick) => [keyOfPick(pick), pick]));
@@ -73,7 +92,11 @@ async function listUnfinished(tx: Tx, account: Account, region: Region): Promise
     const expenseClass = hasRate ? await findClass(tx, account.id, classId) : undefined;
     rows.push({
       ...{ id, type, note, date, className, ...picturedBy(glances.get(id)) },
-      amountCents: centsSoFar(form, { expenseClass, baseCurrency: baseCurrencyOf(account), region }),
+      amountCents: centsSoFar(form, {
+        expenseClass,
+        baseCurrency: baseCurrencyOf(account),
+        region,
+      }),
       receiptCount: glances.get(id)?.count ?? 0,
       isScanning: scanning.has(id),
     });
@@ -88,7 +111,10 @@ export const viewReport = ({ database, device, accountId }: Workspace): Promise<
     const saved = await listSaved(tx, accountId, id);
     const unfinished = await listUnfinished(tx, account, device.readRegion());
     const causeOf = duplicatesAmong([...saved, ...unfinished]);
-    const marked = <Row extends Likeness>(row: Row): Row & Marked => ({ ...row, isDuplicate: causeOf(row) !== null });
+    const marked = <Row extends Likeness>(row: Row): Row & Marked => ({
+      ...row,
+      isDuplicate: causeOf(row) !== null,
+    });
     return {
       ...{ id, tripDescription, serverDocId, currency: account.currency },
       ...sumTotals(saved, account.currency),

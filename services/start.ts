@@ -20,7 +20,10 @@ export async function startApp(
   const keeper = createReceiptKeeper(database, device);
   const parts = { device, database, keeper, uploads: new UploadMonitor() };
   const scanning = new Scanning(parts);
-  void keeper.sweep().catch(loggedAs('start.sweep')).then(() => scanning.catchUp());
+  void keeper
+    .sweep()
+    .catch(loggedAs('start.sweep'))
+    .then(() => scanning.catchUp());
   const refreshList = createListRefresher({ database, digestOf: device.digestOf });
   return { ...parts, scanning, refreshList };
 }

@@ -3,17 +3,20 @@ import { join } from 'node:path';
 import BetterSqlite from 'better-sqlite3';
 
 import type { Tx } from '@/db/database';
+import { readDraftReceipts } from '@/db/drafts';
 import { listExpensesWithReceipts } from '@/db/expenses';
 import { readReport } from '@/db/reports';
-import type { Device } from '@/libs/device/contracts';
+import type { Device, Picture } from '@/libs/device/contracts';
 import type { Draft } from '@/libs/rules/draft';
 import { withClass, withType, type ExpenseForm } from '@/libs/rules/expense-form';
 import type { ListName, RefreshOutcome } from '@/libs/rules/lists';
-import type { ExpenseWithReceipts } from '@/libs/rules/model';
+import type { ExpenseWithReceipts, Receipt } from '@/libs/rules/model';
 import { viewFormContext } from '@/services/defaults';
 import { draftNewExpense, draftSavedExpense, saveDraft } from '@/services/drafts';
 import { refreshBetweenUploads, viewClasses } from '@/services/lists/lists';
-import { describeTrip, viewReport, type ReportView } from '@/services/report';
+import { attachPictures } from '@/services/receipts/attach';
+import { describeTrip } from '@/services/report';
+import { viewReport, type ReportView } from '@/services/report-view';
 import { signIn } from '@/services/session';
 import { startApp } from '@/services/start';
 import { upload, type UploadOptions } from '@/services/upload/upload';
@@ -41,6 +44,7 @@ export class NodeApp implements Workspace {
   declare keeper: App['keeper'];
   declare refreshList: App['refreshList'];
   declare uploads: App['uploads'];
+  declare scanning: App['scanning'];
   declare adapter: App['adapter'];
   declare patience: App['patience'];
   accountId = 0;
@@ -68,6 +72,7 @@ export class NodeApp implements Workspace {
     if (this.sqlite.inTransaction) this.sqlite.exec('rollback');
     Object.assign(this, await startApp({ ...this.ownDevice, ...deviceChanges }, MIGRATIONS));
     await this.keeper.settle();
+    await this.scanning.catchUp();
   }
 
   async signIn({ serverUrl, adapter, patience }: Server = this, username = 'demo'): Promise<void> {
@@ -95,6 +100,16 @@ export class NodeApp implements Workspace {
   openDraft = (savedId?: string): Promise<Draft> =>
     savedId ? draftSavedExpense(this, savedId) : draftNewExpense(this);
 
+  /** Takes a photo, and waits for the scanner. Returns the draft's receipts. */
+  async attach(expenseId: string, picture: Picture): Promise<Receipt[]> {
+    await attachPictures(this, { expenseId }, [async () => picture]);
+    await this.scanning.catchUp();
+    return this.draftReceipts(expenseId);
+  }
+
+  draftReceipts = (expenseId: string): Promise<Receipt[]> =>
+    this.write((tx) => readDraftReceipts(tx, expenseId));
+
   /** Opens the editor on this expense, or a new one, changes it and saves. Returns its id. */
   async saveExpense(
     changes: Partial<ExpenseForm>,
@@ -108,7 +123,7 @@ export class NodeApp implements Workspace {
     const picked = (await viewClasses(this)).find(({ id }) => id === classId);
     const retyped = withType(draft.form, changes.type ?? draft.form.type, prefill);
     const form = { ...(picked ? withClass(retyped, picked, prefill) : retyped), ...changes };
-    for (const photo of photos) await this.keeper.attach(expenseId, pictureSavingAs(photo));
+    for (const photo of photos) await this.attach(expenseId, pictureSavingAs(photo));
     await saveDraft(this, expenseId, form);
     return expenseId;
   }

@@ -74,6 +74,7 @@ export function nodeDevice(
     newId: () => randomUUID(),
     digestOf: async (content) => createHash('sha256').update(content).digest('hex'),
     scanner: NO_SCANNER,
+    openChosenFile: () => Promise.reject(new Error('This device has no decoder.')),
     loadPicture: async () => pictureSavingAs(jpegOfSize(100)),
     loadTurnedPicture: async () => pictureSavingAs(jpegOfSize(100)),
     keepAwake: () => () => undefined,

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { useOfflineDoubted } from '@/hooks/app/use-online';
 import { useAccountId } from '@/hooks/app/use-workspace';
+import { useScansShown } from '@/hooks/expense/use-draft';
 import { useListsKeptFresh } from '@/hooks/lists/use-list-refresh';
 import { useBackButton, useStartAtReport } from '@/hooks/navigation/use-start-at-report';
 import { usePalette } from '@/hooks/ui/use-palette';
@@ -30,6 +31,7 @@ export function Navigator(): ReactElement {
       <Stack screenOptions={{ headerShown: false, contentStyle }}>
         <Stack.Screen name="index" />
         <Stack.Screen name="found" options={SHEET} />
+        <Stack.Screen name="help" options={SHEET} />
         <Stack.Protected guard={accountId !== null}>
           <Stack.Screen name="expense" options={SHEET} />
           <Stack.Screen name="defaults" options={SHEET} />
@@ -48,6 +50,7 @@ export function Navigator(): ReactElement {
 function WhileSignedIn(): null {
   useStartAtReport();
   useListsKeptFresh();
+  useScansShown();
   useOfflineDoubted();
   return null;
 }

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ListField } from '@/components/picker/list-field';
-import { Button } from '@/components/ui/button';
 import { Columns } from '@/components/ui/columns';
 import { FormSheet } from '@/components/ui/form-sheet';
+import { ActionRow, FactRow, Group } from '@/components/ui/group';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { AS_TYPED, TextField } from '@/components/ui/text-field';
+import { AS_TYPED, TextRow } from '@/components/ui/text-field';
 import { useAccountId } from '@/hooks/app/use-workspace';
 import { useDefaults, useDefaultsEditor, type DefaultsView } from '@/hooks/defaults/use-defaults';
 import { useElements } from '@/hooks/lists/use-lists';
+import { openHelp } from '@/hooks/navigation/screens';
 import { withGlValue } from '@/libs/rules/gl-values';
 import { elementList, type ListName } from '@/libs/rules/lists';
 
@@ -60,35 +60,39 @@ function DefaultsForm({ sheet }: { sheet: DefaultsView }): ReactElement {
         New expenses start with these values. They are kept for your next report.
       </Text>
       <Columns>
-        {defaultField('Card', 'cards', form.cardId, (old, cardId) => ({ ...old, cardId }))}
-        {defaultField('Customer', 'customers', form.customerId, (old, customerId) => ({
-          ...old,
-          customerId,
-        }))}
-        {[...elements].map((element) =>
-          defaultField(element, elementList(element), form.glValues[element] ?? null, (old, code) =>
-            withGlValue(old, element, code),
-          ),
-        )}
-        <TextField
-          label="Currency"
-          {...AS_TYPED}
-          autoCapitalize="characters"
-          readOnly={account.currencySetByServer || sheet.isAnythingSent}
-          value={form.currency}
-          error={editor.currencyError}
-          hint={currencyHint(sheet)}
-          onChangeText={(currency) => change((old) => ({ ...old, currency }))}
-        />
+        <Group title="Payment">
+          {defaultField('Card', 'cards', form.cardId, (old, cardId) => ({ ...old, cardId }))}
+          {defaultField('Customer', 'customers', form.customerId, (old, customerId) => ({
+            ...old,
+            customerId,
+          }))}
+          <TextRow
+            label="Currency"
+            {...AS_TYPED}
+            autoCapitalize="characters"
+            readOnly={account.currencySetByServer || sheet.isAnythingSent}
+            value={form.currency}
+            error={editor.currencyError}
+            hint={currencyHint(sheet)}
+            onChangeText={(currency) => change((old) => ({ ...old, currency }))}
+          />
+        </Group>
+        <Group title="GL values">
+          {[...elements].map((element) =>
+            defaultField(
+              element,
+              elementList(element),
+              form.glValues[element] ?? null,
+              (old, code) => withGlValue(old, element, code),
+            ),
+          )}
+        </Group>
       </Columns>
-      <View style={styles.account}>
-        <Button label="Sign out" look="destructive" onPress={editor.signOut} />
-        <Text variant="detail" colour="quietInk" centred>
-          {`Signed in as ${account.username} at ${account.serverUrl}`}
-        </Text>
-      </View>
+      <Group title="Account">
+        <FactRow label="Signed in as" value={account.username} />
+        <ActionRow label="Help" icon="help-circle" onPress={openHelp} />
+        <ActionRow label="Sign out" icon="log-out" onPress={editor.signOut} />
+      </Group>
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ account: { gap: 8, marginTop: 16 } });

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import type { Editor } from '@/hooks/expense/use-editor';
+import type { Draft } from '@/libs/rules/draft';
+import type { DuplicateCause } from '@/libs/rules/duplicates';
+import { needsCard } from '@/libs/rules/expense-form';
 import { describeFailure } from '@/libs/rules/failure';
-import type { Expense, ServerCopy } from '@/libs/rules/model';
+import { kindOf, type ServerCopy } from '@/libs/rules/model';
 
 const LOCK_REASONS: Record<ServerCopy, string | null> = {
   none: null,
@@ -15,12 +19,25 @@ const LOCK_REASONS: Record<ServerCopy, string | null> = {
 const MAY_BE_REPEAT =
   'An earlier try got no clear answer, so this may mean that the server has the expense already. Check that before you change it. If it has, upload again and choose Already on the server.';
 
-type Props = { saved: Expense | null; wasLedBack: boolean };
+const DUPLICATES: Record<DuplicateCause, string> = {
+  dayAndAmount: 'Possible duplicate: another expense has the same day and amount.',
+  receipt: 'Possible duplicate: another expense has the same receipt.',
+};
 
-export function EditorNotices({ saved, wasLedBack }: Props): ReactElement {
+export function EditorNotices({
+  draft,
+  wasLedBack,
+}: {
+  draft: Draft;
+  wasLedBack: boolean;
+}): ReactElement {
+  const { saved, isUnfinished } = draft;
+  const first = isUnfinished
+    ? 'Finish or delete this expense before you upload.'
+    : 'Save or cancel this expense first.';
   return (
     <>
-      {wasLedBack && <Notice tone="info" message="Save or cancel this expense first." />}
+      {wasLedBack && <Notice tone="info" message={first} />}
       {saved?.failure && (
         <Notice tone="danger" message={`Failed: ${describeFailure(saved.failure)}`} />
       )}
@@ -28,6 +45,28 @@ export function EditorNotices({ saved, wasLedBack }: Props): ReactElement {
         <Notice tone="caution" message={MAY_BE_REPEAT} />
       )}
       <Notice tone="caution" icon="lock" message={saved && LOCK_REASONS[saved.serverCopy]} />
+    </>
+  );
+}
+
+/** Below the fields, since they come and go as the user types. */
+export function EditorWarnings({
+  editor: { draft, form, duplicate },
+}: {
+  editor: Editor;
+}): ReactElement {
+  const claimsCardPayment =
+    !!draft.reading?.cardId && kindOf(form.type) === 'monetary' && !needsCard(form);
+  return (
+    <>
+      {claimsCardPayment && (
+        <Notice
+          tone="caution"
+          icon="credit-card"
+          message="The receipt shows a company card. If that paid, nothing is due to you."
+        />
+      )}
+      <Notice tone="caution" icon="copy" message={duplicate && DUPLICATES[duplicate]} />
     </>
   );
 }

@@ -1,71 +1,91 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ReceiptStrip } from '@/components/receipts/receipt-strip';
 import { Button } from '@/components/ui/button';
-import { Chips } from '@/components/ui/chips';
+import { Columns } from '@/components/ui/columns';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { Screen } from '@/components/ui/screen';
-import { TextField } from '@/components/ui/text-field';
+import { Segments } from '@/components/ui/segments';
 import { useRoutedDraft, type DraftSubject } from '@/hooks/expense/use-draft';
-import { useEditor } from '@/hooks/expense/use-editor';
+import { useEditor, type Editor } from '@/hooks/expense/use-editor';
 import { useEditorContext, type EditorContext } from '@/hooks/lists/use-lists';
 import { useSubject } from '@/hooks/navigation/use-subject';
 import type { Draft } from '@/libs/rules/draft';
 import { withType } from '@/libs/rules/expense-form';
 import { TYPE_LABELS } from '@/libs/rules/model';
+import { withTouched } from '@/libs/rules/reading';
 
-import { AmountFields } from './amount-fields';
-import { ClassField } from './class-field';
-import { CodingFields } from './coding-fields';
-import { EditorNotices } from './editor-notices';
+import { AmountCard } from './amount-card';
+import { DetailFields } from './detail-fields';
+import { EditorNotices, EditorWarnings } from './editor-notices';
 
 export function EditorScreen(): ReactElement {
   const draft = useRoutedDraft();
   const context = useEditorContext();
   if (!draft || !context) return <Screen isSheet />;
-  return <Editor key={draft.expenseId} draft={draft} context={context} />;
+  return <EditorSheet key={draft.expenseId} stored={draft} context={context} />;
 }
 
-function Editor({ draft, context }: { draft: Draft; context: EditorContext }): ReactElement {
-  const editor = useEditor(draft, context);
+function titleOf({ draft, pileCount }: Editor): string {
+  if (draft.isUnfinished) return pileCount > 0 ? `Unfinished, ${pileCount} more` : 'Unfinished';
+  return draft.saved ? 'Expense' : 'New expense';
+}
+
+function EditorSheet({ stored, context }: { stored: Draft; context: EditorContext }): ReactElement {
+  const editor = useEditor(stored, context);
   const { ledBack } = useSubject<DraftSubject>();
-  const { form, errors, isLocked, change } = editor;
+  const { draft, form, isLocked, change } = editor;
   return (
     <FormSheet
-      title={draft.saved ? 'Expense' : 'New expense'}
+      title={titleOf(editor)}
       failure={editor.failure}
       refusedSaves={editor.refusedSaves}
       onCancel={editor.cancel}
       onSave={editor.save}
     >
-      <EditorNotices saved={draft.saved} wasLedBack={ledBack !== undefined} />
-      <ReceiptStrip
-        expenseId={draft.expenseId}
-        receipts={draft.receipts}
-        isRequired={editor.expenseClass?.requiresReceipt ?? false}
-        error={errors.receipts}
-      />
-      <Chips
-        label="Type"
-        choices={TYPE_LABELS}
-        value={form.type}
-        readOnly={isLocked}
-        onChange={(type) => change((old) => withType(old, type, context))}
-      />
-      {/* Above the amount: it sets the rate, and below it the keyboard would cover it. */}
-      <ClassField editor={editor} />
-      <AmountFields editor={editor} />
-      <CodingFields editor={editor} />
-      <TextField
-        label="Note"
-        multiline
-        placeholder={isLocked ? undefined : 'Optional'}
-        readOnly={isLocked}
-        value={form.note}
-        error={errors.note}
-        onChangeText={(note) => change({ note })}
-      />
-      {draft.saved && <Button label="Delete" look="destructive" onPress={editor.remove} />}
+      <EditorNotices draft={draft} wasLedBack={ledBack !== undefined} />
+      <Columns>
+        <>
+          <AmountCard editor={editor} />
+          <ReceiptStrip editor={editor} />
+          <Segments
+            label="Type"
+            choices={TYPE_LABELS}
+            value={form.type}
+            readOnly={isLocked}
+            onChange={(type) => change((old) => withTouched(withType(old, type, context), 'payer'))}
+          />
+        </>
+        <DetailFields editor={editor} />
+      </Columns>
+      <EditorWarnings editor={editor} />
+      <View style={styles.actions}>
+        {!draft.saved && (
+          <Button
+            label="Finish later"
+            icon="clock"
+            look="tinted"
+            onPress={editor.finishLater}
+            style={styles.action}
+          />
+        )}
+        <Button
+          label="Repeat"
+          icon="repeat"
+          look="tinted"
+          onPress={editor.repeat}
+          style={styles.action}
+        />
+        {(draft.saved || draft.isUnfinished) && (
+          <Button label="Delete" look="destructive" onPress={editor.remove} style={styles.action} />
+        )}
+      </View>
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1, maxWidth: '100%', minHeight: 46, paddingHorizontal: 10 },
+});

@@ -6,16 +6,23 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useRegion } from '@/hooks/app/use-region';
 import { themedStyles } from '@/hooks/ui/use-palette';
+import { glAccountOf } from '@/libs/rules/gl-values';
 import type { ListValue } from '@/libs/rules/lists';
 import { formatDecimal, type Region } from '@/libs/rules/region';
 
-type Props = { value: ListValue; showsCode: boolean; isPicked: boolean; onPress: () => void };
+type Props = {
+  value: ListValue;
+  showsCode: boolean;
+  isPicked: boolean;
+  isRecent: boolean;
+  onPress: () => void;
+};
 
 function detailOf({ code, expenseClass }: ListValue, showsCode: boolean, region: Region): string {
   if (!expenseClass) return showsCode ? code : '';
   const { glMask, kind, rate, requiresReceipt } = expenseClass;
   return [
-    glMask,
+    glAccountOf(glMask, {}),
     kind !== 'monetary' && rate && `Rate ${formatDecimal(rate, region)}`,
     requiresReceipt && 'Needs a receipt',
   ]
@@ -23,7 +30,7 @@ function detailOf({ code, expenseClass }: ListValue, showsCode: boolean, region:
     .join(' · ');
 }
 
-export function PickerRow({ value, showsCode, isPicked, onPress }: Props): ReactElement {
+export function PickerRow({ value, showsCode, isPicked, isRecent, onPress }: Props): ReactElement {
   const styles = useStyles();
   const detail = detailOf(value, showsCode, useRegion());
   return (
@@ -36,6 +43,11 @@ export function PickerRow({ value, showsCode, isPicked, onPress }: Props): React
           </Text>
         )}
       </View>
+      {isRecent && !isPicked && (
+        <View role="img" aria-label="recent">
+          <Icon name="clock" size={16} />
+        </View>
+      )}
       {isPicked && (
         <View role="img" aria-label="picked">
           <Icon name="check" colour="tint" />

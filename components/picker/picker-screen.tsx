@@ -51,10 +51,11 @@ export function PickerScreen(): ReactElement {
         <FlashList
           ref={rows}
           data={found?.values}
-          renderItem={({ item }) => (
+          renderItem={({ item, index }) => (
             <PickerRow
               value={item}
               showsCode={showsCodes(list)}
+              isRecent={index < (found?.recentCount ?? 0)}
               isPicked={item.code === picked}
               onPress={() => pick(item)}
             />

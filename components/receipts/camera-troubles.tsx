@@ -1,19 +1,20 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import type { CameraPermission } from '@/hooks/receipts/use-camera-access';
+import { appName } from '@/libs/device/build';
 import type { CameraFault } from '@/libs/device/contracts';
 
-const WHY = 'Expenses uses the camera only to photograph your receipts.';
+const WHY = `${appName} uses the camera only to photograph your receipts.`;
 const KEPT = 'What you have typed is kept.';
 
 const FAULTS: Record<CameraFault, { title: string; message: string }> = {
   missing: {
     title: 'No camera found',
-    message: `This device has no camera that the app can use. Close this screen to go on without a photo. ${KEPT}`,
+    message: `This device has no camera that the app can use. Choose a photo or a file instead. ${KEPT}`,
   },
   failed: {
     title: 'The camera did not start',
@@ -21,7 +22,10 @@ const FAULTS: Record<CameraFault, { title: string; message: string }> = {
   },
 };
 
-export function AccessRefused({ permission }: { permission: CameraPermission }): ReactElement {
+export function AccessRefused({
+  permission,
+  children,
+}: PropsWithChildren<{ permission: CameraPermission }>): ReactElement {
   const canAskAgain = permission.access === 'denied';
   const message = canAskAgain
     ? `${WHY} Access was denied, so no photo can be taken. ${KEPT}`
@@ -31,14 +35,18 @@ export function AccessRefused({ permission }: { permission: CameraPermission }):
       <Button label="Open settings" look="filled" onPress={permission.openSettings} />
       {canAskAgain && <Button label="Ask again" look="tinted" onPress={permission.askAgain} />}
       <Notice tone="info" message={permission.instructions} />
+      {children}
     </Trouble>
   );
 }
 
-export function CameraFailed(props: { fault: CameraFault; onRetry: () => void }): ReactElement {
+export function CameraFailed(
+  props: PropsWithChildren<{ fault: CameraFault; onRetry: () => void }>,
+): ReactElement {
   return (
     <Trouble {...FAULTS[props.fault]}>
       <Button label="Try again" look="filled" onPress={props.onRetry} />
+      {props.children}
     </Trouble>
   );
 }

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { themedStyles } from '@/hooks/ui/use-palette';
 
-/** Spans 92% of the frame's height: at 1,600 px, small print is only legible when it is that large. */
 export function FramingGuide(): ReactElement {
   return <View testID="framing-guide" style={useStyles().guide} />;
 }

@@ -1,135 +1,100 @@
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
+import { ToolButton } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Notice } from '@/components/ui/notice';
+import type { Editor } from '@/hooks/expense/use-editor';
 import { openCamera, openViewer } from '@/hooks/navigation/screens';
 import { useReceiptErrors } from '@/hooks/receipts/use-receipt-actions';
 import { themedStyles } from '@/hooks/ui/use-palette';
-import { useReceiptImage } from '@/hooks/receipts/use-receipt-image';
 import { MAX_RECEIPTS } from '@/libs/rules/limits';
-import type { Receipt } from '@/libs/rules/model';
+import { photoOf } from '@/libs/rules/photo';
 
-import { ReceiptPhoto } from './receipt-photo';
+import { Thumbnail } from './thumbnail';
 
-type Props = { expenseId: string; receipts: Receipt[]; isRequired: boolean; error?: string };
-
-const LOSSES = { missing: 'Missing', damaged: 'Damaged' };
-
-export function ReceiptStrip({ expenseId, receipts, isRequired, error }: Props): ReactElement {
-  const changeErrors = useReceiptErrors(expenseId);
-  const warnings = receipts.flatMap(({ id }, index) =>
-    changeErrors.has(id) ? `Receipt ${index + 1}: ${changeErrors.get(id)}` : [],
-  );
+export function ReceiptStrip({ editor }: { editor: Editor }): ReactElement {
+  const { expenseId: id, receipts, photos } = editor.draft;
   const styles = useStyles();
+  const changeErrors = useReceiptErrors(id);
+  const warnings = receipts.flatMap((receipt, index) =>
+    changeErrors.has(receipt.id) ? `Receipt ${index + 1}: ${changeErrors.get(receipt.id)}` : [],
+  );
   const isFull = receipts.length >= MAX_RECEIPTS;
-  const isEmpty = receipts.length === 0;
-  const colour = isFull ? 'quietInk' : 'tint';
   const hint = isFull
     ? `An expense can have ${MAX_RECEIPTS} receipts. Delete one to add another.`
-    : isRequired && isEmpty
+    : editor.expenseClass?.requiresReceipt && receipts.length === 0
       ? 'This expense class requires a receipt.'
       : undefined;
+  const isHardToRead = receipts.map(
+    (each) => !each.sendTried && !!photoOf(each, photos)?.isHardToRead,
+  );
+  const worst = receipts[isHardToRead.indexOf(true)];
+  const tool = { disabled: isFull, style: styles.tool };
 
   return (
     <Field
       label="Receipts"
-      error={error}
+      showsLabel={false}
+      error={editor.errors.receipts}
       warning={warnings.join('\n') || undefined}
       hint={hint}
-      readOnly={isFull}
+      footer={
+        worst && (
+          <Notice
+            tone="caution"
+            message={`Receipt ${receipts.indexOf(worst) + 1} may be too blurred or dark for your AP team.`}
+            action={{ label: 'Retake', onPress: () => openCamera({ id, replacing: worst.id }) }}
+          />
+        )
+      }
     >
-      {({ box, states }) => (
+      {({ states }) => (
         <View style={styles.strip}>
           {receipts.map((receipt, index) => (
             <Thumbnail
-              key={receipt.id}
+              key={index}
               receipt={receipt}
               number={index + 1}
-              onPress={() => openViewer(expenseId, index + 1)}
+              isHardToRead={isHardToRead[index] ?? false}
+              onPress={() => openViewer(id, index + 1)}
             />
           ))}
-          <Touchable
-            aria-label="Add photo"
-            {...states}
-            disabled={isFull}
-            onPress={() => openCamera(expenseId)}
-            style={[box as ViewStyle[], styles.add, isEmpty ? styles.wide : styles.beside]}
-          >
-            <Icon name="camera" colour={colour} size={22} />
-            <Text
-              variant={isEmpty ? 'headline' : 'tag'}
-              colour={colour}
-              centred
-              style={styles.addLabel}
-            >
-              Add photo
-            </Text>
-          </Touchable>
+          <View style={[styles.tools, !!editor.errors.receipts && styles.wrong]}>
+            <ToolButton
+              label="Add photo"
+              icon="camera"
+              {...tool}
+              {...states}
+              onPress={() => openCamera({ id })}
+            />
+            <ToolButton label="Choose photo" icon="image" {...tool} onPress={editor.choosePhoto} />
+            <ToolButton
+              label="Choose file"
+              icon="file-text"
+              {...tool}
+              busy={editor.isImporting}
+              onPress={editor.chooseFile}
+            />
+          </View>
         </View>
       )}
     </Field>
   );
 }
 
-type ThumbnailProps = { receipt: Receipt; number: number; onPress: () => void };
-
-function Thumbnail({ receipt, number, onPress }: ThumbnailProps): ReactElement {
-  const styles = useStyles();
-  const image = useReceiptImage(receipt);
-  const isSent = receipt.remoteKey !== null;
-  const isMissing = (image === 'missing' || image === 'damaged') && !isSent;
-  const state = isSent ? 'Sent' : isMissing ? LOSSES[image] : undefined;
-  return (
-    <Touchable
-      aria-label={`Receipt ${number}`}
-      accessibilityHint={state}
-      onPress={onPress}
-      style={[styles.thumbnail, isMissing && styles.missing]}
-    >
-      {typeof image === 'object' && <ReceiptPhoto uri={image.uri} fit="cover" />}
-      {isMissing && <Icon name="alert-circle" colour="danger" />}
-      {state && (
-        <Text
-          variant="tag"
-          colour={isMissing ? 'danger' : 'good'}
-          centred
-          maxFontSizeMultiplier={1.3}
-          style={styles.state}
-        >
-          {state}
-        </Text>
-      )}
-    </Touchable>
-  );
-}
-
 const useStyles = themedStyles((palette) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  add: { maxWidth: '100%', alignItems: 'center', justifyContent: 'center', gap: 8 },
-  addLabel: { flexShrink: 1 },
-  wide: { flexGrow: 1, flexDirection: 'row', minHeight: 60 },
-  beside: { minHeight: 104, paddingHorizontal: 8 },
-  thumbnail: {
-    width: 80,
-    height: 104,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: 12,
-    borderWidth: 1,
-    borderColor: palette.hairline,
+  tools: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    maxWidth: '100%',
+    minHeight: 60,
+    borderRadius: 14,
     backgroundColor: palette.input,
   },
-  missing: { borderColor: palette.danger },
-  state: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    paddingVertical: 3,
-    backgroundColor: palette.input,
-  },
+  wrong: { backgroundColor: palette.dangerWash },
+  tool: { flexGrow: 1 },
 }));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/button';
+import { IconButton, ToolButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { DarkScreen, GUTTER, readableWidth } from '@/components/ui/screen';
@@ -17,6 +17,7 @@ import {
 } from '@/hooks/receipts/use-receipt-actions';
 import { useReceiptImage } from '@/hooks/receipts/use-receipt-image';
 import { canRemove, canRotate, type Receipt } from '@/libs/rules/model';
+import { canRestoreWhole } from '@/libs/rules/photo';
 
 import { ReceiptPhoto } from './receipt-photo';
 import { Zoomable } from './zoomable';
@@ -44,6 +45,7 @@ export function ViewerScreen(): ReactElement {
         <Viewer
           receipt={receipt}
           actions={actions}
+          hasWhole={canRestoreWhole(receipt, draft?.photos ?? [])}
           error={errors.get(receipt.id)}
           onPrevious={number > 1 ? () => setWanted(number - 1) : undefined}
           onNext={number < receipts.length ? () => setWanted(number + 1) : undefined}
@@ -56,12 +58,20 @@ export function ViewerScreen(): ReactElement {
 type ViewerProps = {
   receipt: Receipt;
   actions: ReceiptActions;
+  hasWhole: boolean;
   error: string | undefined;
   onPrevious?: () => void;
   onNext?: () => void;
 };
 
-function Viewer({ receipt, actions, error, onPrevious, onNext }: ViewerProps): ReactElement {
+function Viewer({
+  receipt,
+  actions,
+  hasWhole,
+  error,
+  onPrevious,
+  onNext,
+}: ViewerProps): ReactElement {
   const image = useReceiptImage(receipt);
   const isLost = image === 'missing' || image === 'damaged';
   const isSent = !canRemove(receipt);
@@ -97,10 +107,23 @@ function Viewer({ receipt, actions, error, onPrevious, onNext }: ViewerProps): R
             onPress={() => onPrevious?.()}
           />
           {canRotate(receipt) && !isLost && (
-            <IconButton label="Rotate" icon="rotate-cw" onPress={() => actions.rotate(receipt)} />
+            <ToolButton
+              label="Rotate"
+              icon="rotate-cw"
+              colour="ink"
+              onPress={() => actions.rotate(receipt)}
+            />
+          )}
+          {hasWhole && (
+            <ToolButton
+              label="Whole photo"
+              icon="maximize-2"
+              colour="ink"
+              onPress={() => actions.restoreWhole(receipt)}
+            />
           )}
           {!isSent && (
-            <IconButton
+            <ToolButton
               label="Delete"
               icon="trash-2"
               colour="danger"
@@ -122,5 +145,10 @@ function Viewer({ receipt, actions, error, onPrevious, onNext }: ViewerProps): R
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12 },
-  tools: { flexDirection: 'row', justifyContent: 'space-between' },
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -1,77 +1,97 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { ToolButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { GUTTER } from '@/components/ui/screen';
+import { GUTTER, readableWidth } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { TopBar } from '@/components/ui/top-bar';
 import { Touchable } from '@/components/ui/touchable';
 import { themedStyles, usePalette } from '@/hooks/ui/use-palette';
+import type { Capture } from '@/hooks/receipts/use-capture';
 import { useShutter } from '@/hooks/receipts/use-shutter';
 import { CameraPreview } from '@/libs/device/camera-preview';
 
 import { CameraFailed } from './camera-troubles';
+import { ChooseTools } from './choose-tools';
 import { FramingGuide } from './framing-guide';
 
-type Props = { expenseId: string; title: string; close: ReactElement };
+type Props = { capture: Capture; withoutCamera: ReactNode };
 
-export function Viewfinder({ expenseId, title, close }: Props): ReactElement {
+const HINTS = {
+  expense: 'Each photo becomes an expense to finish later',
+  page: 'Each photo becomes another page',
+};
+
+export function Viewfinder({ capture, withoutCamera }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const shutter = useShutter(expenseId);
+  const { camera, takePicture, ...shutter } = useShutter();
   const isFocused = useIsFocused();
   const [torch, setTorch] = useState(false);
+  const { purpose, isSeveral } = capture;
 
   if (shutter.fault) {
     return (
-      <>
-        <TopBar title="Camera" left={close} />
-        <CameraFailed fault={shutter.fault} onRetry={shutter.restart} />
-      </>
+      <CameraFailed fault={shutter.fault} onRetry={shutter.restart}>
+        {withoutCamera}
+      </CameraFailed>
     );
   }
-
-  const torchButton = shutter.camera?.hasTorch && (
-    <Touchable
-      aria-label="Torch"
-      accessibilityHint={torch ? 'On' : 'Off'}
-      {...{ 'aria-pressed': torch }}
-      onPress={() => setTorch(!torch)}
-      style={styles.torch}
-    >
-      <Icon name={torch ? 'zap' : 'zap-off'} colour={torch ? 'caution' : 'ink'} size={24} />
-    </Touchable>
-  );
-  const isWaiting = !shutter.camera || shutter.isBusy;
+  const isWaiting = !takePicture || capture.isBusy;
 
   return (
     <>
-      <TopBar title={title} left={close} right={torchButton} />
       <View style={styles.frame}>
         {isFocused && (
           <CameraPreview torch={torch} onReady={shutter.onReady} onFault={shutter.onFault} />
         )}
         <FramingGuide />
-        <Notice tone="danger" message={shutter.error} style={styles.error} />
+        <Notice tone="danger" message={capture.error} style={styles.error} />
       </View>
-      <View style={styles.controls}>
+      <View style={[readableWidth, styles.controls]}>
         <Text variant="callout" centred>
-          Move close: fill the frame from top to bottom
+          {isSeveral && purpose !== 'retake'
+            ? HINTS[purpose]
+            : 'Get the whole receipt in the frame'}
         </Text>
-        <Touchable
-          aria-label="Take photo"
-          disabled={isWaiting}
-          onPress={shutter.takePhoto}
-          style={styles.ring}
-        >
-          {isWaiting ? (
-            <ActivityIndicator aria-hidden color={palette.ink} />
-          ) : (
-            <View style={styles.disc} />
-          )}
-        </Touchable>
+        <View style={styles.row}>
+          <View style={styles.side}>
+            <ChooseTools capture={capture} />
+          </View>
+          <Touchable
+            aria-label="Take photo"
+            disabled={isWaiting}
+            onPress={() => takePicture && capture.shoot(takePicture)}
+            style={styles.ring}
+          >
+            {isWaiting ? (
+              <ActivityIndicator aria-hidden color={palette.ink} />
+            ) : (
+              <View style={styles.disc} />
+            )}
+          </Touchable>
+          <View style={styles.side}>
+            {purpose !== 'retake' && (
+              <ToolButton
+                label="Several"
+                icon="layers"
+                colour="ink"
+                isOn={isSeveral}
+                onPress={capture.toggleSeveral}
+              />
+            )}
+            {camera?.hasTorch && (
+              <ToolButton
+                label="Torch"
+                icon={torch ? 'zap' : 'zap-off'}
+                colour="ink"
+                isOn={torch}
+                onPress={() => setTorch(!torch)}
+              />
+            )}
+          </View>
+        </View>
       </View>
     </>
   );
@@ -80,8 +100,9 @@ export function Viewfinder({ expenseId, title, close }: Props): ReactElement {
 const useStyles = themedStyles((palette) => ({
   frame: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: palette.card },
   error: { margin: GUTTER },
-  torch: { alignItems: 'center', justifyContent: 'center' },
-  controls: { alignItems: 'center', gap: 12, padding: GUTTER, paddingTop: 12 },
+  controls: { gap: 8, padding: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  side: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   ring: {
     width: 76,
     height: 76,

@@ -1,90 +1,73 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
 
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { StatusLine } from '@/components/ui/status-line';
 import { useRegion } from '@/hooks/app/use-region';
-import { themedStyles } from '@/hooks/ui/use-palette';
-import { formatDay } from '@/libs/rules/days';
+import type { ReportRow, UnfinishedRow } from '@/hooks/report/use-report';
 import { TYPE_LABELS, type ExpenseSummary } from '@/libs/rules/model';
 import { formatAmount } from '@/libs/rules/money';
-import { countOf } from '@/libs/rules/text';
+import { formatDecimal, type Region } from '@/libs/rules/region';
 
-type Props = {
+import { RowCard } from './row-card';
+
+type Props = PropsWithChildren<{
   testID: string;
-  expense: ExpenseSummary;
-  baseCurrency: string | undefined;
-  status: ReactNode;
+  expense: ExpenseSummary & Partial<Pick<ReportRow, 'firstFile' | 'customer'>>;
+  baseCurrency: string;
   onPress?: () => void;
-};
+}>;
 
-export function ExpenseRow({
-  testID,
-  expense,
-  baseCurrency,
-  status,
-  onPress,
-}: Props): ReactElement {
-  const styles = useStyles();
+const oneLine = (note: string): string => note.replace(/\s+/g, ' ').trim();
+
+function quantityOf({ type, quantity }: ExpenseSummary, region: Region): string {
+  if (quantity === null) return '';
+  const shown = formatDecimal(quantity, region);
+  return type === 'mileage' ? `Distance ${shown}` : `${shown} ${quantity === '1' ? 'day' : 'days'}`;
+}
+
+export function ExpenseRow({ expense, baseCurrency, ...card }: Props): ReactElement {
   const region = useRegion();
-  const { type, cardId, note, receiptCount, currency } = expense;
-  const paidByCard = type === 'rebilled' && cardId !== null ? ' · card' : '';
-  const otherCurrency = baseCurrency && currency !== baseCurrency ? ` ${currency}` : '';
-
+  const { type, className, currency, note, customer, firstFile, date, receiptCount } = expense;
+  const isNamedAfterType = className.toLowerCase() === TYPE_LABELS[type].toLowerCase();
+  const facts = [
+    oneLine(note),
+    !isNamedAfterType && className,
+    quantityOf(expense, region),
+    customer,
+  ];
+  const otherCurrency = currency === baseCurrency ? '' : ` ${currency}`;
   return (
-    <Touchable testID={testID} disabled={!onPress} onPress={onPress} style={styles.card}>
-      <View style={styles.headline}>
-        <Text variant="rowTitle" style={styles.className}>
-          {expense.className}
-        </Text>
-        <Text variant="headline" style={styles.amount}>
-          {formatAmount(expense.amountCents, currency, region) + otherCurrency}
-        </Text>
-      </View>
-      {note.trim() !== '' && (
-        <Text variant="detail" colour="quietInk" numberOfLines={1}>
-          {note}
-        </Text>
-      )}
-      <View style={styles.details}>
-        <Text variant="detail" colour="quietInk">
-          {formatDay(expense.date, region)}
-        </Text>
-        <Text variant="tag" colour="quietInk" style={styles.badge}>
-          {TYPE_LABELS[type] + paidByCard}
-        </Text>
-        <View style={styles.receipts}>
-          {receiptCount > 0 && <Icon name="paperclip" size={13} />}
-          <Text variant="detail" colour="quietInk">
-            {countOf(receiptCount, 'receipt')}
-          </Text>
-        </View>
-      </View>
-      {status}
-    </Touchable>
+    <RowCard
+      {...{ ...card, type, firstFile, date, receiptCount }}
+      facts={facts.filter((fact): fact is string => !!fact)}
+      amount={formatAmount(expense.amountCents, currency, region) + otherCurrency}
+      badge={TYPE_LABELS[type] + (type === 'rebilled' && expense.cardId !== null ? ' · card' : '')}
+    />
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  card: { gap: 5, marginBottom: 10, padding: 16, borderRadius: 16, backgroundColor: palette.card },
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
-  className: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
-  amount: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-    rowGap: 4,
-  },
-  badge: {
-    maxWidth: '100%',
-    overflow: 'hidden',
-    paddingHorizontal: 8,
-    paddingVertical: 2,
-    borderRadius: 8,
-    backgroundColor: palette.page,
-  },
-  receipts: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-}));
+export function UnfinishedExpenseRow(props: {
+  row: UnfinishedRow;
+  currency: string;
+  onPress: () => void;
+}): ReactElement {
+  const { row, currency, onPress } = props;
+  const { type, firstFile, date, receiptCount, amountCents } = row;
+  const region = useRegion();
+  const facts = [oneLine(row.note), row.className].filter(Boolean);
+  const nameless = row.isScanning ? 'Reading the receipt…' : 'Tap to finish';
+  return (
+    <RowCard
+      testID="unfinished-row"
+      {...{ type, firstFile, date, receiptCount, onPress }}
+      facts={facts.length > 0 ? facts : [nameless]}
+      amount={amountCents === null ? '' : formatAmount(amountCents, currency, region)}
+      badge={type === 'regular' ? null : TYPE_LABELS[type]}
+    >
+      {row.isDuplicate && <DuplicateLine />}
+    </RowCard>
+  );
+}
+
+export const DuplicateLine = (): ReactElement => (
+  <StatusLine icon="copy" colour="caution" status="Possible duplicate" />
+);

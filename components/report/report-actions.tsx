@@ -1,43 +1,51 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton } from '@/components/ui/button';
+import { Button, ToolButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { footer } from '@/components/ui/screen';
 import { UploadHoldups } from '@/components/upload/upload-holdups';
 import { useOnline } from '@/hooks/app/use-online';
+import { openCamera } from '@/hooks/navigation/screens';
 import { themedStyles } from '@/hooks/ui/use-palette';
 import type { Blocker } from '@/libs/rules/upload-gate';
 
 type Props = {
   failure: string | null;
   blocker: Blocker | null;
+  isUploadStarting: boolean;
   onUpload: () => void;
   onEdit: (expenseId?: string) => void;
 };
 
-export function ReportActions({ failure, blocker, onUpload, onEdit }: Props): ReactElement {
+export function ReportActions({
+  failure,
+  blocker,
+  isUploadStarting,
+  onUpload,
+  onEdit,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={footer}>
+    <View style={[footer, styles.bar]}>
       <Notice tone="danger" message={failure} />
       <UploadHoldups blocker={blocker} onEdit={onEdit} />
       <View style={styles.buttons}>
+        <ToolButton label="Add expense" icon="plus" onPress={onEdit} style={styles.side} />
         <Button
+          label="Scan receipt"
+          icon="camera"
+          look="filled"
+          onPress={openCamera}
+          style={styles.scan}
+        />
+        <ToolButton
           label="Upload"
           icon="upload-cloud"
-          look="tinted"
           disabled={!useOnline()}
+          busy={isUploadStarting}
           onPress={onUpload}
-          style={styles.upload}
-        />
-        <IconButton
-          label="Add expense"
-          icon="plus"
-          colour="onTint"
-          size={28}
-          onPress={onEdit}
-          style={styles.add}
+          style={styles.side}
         />
       </View>
     </View>
@@ -45,13 +53,12 @@ export function ReportActions({ failure, blocker, onUpload, onEdit }: Props): Re
 }
 
 const useStyles = themedStyles((palette) => ({
-  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 12 },
-  upload: { flex: 1, minHeight: 56, borderRadius: 28 },
-  add: {
-    width: 56,
-    height: 56,
-    borderRadius: 28,
-    backgroundColor: palette.tint,
-    boxShadow: `0 4px 12px ${palette.shadow}`,
+  bar: {
+    paddingHorizontal: 8,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.hairline,
   },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  side: { flex: 1 },
+  scan: { flex: 2, minHeight: 56, paddingHorizontal: 10, borderRadius: 28 },
 }));

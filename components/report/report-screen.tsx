@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FoundPhotosNotice } from '@/components/receipts/found-photos-screen';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { GUTTER, readableWidth, Screen } from '@/components/ui/screen';
+import { readableWidth, Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/app/use-action';
 import { useOpenDefaults } from '@/hooks/defaults/use-defaults';
@@ -14,18 +12,14 @@ import { useEditorContext } from '@/hooks/lists/use-lists';
 import { STARTING_NEW_REPORT, useOfferNewReport } from '@/hooks/report/use-new-report';
 import { useReport, type ReportView } from '@/hooks/report/use-report';
 import { useTripDescription } from '@/hooks/report/use-trip-description';
-import { useUpload } from '@/hooks/upload/use-upload';
+import { STARTING_UPLOAD, useUpload } from '@/hooks/upload/use-upload';
 
-import { ExpenseRow } from './expense-row';
 import { ListsStatus } from './lists-status';
 import { ReportActions } from './report-actions';
-import { SavedStatus, StalePicks } from './saved-status';
+import { ReportList } from './report-list';
 import { LastUpload, SentSoFar } from './sent-so-far';
 import { TotalCards } from './total-cards';
 import { TripDescription } from './trip-description';
-
-// A new expense appears at the top, and the list must not hold it out of sight.
-const UNANCHORED = { disabled: true };
 
 export function ReportScreen(): ReactElement {
   const report = useReport();
@@ -35,7 +29,8 @@ export function ReportScreen(): ReactElement {
 }
 
 function Report({ report }: { report: ReportView }): ReactElement {
-  const { run, error } = useAction();
+  const action = useAction();
+  const { run, error } = action;
   const openDefaults = useOpenDefaults(run);
   const edit = useEditExpense(run);
   const { offer } = useOfferNewReport();
@@ -79,33 +74,11 @@ function Report({ report }: { report: ReportView }): ReactElement {
   return (
     <Screen>
       <View style={[readableWidth, styles.fill]}>
-        <FlashList
-          data={report.expenses}
-          renderItem={({ item }) => (
-            <ExpenseRow
-              testID="expense-row"
-              expense={item}
-              baseCurrency={report.currency}
-              status={
-                <>
-                  <SavedStatus expense={item} />
-                  <StalePicks picks={item.stalePicks} className={item.className} />
-                </>
-              }
-              onPress={() => edit(item.id)}
-            />
-          )}
-          ListHeaderComponent={header}
-          ListEmptyComponent={
-            <EmptyState icon="plus-circle" message="No expenses yet – tap Add expense" />
-          }
-          contentContainerStyle={styles.list}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={UNANCHORED}
-        />
+        <ReportList report={report} header={header} onEdit={edit} />
         <ReportActions
           failure={error}
           blocker={blocker}
+          isUploadStarting={action.stage === STARTING_UPLOAD.stage}
           onUpload={() => ask(flush)}
           onEdit={edit}
         />
@@ -116,8 +89,7 @@ function Report({ report }: { report: ReportView }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  list: { paddingHorizontal: GUTTER },
-  header: { gap: 14, paddingTop: 12, paddingBottom: 16 },
+  header: { gap: 12, paddingTop: 12, paddingBottom: 6 },
   title: { maxWidth: '100%' },
   titleRow: {
     flexDirection: 'row',

@@ -1,18 +1,23 @@
-import { useRef, type ReactElement } from 'react';
+import { Image } from 'expo-image';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { FoundPhotosNotice } from '@/components/receipts/found-photos-screen';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Columns } from '@/components/ui/columns';
 import { FormScroll } from '@/components/ui/form-scroll';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { AS_TYPED, TextField } from '@/components/ui/text-field';
+import { openHelp } from '@/hooks/navigation/screens';
 import { useLeave } from '@/hooks/navigation/use-leave';
 import { useAccountId } from '@/hooks/app/use-workspace';
 import { useLastSignIn, type LastSignIn } from '@/hooks/session/use-session';
 import { useSignInForm } from '@/hooks/session/use-sign-in-form';
+import { appName } from '@/libs/device/build';
+
+const MARK: number = require('@/assets/icon.png');
 
 export function SignInScreen(): ReactElement {
   const remembered = useLastSignIn();
@@ -22,6 +27,7 @@ export function SignInScreen(): ReactElement {
 function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
   const { typed, errors, warning, failure, isBusy, change, submit } = useSignInForm(remembered);
   const isSigningInAgain = useAccountId() !== null;
+  const [showsPassword, setShowsPassword] = useState(false);
   const leave = useLeave();
   const usernameInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
@@ -29,8 +35,9 @@ function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
   return (
     <FormScroll>
       <View style={styles.intro}>
+        <Image source={MARK} accessibilityLabel="" aria-hidden style={styles.mark} />
         <Text role="heading" variant="largeTitle">
-          {isSigningInAgain ? 'Session expired' : 'Expenses'}
+          {isSigningInAgain ? 'Session expired' : appName}
         </Text>
         <Text colour="quietInk">
           {isSigningInAgain
@@ -66,7 +73,16 @@ function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
           ref={passwordInput}
           label="Password"
           {...AS_TYPED}
-          secureTextEntry
+          secureTextEntry={!showsPassword}
+          accessory={
+            <IconButton
+              label={showsPassword ? 'Hide password' : 'Show password'}
+              icon={showsPassword ? 'eye-off' : 'eye'}
+              colour="quietInk"
+              size={20}
+              onPress={() => setShowsPassword(!showsPassword)}
+            />
+          }
           autoComplete="current-password"
           enterKeyHint="go"
           value={typed.password}
@@ -79,8 +95,12 @@ function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
       <Notice tone="danger" message={failure} />
       <Button label="Sign in" look="filled" busy={isBusy} onPress={submit} />
       {isSigningInAgain && <Button label="Cancel" disabled={isBusy} onPress={leave} />}
+      <Button label="Help" onPress={openHelp} />
     </FormScroll>
   );
 }
 
-const styles = StyleSheet.create({ intro: { gap: 8, marginTop: 40, marginBottom: 8 } });
+const styles = StyleSheet.create({
+  intro: { gap: 8, marginTop: 28, marginBottom: 12 },
+  mark: { width: 64, height: 64, marginBottom: 8, borderRadius: 15 },
+});

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { IconButton } from './button';
-import { Field, type FieldProps } from './field';
-import { Icon, type IconName } from './icon';
+import { RowField, type FieldProps } from './field';
+import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -11,48 +11,61 @@ type Props = FieldProps & {
   /** Null while nothing is chosen. */
   value: string | null;
   placeholder?: string;
-  icon?: IconName;
   onPress: () => void;
   onClear?: () => void;
 };
 
-/** A field whose value is chosen somewhere else. */
-export function ButtonField({ value, onPress, onClear, ...props }: Props): ReactElement {
-  const { placeholder = 'Choose', icon = 'chevron-right', ...field } = props;
+/** A row whose value is chosen somewhere else. */
+export function ButtonField({
+  value,
+  onPress,
+  onClear,
+  placeholder = 'Choose',
+  ...field
+}: Props): ReactElement {
   const shown = value ?? placeholder;
+  const mayClear = onClear && value !== null;
   return (
-    <Field {...field}>
-      {({ box, states }) => (
-        <View style={styles.row}>
+    <RowField {...field}>
+      {({ box, states, label }) => (
+        <View style={styles.line}>
           <Touchable
             aria-label={`${field.label}, ${shown}`}
             {...states}
             disabled={field.readOnly}
             onPress={() => onPress()}
-            style={[box as ViewStyle[], styles.row, styles.button]}
+            style={[box as ViewStyle[], styles.button, mayClear && styles.beforeClear]}
           >
-            <Text colour={value === null ? 'quietInk' : 'ink'} style={styles.grow}>
-              {shown}
-            </Text>
-            {!field.readOnly && <Icon name={icon} />}
+            {label}
+            <View style={[styles.line, styles.value]}>
+              <Text
+                colour={value === null || field.readOnly ? 'quietInk' : 'tint'}
+                style={styles.words}
+              >
+                {shown}
+              </Text>
+              {!field.readOnly && !mayClear && <Icon name="chevron-right" size={18} />}
+            </View>
           </Touchable>
-          {onClear && value !== null && (
+          {mayClear && (
             <IconButton
               label={`Clear ${field.label}`}
               icon="x-circle"
               colour="quietInk"
-              size={20}
+              size={18}
               onPress={onClear}
             />
           )}
         </View>
       )}
-    </Field>
+    </RowField>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  button: { flex: 1 },
-  grow: { flex: 1, minWidth: 0 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  button: { flex: 1, alignContent: 'center' },
+  beforeClear: { paddingRight: 0 },
+  value: { maxWidth: '100%', gap: 2, paddingVertical: 6 },
+  words: { flexShrink: 1 },
 });

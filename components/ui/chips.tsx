@@ -1,61 +1,55 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { themedStyles } from '@/hooks/ui/use-palette';
 
-import { Field } from './field';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type Props<Choice extends string> = {
-  label: string;
-  choices: Record<Choice, string>;
-  value: Choice;
-  readOnly?: boolean;
-  onChange: (choice: Choice) => void;
-};
+type Props = { label: string; name?: string; isOn?: boolean; testID?: string; onPress: () => void };
 
-export function Chips<Choice extends string>(props: Props<Choice>): ReactElement {
-  const { label, choices, value, readOnly, onChange } = props;
+/** A value that is one tap away. It is drawn smaller than the target around it. */
+export function Chip({ label, name, isOn, testID, onPress }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Field label={label}>
-      {() => (
-        <View role="radiogroup" aria-label={label} style={styles.chips}>
-          {(Object.keys(choices) as Choice[]).map((choice) => (
-            <Touchable
-              key={choice}
-              role="radio"
-              aria-checked={choice === value}
-              disabled={readOnly}
-              onPress={() => onChange(choice)}
-              style={[styles.chip, readOnly && styles.readOnly, choice === value && styles.chosen]}
-            >
-              <Text
-                variant="callout"
-                colour={choice === value ? 'onTint' : readOnly ? 'quietInk' : 'ink'}
-              >
-                {choices[choice]}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
-      )}
-    </Field>
+    <Touchable
+      aria-label={name ?? label}
+      {...(isOn !== undefined && { 'aria-pressed': isOn, accessibilityState: { selected: isOn } })}
+      testID={testID}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <Text
+        variant="tag"
+        colour={isOn ? 'onAccent' : 'tint'}
+        style={[styles.chip, isOn && styles.on]}
+      >
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
+export function Chips({ children }: PropsWithChildren): ReactElement {
+  return <View style={useStyles().chips}>{children}</View>;
+}
+
 const useStyles = themedStyles((palette) => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  chip: {
-    justifyContent: 'center',
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
     maxWidth: '100%',
-    paddingHorizontal: 16,
-    borderRadius: 22,
-    borderWidth: 1,
-    borderColor: palette.hairline,
-    backgroundColor: palette.input,
   },
-  readOnly: { backgroundColor: 'transparent' },
-  chosen: { borderColor: palette.tint, backgroundColor: palette.tint },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 4 },
+  chip: {
+    overflow: 'hidden',
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+    borderRadius: 15,
+    backgroundColor: palette.tintWash,
+    textAlign: 'center',
+  },
+  on: { backgroundColor: palette.accent },
 }));

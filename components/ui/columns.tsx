@@ -20,6 +20,6 @@ export function Columns({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 18, marginHorizontal: -8 },
-  cell: { paddingHorizontal: 8 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, marginHorizontal: -8 },
+  cell: { paddingHorizontal: 8, gap: 12 },
 });

@@ -8,12 +8,19 @@ import { useRegion } from '@/hooks/app/use-region';
 import { usePalette } from '@/hooks/ui/use-palette';
 import { dayOf, formatDay, instantOn } from '@/libs/rules/days';
 
-import { ButtonField } from './button-field';
 import type { DateFieldProps } from './date-field-props';
-import { Field } from './field';
+import { RowField } from './field';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 /** The system's calendar: iOS brings its own button, and Android's is a dialog. */
-export function DateField({ value, latest, onChange, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  value,
+  latest,
+  onChange,
+  children,
+  ...field
+}: DateFieldProps): ReactElement {
   const [isDialogOpen, setDialogOpen] = useState(false);
   const region = useRegion();
   const { timeZone } = region;
@@ -36,24 +43,35 @@ export function DateField({ value, latest, onChange, ...field }: DateFieldProps)
     />
   );
 
-  if (Platform.OS === 'ios' && !field.readOnly) {
-    return (
-      <Field {...field}>
-        {({ box }) => <View style={[box as ViewStyle[], styles.snug]}>{calendar}</View>}
-      </Field>
-    );
-  }
+  const shown = formatDay(value, region);
   return (
-    <>
-      <ButtonField
-        {...field}
-        value={formatDay(value, region)}
-        icon="calendar"
-        onPress={() => setDialogOpen(true)}
-      />
-      {isDialogOpen && calendar}
-    </>
+    <RowField {...field}>
+      {({ box, states, label }) => (
+        <View style={box as ViewStyle[]}>
+          {label}
+          {children}
+          {Platform.OS === 'ios' && !field.readOnly ? (
+            <View style={styles.compact}>{calendar}</View>
+          ) : (
+            <Touchable
+              aria-label={`${field.label}, ${shown}`}
+              {...states}
+              disabled={field.readOnly}
+              onPress={() => setDialogOpen(true)}
+              style={styles.button}
+            >
+              <Text colour={field.readOnly ? 'quietInk' : 'tint'}>{shown}</Text>
+            </Touchable>
+          )}
+          {isDialogOpen && calendar}
+        </View>
+      )}
+    </RowField>
   );
 }
 
-const styles = StyleSheet.create({ snug: { paddingVertical: 6 } });
+const styles = StyleSheet.create({
+  // SwiftUI's picker takes its height from its content, but its width from here.
+  compact: { width: 136, justifyContent: 'center', minHeight: 44 },
+  button: { justifyContent: 'center' },
+});

@@ -46,7 +46,7 @@ export function FormScroll({ refusedSaves = 0, children }: Props): ReactElement 
       <View
         ref={content}
         collapsable={false}
-        style={[readableWidth, styles.content, { paddingBottom: bottom + 32 }]}
+        style={[readableWidth, styles.content, { paddingBottom: bottom + 20 }]}
       >
         <FieldsInError value={fieldsInError}>{children}</FieldsInError>
       </View>
@@ -67,5 +67,5 @@ export function useErrorTarget(isInError: boolean): FieldRef {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingTop: 8, gap: 18 },
+  content: { paddingHorizontal: GUTTER, paddingTop: 12, gap: 12 },
 });

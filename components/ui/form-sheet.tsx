@@ -2,6 +2,8 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { themedStyles } from '@/hooks/ui/use-palette';
+
 import { Button } from './button';
 import { FormScroll } from './form-scroll';
 import { Notice } from './notice';
@@ -18,15 +20,18 @@ type Props = PropsWithChildren<{
 
 /** Save and any failure stay at the top, where neither scrolling nor the keyboard hides them. */
 export function FormSheet({ title, failure, onCancel, onSave, ...form }: Props): ReactElement {
+  const styles = useStyles();
   // A toast from the screen below would cover a field.
   useEffect(() => void toast.dismiss(), []);
   return (
     <Screen isSheet>
-      <TopBar
-        title={title}
-        left={<Button label="Cancel" onPress={onCancel} />}
-        right={<Button label="Save" look="strong" onPress={onSave} />}
-      />
+      <View style={styles.header}>
+        <TopBar
+          title={title}
+          left={<Button label="Cancel" onPress={onCancel} />}
+          right={<Button label="Save" look="strong" onPress={onSave} />}
+        />
+      </View>
       <View style={readableWidth}>
         <Notice tone="danger" message={failure} style={styles.failure} />
       </View>
@@ -35,4 +40,7 @@ export function FormSheet({ title, failure, onCancel, onSave, ...form }: Props):
   );
 }
 
-const styles = StyleSheet.create({ failure: { marginHorizontal: GUTTER, marginBottom: 8 } });
+const useStyles = themedStyles((palette) => ({
+  header: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.hairline },
+  failure: { marginHorizontal: GUTTER, marginTop: 8 },
+}));

@@ -3,41 +3,41 @@ import { Platform, StyleSheet, Switch, View, type ViewStyle } from 'react-native
 
 import { usePalette } from '@/hooks/ui/use-palette';
 
-import { Field, type FieldProps } from './field';
+import { RowField, type FieldProps } from './field';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type Props = FieldProps & { name: string; value: boolean; onChange: (value: boolean) => void };
+type Props = FieldProps & { value: boolean; onChange: (value: boolean) => void };
 
 const OUT_OF_TAB_ORDER = Platform.select({ web: { inert: true } });
 
 /** The whole row is the switch, since the system's own is smaller than a thumb. */
-export function SwitchField({ name, value, onChange, ...field }: Props): ReactElement {
+export function SwitchField({ value, onChange, ...field }: Props): ReactElement {
   const palette = usePalette();
   return (
-    <Field {...field}>
+    <RowField {...field}>
       {({ box, states }) => (
         <Touchable
           role="switch"
-          aria-label={name}
+          aria-label={field.label}
           aria-checked={value}
           {...states}
           disabled={field.readOnly}
           onPress={() => onChange(!value)}
           style={[box as ViewStyle[], styles.row]}
         >
-          <Text style={styles.name}>{name}</Text>
+          <Text style={styles.name}>{field.label}</Text>
           <View aria-hidden {...OUT_OF_TAB_ORDER} style={styles.picture}>
-            <Switch value={value} trackColor={{ true: palette.tint, false: palette.outline }} />
+            <Switch value={value} trackColor={{ true: palette.accent, false: palette.outline }} />
           </View>
         </Touchable>
       )}
-    </Field>
+    </RowField>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6 },
+  row: { flexWrap: 'nowrap' },
   name: { flex: 1 },
   picture: { pointerEvents: 'none' },
 });

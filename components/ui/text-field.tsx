@@ -1,31 +1,65 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { usePalette } from '@/hooks/ui/use-palette';
 
-import { Field, type FieldProps } from './field';
+import { Field, RowField, type FieldProps } from './field';
 
-type Props = FieldProps & Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> };
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+type Props = FieldProps & Omit<InputProps, 'style'>;
 
-export function TextField({ label, error, warning, hint, ...input }: Props): ReactElement {
-  const palette = usePalette();
+export function Input({ style, ...input }: InputProps): ReactElement {
+  const { ink, quietInk } = usePalette();
+  const color = input.readOnly ? quietInk : ink;
   return (
-    <Field {...{ label, error, warning, hint }} readOnly={input.readOnly} isLocked={input.readOnly}>
+    <TextInput placeholderTextColor={quietInk} {...input} style={[styles.text, { color }, style]} />
+  );
+}
+
+function split({
+  label,
+  error,
+  warning,
+  hint,
+  isRead,
+  footer,
+  ...input
+}: Props): [FieldProps, InputProps] {
+  return [
+    { label, error, warning, hint, isRead, footer, readOnly: input.readOnly },
+    { 'aria-label': label, ...input },
+  ];
+}
+
+/** `accessory` is a button at the field's right end. */
+export function TextField({
+  accessory,
+  ...props
+}: Props & { accessory?: ReactNode }): ReactElement {
+  const [field, input] = split(props);
+  return (
+    <Field {...field}>
       {({ box, states }) => (
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={palette.quietInk}
-          {...states}
-          {...input}
-          style={[
-            box,
-            styles.text,
-            { color: input.readOnly ? palette.quietInk : palette.ink },
-            input.multiline && styles.multiline,
-          ]}
-        />
+        <View>
+          <Input {...states} {...input} style={[box, !!accessory && styles.beforeAccessory]} />
+          {accessory && <View style={styles.accessory}>{accessory}</View>}
+        </View>
       )}
     </Field>
+  );
+}
+
+export function TextRow(props: Props): ReactElement {
+  const [field, input] = split(props);
+  return (
+    <RowField {...field}>
+      {({ box, states, label }) => (
+        <View style={box as ViewStyle[]}>
+          {label}
+          <Input {...states} {...input} style={styles.inRow} />
+        </View>
+      )}
+    </RowField>
   );
 }
 
@@ -34,5 +68,15 @@ export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck
 
 const styles = StyleSheet.create({
   text: { fontSize: 16 },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  inRow: {
+    flexGrow: 100,
+    flexBasis: 140,
+    minWidth: 44,
+    minHeight: 44,
+    paddingVertical: 12,
+    paddingHorizontal: 0,
+    textAlign: 'right',
+  },
+  beforeAccessory: { paddingRight: 48 },
+  accessory: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },
 });

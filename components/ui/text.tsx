@@ -3,8 +3,9 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { usePalette, type Colour } from '@/hooks/ui/use-palette';
 
-const variants = StyleSheet.create({
+export const variants = StyleSheet.create({
   largeTitle: { fontSize: 34, fontWeight: '700' },
+  amount: { fontSize: 36, fontWeight: '700', fontVariant: ['tabular-nums'] },
   figure: { fontSize: 22, fontWeight: '700', fontVariant: ['tabular-nums'] },
   headline: { fontSize: 17, fontWeight: '600' },
   action: { fontSize: 17 },
@@ -13,6 +14,7 @@ const variants = StyleSheet.create({
   callout: { fontSize: 15 },
   detail: { fontSize: 13 },
   tag: { fontSize: 13, fontWeight: '600' },
+  caption: { fontSize: 12, fontWeight: '600' },
   label: { fontSize: 13, fontWeight: '500', textTransform: 'uppercase' },
 });
 
@@ -26,7 +28,16 @@ export function Text({ variant = 'body', colour = 'ink', ...props }: Props): Rea
       // As with the system's own titles, which would otherwise break in mid-word.
       maxFontSizeMultiplier={variant === 'largeTitle' ? 1.5 : undefined}
       {...rest}
-      style={[variants[variant], { color }, centred && { textAlign: 'center' }, style]}
+      style={[
+        variants[variant],
+        styles.wrapping,
+        { color },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }
+
+// In a row, a long word breaks only if its text may be narrower than the word.
+const styles = StyleSheet.create({ wrapping: { minWidth: 0, maxWidth: '100%' } });

@@ -33,9 +33,10 @@ function Upload({ run, report }: { run: UploadRun; report: ReportView }): ReactE
         testID="upload-row"
         expense={item.expense}
         baseCurrency={report.currency}
-        status={<UploadStatus row={item} isRunning={!result} />}
         onPress={!result || isUploaded(item) ? undefined : () => controls.edit(item.expense.id)}
-      />
+      >
+        <UploadStatus row={item} isRunning={!result} />
+      </ExpenseRow>
       {result && mayBeOnServerAlready(item.expense) && (
         <Button
           label="Already on the server"

@@ -146,7 +146,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: 4,
     backgroundColor: palette.hairline,
   },
-  done: { height: '100%', backgroundColor: palette.tint },
+  done: { height: '100%', backgroundColor: palette.accent },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

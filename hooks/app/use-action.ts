@@ -10,6 +10,8 @@ export type ActionRunner = {
   /** A tap while an action runs is ignored. */
   run: (step: Step, action: () => Promise<unknown>) => void;
   isBusy: boolean;
+  /** Of the action that is running. */
+  stage: string | undefined;
   error: string | null;
 };
 
@@ -28,6 +30,7 @@ export function useAction(): ActionRunner {
       if (queries.isMutating({ mutationKey }) === 0) mutate({ ...step, action });
     },
     isBusy: isPending,
+    stage: isPending ? variables.stage : undefined,
     error: error && explainFailure(error, variables.failure),
   };
 }

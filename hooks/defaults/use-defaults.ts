@@ -11,10 +11,14 @@ import { useWorkspace } from '@/hooks/app/use-workspace';
 import { refreshEveryList } from '@/hooks/lists/use-list-refresh';
 import { useSheetClosing } from '@/hooks/navigation/use-leave';
 import { useSignOut } from '@/hooks/session/use-session';
-import { toDiscard, useConfirm } from '@/hooks/ui/use-confirmation';
+import { toDiscard, useConfirm, type Question } from '@/hooks/ui/use-confirmation';
 import { haptics } from '@/libs/device/haptics';
 import { parseCurrencyCode } from '@/libs/rules/currency';
+import type { ListPick } from '@/libs/rules/picks';
+import { countOf } from '@/libs/rules/text';
 import {
+  countFollowers,
+  makeDefault,
   saveDefaults,
   viewDefaults,
   type DefaultsForm,
@@ -35,6 +39,24 @@ export function useOpenDefaults(run: ActionRunner['run']): () => void {
       refreshEveryList(queries);
     });
 }
+
+export function useMakeDefault(run: ActionRunner['run']): (pick: ListPick) => void {
+  const workspace = useWorkspace();
+  const reread = useReread();
+  return (pick) =>
+    run({ stage: 'defaults.save', failure: 'The default was not saved.' }, async () => {
+      await makeDefault(workspace, pick);
+      await reread(keys.formContext);
+      haptics.success();
+    });
+}
+
+const toUpdate = (count: number): Question => ({
+  title: `Update ${countOf(count, 'expense')}?`,
+  message: `${count === 1 ? 'It uses' : 'They use'} a default that you have changed. New expenses get the new value either way.`,
+  yes: 'Update',
+  no: 'Leave as is',
+});
 
 export type DefaultsEditor = {
   form: DefaultsForm;
@@ -73,7 +95,9 @@ export function useDefaultsEditor({ account, isAnythingSent }: DefaultsView): De
       setSaveTried(true);
       if (currency.value === undefined) return haptics.error();
       run({ stage: 'defaults.save', failure: 'The defaults were not saved.' }, async () => {
-        await saveDefaults(workspace, { ...form, currency: currency.value });
+        const count = await countFollowers(workspace, form);
+        const updatesExpenses = count > 0 && (await confirm(toUpdate(count)));
+        await saveDefaults(workspace, { ...form, currency: currency.value }, updatesExpenses);
         await reread(keys.report, keys.formContext);
         haptics.success();
         toast.success('Defaults saved');

@@ -1,46 +1,68 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { keys } from '@/hooks/app/query-keys';
 import type { ActionRunner } from '@/hooks/app/use-action';
-import { useView } from '@/hooks/app/use-view';
+import { useReread, useView } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
 import { useLeaveWhen } from '@/hooks/navigation/use-leave';
 import { useSubject } from '@/hooks/navigation/use-subject';
 import type { Draft } from '@/libs/rules/draft';
-import type { Receipt } from '@/libs/rules/model';
 import { draftNewExpense, draftSavedExpense, viewDraft } from '@/services/drafts';
 import type { Workspace } from '@/services/workspace';
 
 /** `ledBack` is set when the user asked for something else, and has to finish this first. */
 export type DraftSubject = { id: string; ledBack?: string };
 
-/** The draft that this screen's route names. The screen closes if there is none. */
-export function useRoutedDraft(): Draft | null | undefined {
-  const { id } = useSubject<DraftSubject>();
+/** Null when there is none. One that has closed stays on show while its screen slides out. */
+export function useDraft(id: string): Draft | null | undefined {
+  const { accountId } = useWorkspace();
   const draft = useView(
-    (accountId) => keys.draft(accountId, id),
+    () => keys.draft(accountId, id),
     (workspace) => viewDraft(workspace, id),
   );
+  const [last, setLast] = useState<{ accountId: number; draft: Draft }>();
+  if (draft && draft !== last?.draft) setLast({ accountId, draft });
+  const isSame = last?.accountId === accountId && last.draft.expenseId === id;
+  return draft ?? (isSame ? last.draft : draft);
+}
+
+/** The draft that this screen's route names. The screen closes if there is none. */
+export function useRoutedDraft(): Draft | null | undefined {
+  const draft = useDraft(useSubject<DraftSubject>().id);
   useLeaveWhen(draft === null);
   return draft;
 }
 
-/** Opens the editor, filled from its first frame. */
+/** Opens the editor, filled from its first frame. `how` can put it in the present screen's place. */
 export function showDraft(
   queries: QueryClient,
   { accountId }: Workspace,
   draft: Draft,
-  subject?: Omit<DraftSubject, 'id'>,
+  {
+    how = 'navigate',
+    ledBack,
+  }: { how?: 'navigate' | 'replace' | 'setParams'; ledBack?: string } = {},
 ): void {
   queries.setQueryData(keys.draft(accountId, draft.expenseId), draft);
-  router.navigate({ pathname: '/expense', params: { id: draft.expenseId, ...subject } });
+  const params = { id: draft.expenseId, ledBack };
+  if (how === 'setParams') router.setParams(params);
+  else router[how]({ pathname: '/expense', params });
 }
 
-export function useShowReceipts(expenseId: string): (receipts: Receipt[]) => void {
-  const queries = useQueryClient();
-  const queryKey = keys.draft(useWorkspace().accountId, expenseId);
-  return (receipts) => queries.setQueryData<Draft>(queryKey, (old) => old && { ...old, receipts });
+/** Shows what the scanner finds, wherever that expense is on show. */
+export function useScansShown(): void {
+  const { scanning } = useWorkspace();
+  const reread = useEffectEvent(useReread());
+  useEffect(
+    () =>
+      scanning.watch(
+        ({ expenseId }) =>
+          void reread((accountId) => keys.draft(accountId, expenseId), keys.report),
+      ),
+    [scanning],
+  );
 }
 
 const OPENING = { stage: 'drafts.open', failure: 'The expense could not be opened.' };

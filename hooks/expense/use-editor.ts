@@ -1,123 +1,115 @@
-import { useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { keys } from '@/hooks/app/query-keys';
 import { useAction } from '@/hooks/app/use-action';
-import { useReread } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
+import { useMakeDefault } from '@/hooks/defaults/use-defaults';
 import type { EditorContext } from '@/hooks/lists/use-lists';
-import { useSheetClosing } from '@/hooks/navigation/use-leave';
-import { useOfferNewReport } from '@/hooks/report/use-new-report';
-import { toDelete, toDiscard, useConfirm } from '@/hooks/ui/use-confirmation';
+import { useImportAsPages, type Choosers } from '@/hooks/receipts/use-import';
+import { useReport } from '@/hooks/report/use-report';
 import { haptics } from '@/libs/device/haptics';
-import { loggedAs } from '@/libs/log';
-import { formatDay, isDay, isLongAgo, todayIn } from '@/libs/rules/days';
-import { checkDraft, hasChanges, type Draft } from '@/libs/rules/draft';
-import type { FieldErrors } from '@/libs/rules/expense-check';
+import { suggestClasses } from '@/libs/rules/class-suggestions';
+import { todayIn } from '@/libs/rules/days';
+import { checkDraft, type Draft } from '@/libs/rules/draft';
+import { duplicatesAmong, type DuplicateCause } from '@/libs/rules/duplicates';
+import { centsSoFar, type FieldErrors } from '@/libs/rules/expense-check';
 import type { ExpenseForm } from '@/libs/rules/expense-form';
-import { isLocked, type Day, type ExpenseClass, type ServerCopy } from '@/libs/rules/model';
+import { isLocked, kindOf, type Day, type ExpenseClass } from '@/libs/rules/model';
+import type { ListPick } from '@/libs/rules/picks';
+import { withReading } from '@/libs/rules/reading';
 import type { Region } from '@/libs/rules/region';
-import { deleteExpense, discardDraft, saveDraft } from '@/services/drafts';
 
+import { useEditorActions, type EditorActions } from './use-editor-actions';
 import { useForm, type FormChange } from './use-form';
 
-export type Editor = {
-  form: ExpenseForm;
-  context: EditorContext;
-  region: Region;
-  today: Day;
-  expenseClass: ExpenseClass | undefined;
-  isLocked: boolean;
-  isDateOdd: boolean;
-  errors: FieldErrors;
-  /** Counts the taps on Save that errors have turned away. */
-  refusedSaves: number;
-  failure: string | null;
-  change: (change: FormChange) => void;
-  save: () => void;
-  cancel: () => void;
-  remove: () => void;
-};
-
-const DELETE_WARNINGS: Record<ServerCopy, string> = {
-  none: 'The expense and its receipts will be removed from this device.',
-  maybe:
-    'The server may already have this expense, and deleting it here does not remove it there. Ask your AP team before you enter it again, or it could be paid twice.',
-  stored:
-    'The server already has this expense, and deleting it here does not remove it there. Receipts that have not been sent will be lost.',
-};
+export type Editor = EditorActions &
+  Choosers & {
+    /** With the form as it is on screen. */
+    draft: Draft;
+    form: ExpenseForm;
+    context: EditorContext;
+    region: Region;
+    today: Day;
+    expenseClass: ExpenseClass | undefined;
+    suggestedClasses: ExpenseClass[];
+    duplicate: DuplicateCause | null;
+    /** How many other expenses are waiting to be finished. */
+    pileCount: number;
+    isLocked: boolean;
+    isScanning: boolean;
+    errors: FieldErrors;
+    /** Counts the taps on Save that errors have turned away. */
+    refusedSaves: number;
+    failure: string | null;
+    change: (change: FormChange) => void;
+    makeDefault: (pick: ListPick) => void;
+  };
 
 export function useEditor(stored: Draft, context: EditorContext): Editor {
-  const workspace = useWorkspace();
-  const { run, error } = useAction();
-  const confirm = useConfirm();
-  const reread = useReread();
-  const { offerIfEmpty } = useOfferNewReport();
-  const { form, change, failure } = useForm(stored);
-  const draft = { ...stored, form };
-  const { expenseId, saved } = draft;
-
+  const action = useAction();
+  const { run, error } = action;
   // Read afresh, as Save will read it.
-  const region = workspace.device.readRegion();
-  const today = todayIn(region);
-  const expenseClass = context.classes.find(({ id }) => id === form.classId);
-  const { errors } = checkDraft(draft, { ...context, expenseClass, region });
+  const region = useWorkspace().device.readRegion();
+  const { form, change, failure } = useForm(stored, region);
+  const draft = {
+    ...stored,
+    form,
+    openedForm: withReading(stored.openedForm, stored.reading, region),
+  };
+  const { expenseId: id, saved, photos } = draft;
+  const actions = useEditorActions(run, draft, region);
+
+  const expenseClass = context.classes.find((each) => each.id === form.classId);
+  const checking = { ...context, expenseClass, region };
+  const { errors } = checkDraft(draft, checking);
   const hasErrors = Object.keys(errors).length > 0;
-  const isDateOdd = isDay(form.date) && isLongAgo(form.date, today);
   // A new expense is not marked up before the first Save. A saved one that has gone wrong is.
   const [refusedSaves, setRefusedSaves] = useState(saved && hasErrors ? 1 : 0);
+  const ifValid = (save: () => void) => (): void => {
+    if (!hasErrors) return save();
+    haptics.error();
+    setRefusedSaves(refusedSaves + 1);
+  };
 
-  const { isClosed, close, cancel } = useSheetClosing(hasChanges(draft), (closeSheet) =>
-    run({ stage: 'drafts.discard', failure: 'The changes were not discarded.' }, async () => {
-      const question = toDiscard('What you entered and any new photos will be lost.');
-      if (hasChanges(draft) && !(await confirm(question))) return;
-      await discardDraft(workspace, expenseId);
-      closeSheet();
-    }),
+  const report = useReport();
+  const causeOf = useMemo(
+    () => duplicatesAmong(report ? [...report.expenses, ...report.unfinished] : []),
+    [report],
   );
-  useOnLeaving(() => {
-    if (isClosed || hasChanges(draft)) return;
-    discardDraft(workspace, expenseId).catch(loggedAs('drafts.discard'));
-  });
+  const fingerprints = draft.receipts.flatMap(
+    ({ photoId, digest }) =>
+      photos.find((photo) => photo.id === photoId)?.fingerprint ?? digest ?? [],
+  );
 
-  async function saveUnlessDateIsWrong(): Promise<void> {
-    if (isDateOdd && form.date !== saved?.date) {
-      const message = `${formatDay(form.date, region)} is more than a year ago.`;
-      const question = { title: 'Is the date right?', message, yes: 'Keep it', no: 'Change it' };
-      if (!(await confirm(question))) return;
-    }
-    await saveDraft(workspace, expenseId, form);
-    await reread(keys.report);
-    haptics.success();
-    close();
-  }
+  const [kind, note, words] = [kindOf(form.type), form.note, stored.reading?.words];
+  const { classes, recentClassIds: recentIds } = context;
+  const suggestedClasses = useMemo(
+    () =>
+      suggestClasses(classes, {
+        kind,
+        note,
+        words: words ?? [],
+        expenses: report?.expenses ?? [],
+        recentIds,
+      }),
+    [classes, kind, note, words, report, recentIds],
+  );
 
   return {
-    ...{ form, context, region, today, expenseClass, isDateOdd, refusedSaves, change, cancel },
+    ...{ ...actions, save: ifValid(actions.save), repeat: ifValid(actions.repeat) },
+    ...useImportAsPages(action, draft),
+    ...{ draft, form, context, region, expenseClass, suggestedClasses, refusedSaves, change },
+    today: todayIn(region),
+    duplicate: causeOf({
+      id,
+      date: form.date,
+      amountCents: centsSoFar(form, checking),
+      fingerprints,
+    }),
+    pileCount: report?.unfinished.filter((row) => row.id !== id).length ?? 0,
     isLocked: saved !== null && isLocked(saved),
+    isScanning: photos.some((photo) => photo.isScanning),
     errors: refusedSaves > 0 ? errors : {},
     failure: error ?? failure,
-    save() {
-      if (isClosed) return;
-      if (hasErrors) {
-        haptics.error();
-        return setRefusedSaves(refusedSaves + 1);
-      }
-      run({ stage: 'drafts.save', failure: 'The expense was not saved.' }, saveUnlessDateIsWrong);
-    },
-    remove: () =>
-      run({ stage: 'drafts.delete', failure: 'The expense was not deleted.' }, async () => {
-        const copy = saved?.failure?.mayBeRepeat ? 'maybe' : (saved?.serverCopy ?? 'none');
-        if (!(await confirm(toDelete('expense', DELETE_WARNINGS[copy])))) return;
-        await deleteExpense(workspace, expenseId);
-        await reread(keys.report);
-        await offerIfEmpty().finally(close);
-      }),
+    makeDefault: useMakeDefault(run),
   };
-}
-
-function useOnLeaving(onLeaving: () => void): void {
-  const navigation = useNavigation();
-  const notify = useEffectEvent(onLeaving);
-  useEffect(() => navigation.addListener('beforeRemove', () => notify()), [navigation]);
 }

@@ -2,6 +2,7 @@ import {
   useQueries,
   useQuery,
   type QueryClient,
+  type QueryState,
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { useId } from 'react';
@@ -9,12 +10,11 @@ import { useId } from 'react';
 import { keys } from '@/hooks/app/query-keys';
 import { useReread } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
+import type { RefreshState } from '@/libs/rules/list-words';
 import { everyList, type ListName, type RefreshOutcome } from '@/libs/rules/lists';
 import { refreshBetweenUploads, viewVersion } from '@/services/lists/lists';
 
 import { useElements } from './use-lists';
-
-export type RefreshState = RefreshOutcome | 'refreshing' | 'offline' | 'notStored';
 
 /** `isCostly` when asking again means downloading the whole list again. */
 type Refreshed = { outcome: RefreshOutcome; isCostly: boolean };
@@ -66,9 +66,17 @@ export function useListsKeptFresh(): void {
 export const refreshEveryList = (queries: QueryClient): void =>
   void queries.invalidateQueries({ queryKey: keys.refreshes }, { cancelRefetch: false });
 
-/** Refreshes the list, ahead of the others, when its picker opens. */
-export function useListRefresh(list: ListName): RefreshState {
-  const { data, fetchStatus, isError } = useQuery(useRefreshQuery()(list, useId()));
+export function refreshStateOf({
+  data,
+  fetchStatus,
+  status,
+}: Pick<QueryState, 'data' | 'fetchStatus' | 'status'>): RefreshState {
   if (fetchStatus !== 'idle') return fetchStatus === 'paused' ? 'offline' : 'refreshing';
-  return isError ? 'notStored' : (data?.outcome ?? 'refreshing');
+  return status === 'error'
+    ? 'notStored'
+    : ((data as Refreshed | undefined)?.outcome ?? 'refreshing');
 }
+
+/** Refreshes the list, ahead of the others, when its picker opens. */
+export const useListRefresh = (list: ListName): RefreshState =>
+  refreshStateOf(useQuery(useRefreshQuery()(list, useId())));

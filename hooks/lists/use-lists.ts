@@ -8,15 +8,23 @@ import type { ListName, ListValue } from '@/libs/rules/lists';
 import type { ExpenseClass } from '@/libs/rules/model';
 import type { NamedPick } from '@/libs/rules/picks';
 import { viewFormContext, type FormContext } from '@/services/defaults';
-import { search, viewClasses, viewElements, viewPick, viewVersion } from '@/services/lists/lists';
+import {
+  search,
+  viewClasses,
+  viewElements,
+  viewPick,
+  viewRecentClassIds,
+  viewVersion,
+} from '@/services/lists/lists';
 import type { ListCursor, ListSearch, ListVersion } from '@/services/lists/lists';
 
-export type EditorContext = FormContext & { classes: ExpenseClass[] };
+export type EditorContext = FormContext & { classes: ExpenseClass[]; recentClassIds: string[] };
 
 export function useEditorContext(): EditorContext | undefined {
   const context = useView(keys.formContext, viewFormContext);
   const classes = useView(keys.classes, viewClasses);
-  return context && classes && { ...context, classes };
+  const recentClassIds = useView(keys.recentClasses, viewRecentClassIds);
+  return context && classes && recentClassIds && { ...context, classes, recentClassIds };
 }
 
 export const useElements = (): string[] | undefined => useView(keys.elements, viewElements);
@@ -35,7 +43,12 @@ export const useNamedPick = (list: ListName, code: string | null): NamedPick | n
   );
 
 /** `typed` is the search that these values answer, which lags behind the one being typed. */
-export type Found = { typed: string; values: ListValue[]; showMore: () => void };
+export type Found = {
+  typed: string;
+  values: ListValue[];
+  recentCount: number;
+  showMore: () => void;
+};
 
 export function useListSearch(wanted: Omit<ListSearch, 'cursor'>): Found | undefined {
   const workspace = useWorkspace();
@@ -51,7 +64,17 @@ export function useListSearch(wanted: Omit<ListSearch, 'cursor'>): Found | undef
     gcTime: 0,
     throwOnError: true,
   });
-  const values = useMemo(() => data?.pages.flatMap((page) => page.values), [data]);
+  const values = useMemo(() => {
+    const inOrder = data?.pages.flatMap((page) => [...page.recent, ...page.values]);
+    return inOrder && [...new Map(inOrder.map((value) => [value.code, value])).values()];
+  }, [data]);
   const showMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
-  return values && { typed: data?.pages[0]?.typed ?? '', values, showMore };
+  return (
+    values && {
+      typed: data?.pages[0]?.typed ?? '',
+      values,
+      recentCount: data?.pages[0]?.recent.length ?? 0,
+      showMore,
+    }
+  );
 }

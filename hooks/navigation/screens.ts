@@ -1,12 +1,16 @@
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
-function open(pathname: string, params?: Record<string, string | number>): void {
+export type CameraSubject = { id?: string; replacing?: string };
+
+function open(pathname: string, params?: Record<string, string | number | undefined>): void {
   Keyboard.dismiss();
   router.navigate({ pathname, params });
 }
 
 export const openSignIn = (): void => open('/sign-in');
+export const openHelp = (): void => open('/help');
 export const openFoundPhotos = (): void => open('/found');
-export const openCamera = (id: string): void => open('/camera', { id });
+/** Without a draft, each photo starts an expense. */
+export const openCamera = (subject?: CameraSubject): void => open('/camera', subject);
 export const openViewer = (id: string, number: number): void => open('/receipt', { id, number });

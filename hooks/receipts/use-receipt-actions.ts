@@ -2,16 +2,19 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 
 import type { Step } from '@/hooks/app/query-client';
 import { keys } from '@/hooks/app/query-keys';
+import { useReread } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
-import { useShowReceipts } from '@/hooks/expense/use-draft';
 import { toDelete, useConfirm } from '@/hooks/ui/use-confirmation';
 import { haptics } from '@/libs/device/haptics';
 import type { Receipt } from '@/libs/rules/model';
 import { explainFailure } from '@/libs/rules/refusal';
 
-type Change = Step & { kind: 'rotate' | 'detach'; receiptId: string };
+type Change = Step & { kind: 'rotate' | 'detach' | 'restoreWhole'; receiptId: string };
 
-export type ReceiptActions = Record<'rotate' | 'remove', (receipt: Receipt) => void>;
+export type ReceiptActions = Record<
+  'rotate' | 'remove' | 'restoreWhole',
+  (receipt: Receipt) => void
+>;
 
 const ERROR_KEPT_MS = 10 * 60_000;
 const MAY_BE_SENT =
@@ -21,12 +24,12 @@ const MAY_BE_SENT =
 export function useReceiptActions(expenseId: string): ReceiptActions {
   const { keeper } = useWorkspace();
   const confirm = useConfirm();
-  const showReceipts = useShowReceipts(expenseId);
+  const reread = useReread();
   const mutationKey = keys.receiptChanges(expenseId);
   const { mutate } = useMutation({
     mutationKey,
     mutationFn: ({ kind, receiptId }: Change) => keeper[kind](expenseId, receiptId),
-    onSuccess: showReceipts,
+    onSuccess: () => reread((accountId) => keys.draft(accountId, expenseId)),
     onError(_error, change) {
       haptics.error();
       change.receiptId = keeper.latestIdOf(change.receiptId);
@@ -40,6 +43,13 @@ export function useReceiptActions(expenseId: string): ReceiptActions {
         receiptId,
         stage: 'receipts.rotate',
         failure: 'The receipt was not rotated.',
+      }),
+    restoreWhole: ({ id: receiptId }) =>
+      mutate({
+        kind: 'restoreWhole',
+        receiptId,
+        stage: 'receipts.restore',
+        failure: 'The crop was not undone.',
       }),
     async remove({ id: receiptId, sendTried }) {
       const warning = sendTried ? MAY_BE_SENT : 'The photo will be removed from this expense.';

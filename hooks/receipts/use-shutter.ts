@@ -1,10 +1,5 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
-import { useAction } from '@/hooks/app/use-action';
-import { useWorkspace } from '@/hooks/app/use-workspace';
-import { useShowReceipts } from '@/hooks/expense/use-draft';
-import { useLeaveWhen } from '@/hooks/navigation/use-leave';
 import type { CameraFault, Picture, ReadyCamera } from '@/libs/device/contracts';
 import { haptics } from '@/libs/device/haptics';
 import { logEvent, logFault } from '@/libs/log';
@@ -16,16 +11,16 @@ const CAMERA_PATIENCE_MS = 15_000;
 export type Shutter = {
   camera: ReadyCamera | null;
   fault: CameraFault | null;
-  isBusy: boolean;
-  error: string | null;
   onReady: (camera: ReadyCamera) => void;
   onFault: (fault: CameraFault, cause?: unknown) => void;
   restart: () => void;
-  takePhoto: () => void;
+  /** Null until the camera is ready. */
+  takePicture: (() => Promise<Picture>) | null;
 };
 
 function takeInTime(camera: ReadyCamera): Promise<Picture> {
   return new Promise((resolve, reject) => {
+    haptics.shutter();
     const taking = camera.takePicture();
     function refuse(cause: unknown): void {
       logFault('camera.shutter', cause);
@@ -39,18 +34,9 @@ function takeInTime(camera: ReadyCamera): Promise<Picture> {
   });
 }
 
-/** Takes one photo, attaches it to the draft and closes the screen. */
-export function useShutter(expenseId: string): Shutter {
-  const { keeper } = useWorkspace();
-  const showReceipts = useShowReceipts(expenseId);
-  const { run, isBusy, error } = useAction();
+export function useShutter(): Shutter {
   const [camera, setCamera] = useState<ReadyCamera | null>(null);
   const [fault, setFault] = useState<CameraFault | null>(null);
-  const [isAttached, setAttached] = useState(false);
-
-  // Leaving now would let the expense be saved without the photo.
-  usePreventRemove(isBusy && !isAttached, () => undefined);
-  useLeaveWhen(isAttached);
 
   useEffect(() => {
     if (camera || fault) return;
@@ -64,8 +50,6 @@ export function useShutter(expenseId: string): Shutter {
   return {
     camera,
     fault,
-    isBusy: isBusy || isAttached,
-    error,
     onReady: setCamera,
     onFault(newFault, cause = new Error(newFault)) {
       logFault('camera.start', cause);
@@ -75,13 +59,6 @@ export function useShutter(expenseId: string): Shutter {
       setCamera(null);
       setFault(null);
     },
-    takePhoto() {
-      if (!camera || isAttached) return;
-      run({ stage: 'receipts.attach', failure: 'The photo was not saved.' }, async () => {
-        haptics.shutter();
-        showReceipts(await keeper.attach(expenseId, await takeInTime(camera)));
-        setAttached(true);
-      });
-    },
+    takePicture: camera && (() => takeInTime(camera)),
   };
 }

@@ -2,7 +2,8 @@ import { keys } from '@/hooks/app/query-keys';
 import { useReread } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
 import { useConfirm } from '@/hooks/ui/use-confirmation';
-import { startNewReport, viewReport } from '@/services/report';
+import { startNewReport } from '@/services/report';
+import { viewReport } from '@/services/report-view';
 
 export const STARTING_NEW_REPORT = { stage: 'report.renew', failure: 'No new report was started.' };
 

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { keys } from '@/hooks/app/query-keys';
 import { useWorkspace } from '@/hooks/app/use-workspace';
 import { explainFailure, Refusal } from '@/libs/rules/refusal';
-import { describeTrip, type ReportView } from '@/services/report';
+import { describeTrip } from '@/services/report';
+import type { ReportView } from '@/services/report-view';
 
 export type TripDescriptionField = {
   text: string;

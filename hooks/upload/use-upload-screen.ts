@@ -19,7 +19,7 @@ import type { ExpenseSummary } from '@/libs/rules/model';
 import { formatAmount } from '@/libs/rules/money';
 import type { Blocker } from '@/libs/rules/upload-gate';
 import { notesOn, resultOf, summaryText, type UploadResult } from '@/libs/rules/upload-result';
-import type { ReportView } from '@/services/report';
+import type { ReportView } from '@/services/report-view';
 import type { UploadRun } from '@/services/upload/monitor';
 import { confirmOnServer } from '@/services/upload/upload';
 import type { Workspace } from '@/services/workspace';

@@ -11,11 +11,13 @@ import { showDraft } from '@/hooks/expense/use-draft';
 import { refreshEveryList } from '@/hooks/lists/use-list-refresh';
 import { useConfirm } from '@/hooks/ui/use-confirmation';
 import { haptics } from '@/libs/device/haptics';
+import { formatDay } from '@/libs/rules/days';
 import { isStaleValue } from '@/libs/rules/failure';
 import { formatAmount } from '@/libs/rules/money';
 import { countOf } from '@/libs/rules/text';
 import type { Blocker } from '@/libs/rules/upload-gate';
 import { viewDraft } from '@/services/drafts';
+import { viewReport } from '@/services/report-view';
 import { previewUpload } from '@/services/upload/gate';
 import { upload } from '@/services/upload/upload';
 
@@ -29,7 +31,8 @@ export type UploadStarter = {
   retry: (before?: () => Promise<boolean>) => void;
 };
 
-const STARTING = { stage: 'upload.start', failure: 'The upload did not start.' };
+const MOST_DUPLICATES_NAMED = 4;
+export const STARTING_UPLOAD = { stage: 'upload.start', failure: 'The upload did not start.' };
 
 export function useUpload(run: ActionRunner['run']): UploadStarter {
   const workspace = useWorkspace();
@@ -62,9 +65,18 @@ export function useUpload(run: ActionRunner['run']): UploadStarter {
     if ('cause' in preview) return showBlocker(preview);
     const { count, currency, totalCents, dueCents } = preview;
     const shown = (cents: number): string => `${formatAmount(cents, currency, region)} ${currency}`;
+    const twins = (await viewReport(workspace)).expenses.filter(({ isDuplicate }) => isDuplicate);
+    const named = twins
+      .slice(0, MOST_DUPLICATES_NAMED)
+      .map(
+        ({ className, date, amountCents }) =>
+          `\n${className}, ${formatDay(date, region)}, ${shown(amountCents)}`,
+      );
+    const more = twins.length > named.length ? `\nand ${twins.length - named.length} more` : '';
+    const warning = twins.length > 0 ? `Possible duplicate:${named.join('')}${more}\n\n` : '';
     const isYes = await confirm({
       title: `Upload ${countOf(count, 'expense')}?`,
-      message: `Total Expenses: ${shown(totalCents)}\nAmount Due You: ${shown(dueCents)}\n\nThis cannot be undone. What the server has then leaves this device.`,
+      message: `Total Expenses: ${shown(totalCents)}\nAmount Due You: ${shown(dueCents)}\n\n${warning}This cannot be undone. What the server has then leaves this device.`,
       yes: 'Upload now',
       no: 'Not yet',
     });
@@ -75,13 +87,13 @@ export function useUpload(run: ActionRunner['run']): UploadStarter {
     blocker,
     dropBlocker,
     ask: (before) =>
-      run(STARTING, async () => {
+      run(STARTING_UPLOAD, async () => {
         dropBlocker();
         await before();
         await askAndStart();
       }),
     retry: (before) =>
-      run(STARTING, async () => {
+      run(STARTING_UPLOAD, async () => {
         dropBlocker();
         if ((await before?.()) ?? true) await start();
       }),

@@ -101,6 +101,7 @@ export type Device = {
   newId(): string;
   digestOf(content: string | Uint8Array): Promise<string>;
   scanner: ScanQueue;
+  openChosenFile(file: ChosenFile): Promise<OpenedFile>;
   loadPicture(uri: string): Promise<Picture>;
   loadTurnedPicture(uri: string): Promise<Picture>;
   /** Returns the function that lets the screen sleep again. */

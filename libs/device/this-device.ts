@@ -1,3 +1,4 @@
+import { openChosenFile } from './chooser';
 import type { Device } from './contracts';
 import { digestOf, newId } from './crypto';
 import { keepAwake } from './keep-awake';
@@ -20,6 +21,7 @@ export const thisDevice: Device = {
   newId,
   digestOf,
   scanner,
+  openChosenFile,
   loadPicture,
   loadTurnedPicture,
   keepAwake,

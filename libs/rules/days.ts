@@ -44,7 +44,8 @@ export function instantOn(day: Day, timeZone: string): Date {
   return new Date(dayOf(noon, timeZone) === day ? noon : noon - DAY_MS / 2);
 }
 
-export const addDays = (day: Day, count: number): Day => dayOf(utcNoonOf(day) + count * DAY_MS, 'UTC');
+export const addDays = (day: Day, count: number): Day =>
+  dayOf(utcNoonOf(day) + count * DAY_MS, 'UTC');
 
 export const isDay = (text: string): boolean =>
   /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
@@ -56,7 +57,15 @@ export const isLongAgo = (day: Day, today: Day): boolean =>
 export const formatDay = (day: Day, { locale }: Region): string =>
   shownDayFormatOf(locale).format(utcNoonOf(day));
 
-const weekdayFormat = madeOnce((locale) => new Intl.DateTimeFormat(locale, { timeZone: 'UTC', weekday: 'long', month: 'short', day: 'numeric' }));
+const weekdayFormat = madeOnce(
+  (locale) =>
+    new Intl.DateTimeFormat(locale, {
+      timeZone: 'UTC',
+      weekday: 'long',
+      month: 'short',
+      day: 'numeric',
+    }),
+);
 
 /** As the heading of a day's expenses. */
 export function nameDay(day: Day, today: Day, { locale }: Region): string {
@@ -66,7 +75,9 @@ export function nameDay(day: Day, today: Day, { locale }: Region): string {
 
 /** Whether the region writes 25 December as 12/25. */
 export const isMonthFirst = ({ locale }: Region): boolean =>
-  /^\D*12\D+25/.test(new Intl.DateTimeFormat(locale, { timeZone: 'UTC' }).format(utcNoonOf('2000-12-25')));
+  /^\D*12\D+25/.test(
+    new Intl.DateTimeFormat(locale, { timeZone: 'UTC' }).format(utcNoonOf('2000-12-25')),
+  );
 
 export function formatInstant(instant: number, region: Region): string {
   const { locale, timeZone } = region;

@@ -106,12 +106,22 @@ export function checkExpense(
 }
 
 /** What the form comes to so far, or null. */
-export function centsSoFar(form: ExpenseForm, { expenseClass, baseCurrency, region }: Omit<CheckContext, 'receiptCount'>): number | null {
+export function centsSoFar(
+  form: ExpenseForm,
+  { expenseClass, baseCurrency, region }: Omit<CheckContext, 'receiptCount'>,
+): number | null {
   return checkAmount(form, rateOf(form, expenseClass), baseCurrency, region)?.value ?? null;
 }
 
-const checkAmount = (form: ExpenseForm, rate: string | null, currency: BaseCurrency, region: Region): Checked<number> | null =>
-  kindOf(form.type) === 'monetary' ? checkTypedAmount(form.amount, currency, region) : computeAmount(form, rate, region);
+const checkAmount = (
+  form: ExpenseForm,
+  rate: string | null,
+  currency: BaseCurrency,
+  region: Region,
+): Checked<number> | null =>
+  kindOf(form.type) === 'monetary'
+    ? checkTypedAmount(form.amount, currency, region)
+    : computeAmount(form, rate, region);
 
 /** Quantity × rate in cents, or null while either is missing. */
 export function computeAmount(

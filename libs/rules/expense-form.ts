@@ -87,10 +87,19 @@ export function formOf(expense: ExpenseFields, region: Region): ExpenseForm {
 }
 
 /** A new expense like this one, a day later but not in the future, at its class's present rate. */
-export function repeatOf(expense: ExpenseFields, region: Region, prefill: Prefill, expenseClass?: ExpenseClass): ExpenseForm {
+export function repeatOf(
+  expense: ExpenseFields,
+  region: Region,
+  prefill: Prefill,
+  expenseClass?: ExpenseClass,
+): ExpenseForm {
   const today = todayIn(region);
   const nextDay = addDays(expense.date, 1);
-  const form = { ...formOf(expense, region), date: nextDay < today ? nextDay : today, dateSetOn: today };
+  const form = {
+    ...formOf(expense, region),
+    date: nextDay < today ? nextDay : today,
+    dateSetOn: today,
+  };
   return expenseClass ? withClass(form, expenseClass, prefill) : form;
 }
 

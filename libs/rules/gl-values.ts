@@ -17,7 +17,9 @@ export const elementsInUse = (
 
 /** `6100-{ENT}-{CC}` as `6100-01-400`. An unfilled element is three dots. */
 export const glAccountOf = (mask: string, glValues: GlValues): string =>
-  mask.replace(/\{([^{}]+)\}/g, (_placeholder, element: string) => Object.hasOwn(glValues, element) ? String(glValues[element]) : '…');
+  mask.replace(/\{([^{}]+)\}/g, (_placeholder, element: string) =>
+    Object.hasOwn(glValues, element) ? String(glValues[element]) : '…',
+  );
 
 /** Sets an element's value in a form, or clears it with null. */
 export function withGlValue<Form extends { glValues: GlValues }>(

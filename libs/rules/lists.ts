@@ -23,7 +23,8 @@ export const MAX_LIST_BYTES = 20_000_000;
 
 export const elementList = (element: string): ListName => `lookups/${encodeURIComponent(element)}`;
 
-export const elementOf = (list: ListName): string => decodeURIComponent(list.replace('lookups/', ''));
+export const elementOf = (list: ListName): string =>
+  decodeURIComponent(list.replace('lookups/', ''));
 
 /** The customers come last, since they can be many and few expenses need one. */
 export const everyList = (elements: string[]): ListName[] => [

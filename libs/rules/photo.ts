@@ -3,7 +3,12 @@ import * as z from 'zod';
 import type { Receipt } from './model';
 
 /** In fractions of the photo as the scanner turned it. */
-export const boxSchema = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
+export const boxSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
 export type Box = z.infer<typeof boxSchema>;
 
 export const EVERYTHING: Box = { x: 0, y: 0, width: 1, height: 1 };
@@ -51,7 +56,10 @@ export function findOnReceipts(
     const middle = box.y + box.height / 2;
     if (!part || middle < part.y || middle > part.y + part.height) continue;
     const [x, y] = [(box.x - part.x) / part.width, (box.y - part.y) / part.height];
-    return { receipt, box: { x, y, width: box.width / part.width, height: box.height / part.height } };
+    return {
+      receipt,
+      box: { x, y, width: box.width / part.width, height: box.height / part.height },
+    };
   }
   return null;
 }

@@ -28,7 +28,11 @@ export const typedAmountOf = (cents: number, form: ExpenseForm, region: Region):
   asTyped(decimalIn(cents, form.currency), region);
 
 /** The form as it is shown and saved. What the user has not touched follows the receipt. */
-export function withReading(form: ExpenseForm, reading: DraftReading | null, region: Region): ExpenseForm {
+export function withReading(
+  form: ExpenseForm,
+  reading: DraftReading | null,
+  region: Region,
+): ExpenseForm {
   const { total, day, merchant, cardId = null } = reading ?? {};
   const fills: Record<Fillable, Partial<ExpenseForm>> = {
     amount: { amount: total ? typedAmountOf(total.cents, form, region) : '' },
@@ -40,8 +44,17 @@ export function withReading(form: ExpenseForm, reading: DraftReading | null, reg
   return Object.assign({ ...form }, ...untouched.map((field) => fills[field]));
 }
 
-export function isReadFromReceipt(field: Fillable, form: ExpenseForm, reading: DraftReading | null): boolean {
-  const sources = { amount: reading?.total, date: reading?.day, note: reading?.merchant, payer: reading?.cardId };
+export function isReadFromReceipt(
+  field: Fillable,
+  form: ExpenseForm,
+  reading: DraftReading | null,
+): boolean {
+  const sources = {
+    amount: reading?.total,
+    date: reading?.day,
+    note: reading?.merchant,
+    payer: reading?.cardId,
+  };
   return !form.touched.includes(field) && !!sources[field];
 }
 
@@ -53,7 +66,10 @@ export function withChangesTouched(before: ExpenseForm, after: ExpenseForm): Exp
     note: before.note !== after.note,
     payer: before.type !== after.type || before.cardId !== after.cardId,
   };
-  return { ...after, touched: FILLABLE.filter((field) => isChanged[field] || after.touched.includes(field)) };
+  return {
+    ...after,
+    touched: FILLABLE.filter((field) => isChanged[field] || after.touched.includes(field)),
+  };
 }
 
 export const withTouched = (form: ExpenseForm, field: Fillable): ExpenseForm => ({

@@ -1,4 +1,10 @@
-import { findCurrentVersion, findListValue, listClasses, listElements, searchList } from '@/db/lists';
+import {
+  findCurrentVersion,
+  findListValue,
+  listClasses,
+  listElements,
+  searchList,
+} from '@/db/lists';
 import type { ListPage, ListSearch, ListVersion } from '@/db/lists';
 import { listRecentCodes, namePicks, rememberPicks } from '@/db/picks';
 import { expectRow } from '@/db/database';
@@ -50,10 +56,14 @@ export const viewElements = ({ database, accountId }: Workspace): Promise<string
   database.read((tx) => listElements(tx, accountId));
 
 /** Before anything is typed, the values that were picked last come first. */
-export const search = ({ database, accountId }: Workspace, wanted: ListSearch): Promise<ListPage & { recent: ListValue[] }> =>
+export const search = (
+  { database, accountId }: Workspace,
+  wanted: ListSearch,
+): Promise<ListPage & { recent: ListValue[] }> =>
   database.read(async (tx) => {
     const { list, kind, typed, cursor } = wanted;
-    const codes = typed.trim() === '' && !cursor ? await listRecentCodes(tx, accountId, list, MOST_RECENT) : [];
+    const codes =
+      typed.trim() === '' && !cursor ? await listRecentCodes(tx, accountId, list, MOST_RECENT) : [];
     const recent: ListValue[] = [];
     for (const code of codes) {
       const value = await findListValue(tx, accountId, list, code);

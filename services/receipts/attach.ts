@@ -55,7 +55,11 @@ export function attachPictures(
       const { id, fileName, digest, width, height, sizeBytes } = whole;
       await insertPhoto(tx, {
         ...{ id, accountId, expenseId, fingerprint: digest, ...fullSize },
-        ...{ sourceFile: sourceFileOf(id), wholeFile: fileName, whole: { width, height, sizeBytes } },
+        ...{
+          sourceFile: sourceFileOf(id),
+          wholeFile: fileName,
+          whole: { width, height, sizeBytes },
+        },
       });
     }
     const added = taken.map(({ whole }) => whole);
@@ -82,6 +86,8 @@ export function attachPictures(
     }
     if (!held) return;
     const { picture, id } = held;
-    await scanning.follow(() => keepSource(picture, id).then(() => keeper.release([sourceFileOf(id)])));
+    await scanning.follow(() =>
+      keepSource(picture, id).then(() => keeper.release([sourceFileOf(id)])),
+    );
   });
 }

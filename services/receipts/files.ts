@@ -38,7 +38,8 @@ export function createReceiptFiles(database: Database, device: Device): ReceiptF
   async function remove(fileName: string): Promise<void> {
     if ((await folder.sizeOf(fileName)) !== null) await folder.remove(fileName);
   }
-  const undo = (fileName: string): Promise<void> => remove(fileName).catch(loggedAs('receipts.undo'));
+  const undo = (fileName: string): Promise<void> =>
+    remove(fileName).catch(loggedAs('receipts.undo'));
 
   async function removeSpare(candidates?: string[]): Promise<string[]> {
     const spare = await database.read((tx) => findSpareFiles(tx, candidates));
@@ -81,7 +82,8 @@ export function createReceiptFiles(database: Database, device: Device): ReceiptF
       if (size !== sizeBytes) return size === null ? 'missing' : 'damaged';
       const bytes = await folder.read(fileName).catch(loggedAs('receipts.read'));
       if (!bytes) return 'damaged';
-      const isIntact = digest === null ? isWholeJpeg(bytes) : digest === (await device.digestOf(bytes));
+      const isIntact =
+        digest === null ? isWholeJpeg(bytes) : digest === (await device.digestOf(bytes));
       return isIntact ? 'intact' : 'damaged';
     },
 
@@ -96,7 +98,9 @@ export function createReceiptFiles(database: Database, device: Device): ReceiptF
     },
 
     async removeStrays(fileNames) {
-      await Promise.all((await listStrays()).filter((name) => fileNames.includes(name)).map(remove));
+      await Promise.all(
+        (await listStrays()).filter((name) => fileNames.includes(name)).map(remove),
+      );
     },
     listStrays,
     undo,

@@ -23,8 +23,14 @@ async function named<Result>(file: ChosenFile, work: Promise<Result>): Promise<R
   }
 }
 
-async function attachFiles(workspace: Workspace, destination: Destination, files: ChosenFile[]): Promise<void> {
-  const current = await workspace.database.read((tx) => readDraftReceipts(tx, destination.expenseId));
+async function attachFiles(
+  workspace: Workspace,
+  destination: Destination,
+  files: ChosenFile[],
+): Promise<void> {
+  const current = await workspace.database.read((tx) =>
+    readDraftReceipts(tx, destination.expenseId),
+  );
   const room = MAX_RECEIPTS - current.length + (destination.replacing ? 1 : 0);
   const opened: OpenedFile[] = [];
   const loaders: (() => Promise<Picture>)[] = [];
@@ -51,12 +57,22 @@ async function attachFiles(workspace: Workspace, destination: Destination, files
 }
 
 /** As more pages of one expense: all of them, or none. */
-export async function importAsPages(workspace: Workspace, destination: Destination, files: ChosenFile[]): Promise<void> {
-  await attachFiles(workspace, destination, files).finally(() => files.forEach((file) => file.release()));
+export async function importAsPages(
+  workspace: Workspace,
+  destination: Destination,
+  files: ChosenFile[],
+): Promise<void> {
+  await attachFiles(workspace, destination, files).finally(() =>
+    files.forEach((file) => file.release()),
+  );
 }
 
 /** Each file becomes an expense of its own. Of several, each waits as an unfinished one. */
-export async function importAsExpenses(workspace: Workspace, files: ChosenFile[], isPile: boolean): Promise<Imported> {
+export async function importAsExpenses(
+  workspace: Workspace,
+  files: ChosenFile[],
+  isPile: boolean,
+): Promise<Imported> {
   const imported: Imported = { expenseIds: [], problems: [] };
   for (const file of files) {
     const destination = beginExpense(workspace, isPile);

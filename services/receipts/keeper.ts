@@ -20,7 +20,10 @@ type ReceiptChange = (expenseId: string, receiptId: string) => Promise<void>;
  * last row, so a kill never leaves a row without its file. Changes run in the order asked for, so
  * Save waits for a turn that is under way. Those that name a receipt work on a draft.
  */
-export type ReceiptKeeper = Pick<ReceiptFiles, 'inspect' | 'release' | 'sweep' | 'listStrays' | 'removeStrays'> & {
+export type ReceiptKeeper = Pick<
+  ReceiptFiles,
+  'inspect' | 'release' | 'sweep' | 'listStrays' | 'removeStrays'
+> & {
   rotate: ReceiptChange;
   detach: ReceiptChange;
   /** Undoes the scanner's crop. */
@@ -72,7 +75,8 @@ export function createReceiptKeeper(database: Database, device: Device): Receipt
       mutex.runExclusive(async () => {
         const current = await database.read((tx) => readDraftReceipts(tx, expenseId));
         const receipt = current.find(({ id }) => id === receiptId || id === latestIdOf(receiptId));
-        if (!receipt) throw new Refusal('This receipt has just changed. Look at it, and try again.');
+        if (!receipt)
+          throw new Refusal('This receipt has just changed. Look at it, and try again.');
         return work(expenseId, receipt);
       });
 

@@ -23,7 +23,11 @@ export async function refreshReading(tx: Tx, device: Device, expenseId: string):
   const inOrder = new Set((await readDraftReceipts(tx, expenseId)).map(({ photoId }) => photoId));
   const pages = [...inOrder].flatMap((photoId) => photos.find(({ id }) => id === photoId) ?? []);
   const { currency } = await readAccount(tx, draft.accountId);
-  const read = readPages(pages.map(({ scan }) => scan?.lines ?? []), currency, device);
+  const read = readPages(
+    pages.map(({ scan }) => scan?.lines ?? []),
+    currency,
+    device,
+  );
   if (!read) return updateDraft(tx, expenseId, { reading: null });
 
   const { total, likelyAmounts, cardLastFour, ...rest } = read;
@@ -46,7 +50,11 @@ function readPages(pages: Line[][], currency: string, device: Device): Reading |
   if (pages.every((lines) => lines.length === 0)) return null;
   const region = device.readRegion();
   try {
-    return readReceipt(pages, { currency, today: todayIn(region), monthFirst: isMonthFirst(region) });
+    return readReceipt(pages, {
+      currency,
+      today: todayIn(region),
+      monthFirst: isMonthFirst(region),
+    });
   } catch (error) {
     logFault('scan.read', error);
     return null;

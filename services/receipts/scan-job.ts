@@ -23,6 +23,7 @@ const TABLES = [draftReceipts, receipts];
 /** Reads one photo and crops it, in its draft, its saved expense or both. It can start over. */
 export class ScanJob {
   private parts: Receipt[] = [];
+  private written: string[] = [];
 
   constructor(
     private readonly app: ScanParts,
@@ -42,10 +43,13 @@ export class ScanJob {
     if (!crop) return;
 
     await sourcesWritten();
-    this.parts = await this.cut(crop);
-    if (!scan.needsCloserLook) return;
-    const names = fileNamesOf(this.parts);
-    await this.record(await this.withFiles(names, (uris) => device.scanner.scanParts(uris, crop)));
+    const parts = await this.cut(crop);
+    if (scan.needsCloserLook) {
+      await this.record(
+        await this.withFiles(this.written, (uris) => device.scanner.scanParts(uris, crop)),
+      );
+    }
+    this.parts = parts;
   }
 
   /** Puts the parts, if there are any, in the photo's place. Also after a failure. */
@@ -55,7 +59,7 @@ export class ScanJob {
       const replaced = this.parts.length > 0 ? await this.swapInParts(tx) : [];
       await updatePhoto(tx, id, { sourceFile: null });
       await refreshReading(tx, this.app.device, expenseId);
-      const dropped = [...replaced, ...fileNamesOf(this.parts), ...(await prunePhotos(tx, expenseId))];
+      const dropped = [...replaced, ...this.written, ...(await prunePhotos(tx, expenseId))];
       return [sourceFile ?? '', ...dropped];
     });
   }
@@ -83,7 +87,8 @@ export class ScanJob {
     // What an upload has read or sent must stay as it is.
     const isInUse =
       (saved && this.app.uploads.isRunning) ||
-      saved?.failure?.receipt !== undefined && saved.receipts.some(({ photoId }) => photoId === id) ||
+      (saved?.failure?.receipt !== undefined &&
+        saved.receipts.some(({ photoId }) => photoId === id)) ||
       saved?.receipts.some(({ photoId, sendTried }) => photoId === id && sendTried);
     const isGone = !(await findPhoto(tx, id));
     if (isInUse || isGone || this.parts.length > (await this.roomForParts(tx))) return [];
@@ -100,19 +105,19 @@ export class ScanJob {
   private async cut({ degrees, parts }: Crop): Promise<Receipt[]> {
     const { database, device, keeper } = this.app;
     const planned = parts.map((part) => ({ part, id: device.newId() }));
-    const fileNames = planned.map(({ id }) => fileNameOf(id));
-    await database.write((tx) => noteFiles(tx, fileNames));
+    this.written = planned.map(({ id }) => fileNameOf(id));
+    await database.write((tx) => noteFiles(tx, this.written));
     const source = await this.loadBestPicture();
     try {
       const made: Receipt[] = [];
       for (const { part, id } of planned) {
         const picture = await source.cut(degrees, part);
-        made.push({ ...(await keeper.files.write(picture, id, this.photo.id).finally(picture.release)), part });
+        made.push({
+          ...(await keeper.files.write(picture, id, this.photo.id).finally(picture.release)),
+          part,
+        });
       }
       return made;
-    } catch (error) {
-      await keeper.release(fileNames);
-      throw error;
     } finally {
       source.release();
     }
@@ -127,7 +132,10 @@ export class ScanJob {
     return this.withFiles([best ?? ''], ([uri = '']) => device.loadPicture(uri));
   }
 
-  private async withFiles<Result>(names: string[], work: (uris: string[]) => Promise<Result>): Promise<Result> {
+  private async withFiles<Result>(
+    names: string[],
+    work: (uris: string[]) => Promise<Result>,
+  ): Promise<Result> {
     const files = await Promise.all(names.map(this.app.device.folder.display));
     return work(files.map(({ uri }) => uri)).finally(() => files.forEach((file) => file.release()));
   }

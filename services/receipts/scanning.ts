@@ -71,7 +71,9 @@ export class Scanning {
     if (photo.tries >= MOST_TRIES) logEvent('scan.photo', 'The app ended during each try.');
     else {
       const running = job.run(sourcesWritten, notify).catch(loggedAs('scan.photo'));
-      await this.app.database.write((tx) => updatePhoto(tx, photo.id, { tries: photo.tries + 1 })).finally(() => running);
+      await this.app.database
+        .write((tx) => updatePhoto(tx, photo.id, { tries: photo.tries + 1 }))
+        .finally(() => running);
     }
     await sourcesWritten();
     await job.finish();

@@ -57,7 +57,10 @@ async function passGate(tx: Tx, { accountId, device }: Workspace): Promise<Passe
 function waitForCrops({ scanning }: Workspace): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, LONGEST_CROP_WAIT_MS);
-    void scanning.catchUp().then(() => clearTimeout(timer)).then(resolve);
+    void scanning
+      .catchUp()
+      .then(() => clearTimeout(timer))
+      .then(resolve);
   });
 }
 
