@@ -49,7 +49,7 @@ export function EditorNotices({
   );
 }
 
-/** Below the fields, since they come and go as the user types. */
+/** Below the amount, which must not move as they come and go. */
 export function EditorWarnings({
   editor: { draft, form, duplicate },
 }: {

@@ -48,6 +48,7 @@ function EditorSheet({ stored, context }: { stored: Draft; context: EditorContex
       <Columns>
         <>
           <AmountCard editor={editor} />
+          <EditorWarnings editor={editor} />
           <ReceiptStrip editor={editor} />
           <Segments
             label="Type"
@@ -59,7 +60,6 @@ function EditorSheet({ stored, context }: { stored: Draft; context: EditorContex
         </>
         <DetailFields editor={editor} />
       </Columns>
-      <EditorWarnings editor={editor} />
       <View style={styles.actions}>
         {!draft.saved && (
           <Button

@@ -13,7 +13,7 @@ import { useShutter } from '@/hooks/receipts/use-shutter';
 import { CameraPreview } from '@/libs/device/camera-preview';
 
 import { CameraFailed } from './camera-troubles';
-import { ChooseTools } from './choose-tools';
+import { ChooseTools, TOOL } from './choose-tools';
 import { FramingGuide } from './framing-guide';
 
 type Props = { capture: Capture; withoutCamera: ReactNode };
@@ -77,6 +77,7 @@ export function Viewfinder({ capture, withoutCamera }: Props): ReactElement {
                 label="Several"
                 icon="layers"
                 colour="ink"
+                style={TOOL}
                 isOn={isSeveral}
                 onPress={capture.toggleSeveral}
               />
@@ -86,6 +87,7 @@ export function Viewfinder({ capture, withoutCamera }: Props): ReactElement {
                 label="Torch"
                 icon={torch ? 'zap' : 'zap-off'}
                 colour="ink"
+                style={TOOL}
                 isOn={torch}
                 onPress={() => setTorch(!torch)}
               />

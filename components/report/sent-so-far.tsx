@@ -24,9 +24,9 @@ export function SentSoFar(props: {
   );
   const sentences = [
     ...counted,
-    counted.length > 0 && 'What was sent has left this device: do not enter it again.',
+    counted.length > 0 && 'Do not enter what was sent again.',
     serverDocId !== null &&
-      `This report is document ${serverDocId}, so its description can no longer change.`,
+      `The rest goes into document ${serverDocId}, whose description is fixed.`,
   ];
   return (
     <Notice
@@ -49,15 +49,16 @@ export function LastUpload({ report }: { report: ReportView }): ReactElement | n
     .sort()
     .at(-1);
   if (day === undefined) return null;
-  const parts = earlier.map(
-    (each) => `${each.count ? countOf(each.count, 'expense') : 'expenses'} ${placeOf(each)}`,
-  );
+  const parts = earlier.flatMap(({ serverDocId, count }) => [
+    serverDocId,
+    count && countOf(count, 'expense'),
+  ]);
   return (
     <StatusLine
       icon="check"
       colour="quietInk"
       status="Last upload"
-      reason={`${formatDay(day, region)}, ${parts.join(', ')}`}
+      reason={[...parts, formatDay(day, region)].filter(Boolean).join(' · ')}
     />
   );
 }

@@ -54,7 +54,7 @@ const useStyles = themedStyles((palette) => ({
     flexGrow: 1,
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     borderRadius: 12,
   },
   chosen: { backgroundColor: palette.accent },

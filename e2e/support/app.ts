@@ -26,6 +26,7 @@ export class App {
   text = (text: string | RegExp): Locator => this.page.getByText(text).filter({ visible: true });
   heading = (name: string): Locator => this.page.getByRole('heading', { name, exact: true });
   shown = (testId: string): Locator => this.page.getByTestId(testId).filter({ visible: true });
+  suggested = (name: string): Locator => this.shown('class-suggestion').filter({ hasText: name });
   rows = (): Locator => this.shown('expense-row');
   tap = (name: string): Promise<void> => this.button(name).click();
   answer = (name: string): Promise<void> =>
@@ -42,8 +43,18 @@ export class App {
   async start(): Promise<void> {
     await this.page.goto(this.serverUrl);
     await this.submitSignIn();
+    await this.expectLists();
+  }
+
+  async expectLists(): Promise<void> {
     await this.expectReport();
     await expect(this.text('Loading lists')).toBeHidden();
+  }
+
+  /** The editor is open, and the scanner is done with its photos. */
+  async expectScanned(): Promise<void> {
+    await expect(this.button('Receipt 1')).toBeVisible();
+    await expect(this.shown('reading')).toBeHidden({ timeout: 90_000 });
   }
 
   expectReport = (): Promise<void> => expect(this.heading('Report')).toBeVisible();
