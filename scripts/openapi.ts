@@ -23,14 +23,30 @@ const inPath = (name: string): object => ({
   schema: { type: 'string' },
 });
 
+const header = (description: string): object => ({ description, schema: { type: 'string' } });
+
+const askingToWait = (description: string): object => ({
+  description,
+  headers: {
+    'Retry-After': header('Seconds, or a date. The app waits up to two minutes, and calls again.'),
+  },
+});
+
 const UNAUTHORISED = { 401: { description: 'The token has expired. Nothing was stored.' } };
 
 const list = (operationId: string, item: z.ZodType, parameters: object[] = []): object => ({
   get: {
     operationId,
-    parameters,
+    parameters: [
+      ...parameters,
+      { name: 'If-None-Match', in: 'header', ...header('The ETag of the cached list, if any.') },
+    ],
     responses: {
-      200: reply('The whole list.', z.array(item).max(MAX_LIST_VALUES)),
+      200: {
+        ...reply('The whole list, neither wrapped nor paged.', z.array(item).max(MAX_LIST_VALUES)),
+        headers: { ETag: header('Optional. With it, an unchanged list is not downloaded again.') },
+      },
+      304: { description: 'The list still has this ETag.' },
       ...UNAUTHORISED,
     },
   },
@@ -40,7 +56,7 @@ const upload = (
   subject: 'Report' | 'Expense' | 'Receipt',
   parameters: object[],
   content: object,
-  stored: object,
+  successes: Record<number, object>,
 ): object => ({
   post: {
     operationId: `send${subject}`,
@@ -55,9 +71,13 @@ const upload = (
     ],
     requestBody: body(content),
     responses: {
-      201: stored,
+      ...successes,
       ...UNAUTHORISED,
+      403: reply('Refused, and not stored. The app also offers a sign-in.', schemas.refusalReply),
+      409: reply('It may be stored already. The employee sees the reason.', schemas.refusalReply),
       422: reply('Refused, and not stored. The employee sees the reason.', schemas.refusalReply),
+      429: askingToWait('Too many calls. With Retry-After, it counts as not stored.'),
+      503: askingToWait('Unavailable. It may be stored.'),
     },
   },
 });
@@ -95,8 +115,7 @@ export const openApiDocument = (): object => ({
         requestBody: body(json(schemas.loginRequest)),
         responses: {
           200: reply('Signed in.', schemas.loginReply),
-          401: { description: 'Refused.' },
-          403: { description: 'Refused.' },
+          '4XX': reply('Refused. The employee sees the reason, if any.', schemas.refusalReply),
         },
       },
     },
@@ -110,22 +129,26 @@ export const openApiDocument = (): object => ({
       'Report',
       [],
       json(schemas.reportRequest),
-      reply('The document exists.', schemas.reportReply),
+      { 201: reply('The document exists.', schemas.reportReply) },
     ),
     '/expense-reports/{serverDocId}/expenses': upload(
       'Expense',
       [inPath('serverDocId')],
       json(schemas.expenseRequest),
-      reply(
-        'Stored, now or by an earlier call with this id. The body is optional.',
-        schemas.expenseReply,
-      ),
+      {
+        200: reply('As 201, if the body has an id and no sign of failure.', schemas.expenseReply),
+        201: reply(
+          'Stored, now or by an earlier call with this id. The body is optional.',
+          schemas.expenseReply,
+        ),
+        204: { description: 'As 201.' },
+      },
     ),
     '/expenses/{id}/receipts': upload(
       'Receipt',
       [inPath('id')],
       JPEG_FORM,
-      reply('Stored.', schemas.receiptReply),
+      { 201: reply('Stored. The body is optional.', schemas.receiptReply) },
     ),
   },
 });

@@ -36,13 +36,13 @@ export class NodeApp implements Workspace {
   readonly surroundings = new Surroundings();
   /** As it is, whatever a test has put between it and the app. */
   readonly ownDevice: Device;
-  declare device: Device;
-  declare database: App['database'];
-  declare keeper: App['keeper'];
-  declare refreshList: App['refreshList'];
-  declare uploads: App['uploads'];
-  declare adapter: App['adapter'];
-  declare patience: App['patience'];
+  device!: Device;
+  database!: App['database'];
+  keeper!: App['keeper'];
+  refreshList!: App['refreshList'];
+  uploads!: App['uploads'];
+  adapter!: App['adapter'];
+  patience!: App['patience'];
   accountId = 0;
   serverUrl = '';
   userId = '';

@@ -4,9 +4,9 @@ import { cpSync, existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { saveDefaults } from '@/db/defaults';
-import { saveDraftForm } from '@/db/drafts';
 import { version } from '@/package.json';
+import { saveDefaults } from '@/services/defaults';
+import { storeForm } from '@/services/drafts';
 import { startStandIn } from '@/stand-in/server';
 
 import { pictureSavingAs, scratchFolder } from './disk-folder';
@@ -25,18 +25,16 @@ async function write() {
   const app = await NodeApp.signedIn({ serverUrl: standIn.url });
   await app.refresh('lookups/CC');
   const defaults = { cardId: 'card-1', customerId: 'cust-2', glValues: { CC: '400' } };
-  await app.write((tx, id) => saveDefaults(tx, id, defaults, 'USD'));
+  await saveDefaults(app, { ...defaults, currency: 'USD' });
 
   // The other account has a draft with a photo.
-  await app.signIn(app.server, 'colleague');
+  await app.signIn(app, 'colleague');
   const { expenseId, form } = await app.openDraft();
-  await app.write((tx) =>
-    saveDraftForm(tx, expenseId, { ...form, amount: '1,6', note: 'Zürich 🧾' }),
-  );
+  await storeForm(app, expenseId, { ...form, amount: '1,6', note: 'Zürich 🧾' });
   await app.keeper.attach(expenseId, pictureSavingAs(await photo()));
 
   // This one is killed in mid-upload, with an expense in each state.
-  await app.signIn(app.server, 'demo');
+  await app.signIn(app, 'demo');
   await app.describe('Denver site visit');
   const add = (changes, photos = []) =>
     app.saveExpense({ classId: 'meals', ...CODED, ...changes }, photos);

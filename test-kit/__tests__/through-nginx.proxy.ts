@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { describeFailure } from '@/libs/rules/failure';
 import { startStandIn } from '@/stand-in/server';
 
 import { jpegOfSize, scratchFolder } from '../disk-folder';
@@ -32,7 +33,7 @@ async function proxiedCalls(pathEnd) {
 
 async function replacePhoto(expenseId, receipt, photo) {
   await app.openDraft(expenseId);
-  await app.keeper.detach(expenseId, receipt);
+  await app.keeper.detach(expenseId, receipt.id);
   await app.saveExpense({}, [photo], expenseId);
 }
 
@@ -47,7 +48,7 @@ test('a whole report arrives byte for byte, and the device is wiped', async () =
     { amount: '45.00', note: 'Zürich 🧾' },
     { amount: '1659.84' },
   ]);
-  expect(storedPhotosOf(first).sort()).toEqual(asText(...photos.slice(0, 2)).sort());
+  expect(storedPhotosOf(first)).toEqual(asText(...photos.slice(0, 2)));
   expect(storedPhotosOf(second)).toEqual(asText(photos[2]));
   expect(await app.expenses()).toEqual([]);
 });
@@ -73,7 +74,7 @@ test('a photo over the body limit fails its expense alone, until it is replaced'
   await app.upload();
 
   const statuses = (await proxiedCalls(`${id}/receipts`)).map(({ status }) => status);
-  expect(statuses.sort()).toEqual([201, 413]);
+  expect(statuses).toEqual([201, 413]);
   const [failed, ...others] = await app.expenses();
   expect(others).toEqual([]);
   expect(failed).toMatchObject({
@@ -82,7 +83,10 @@ test('a photo over the body limit fails its expense alone, until it is replaced'
     serverCopy: 'stored',
     receipts: [{ remoteKey: expect.any(String) }, { remoteKey: null }],
   });
-  expect(tooLarge.equals(await app.folder.read(failed.receipts[1].fileName))).toBe(true);
+  expect(describeFailure(failed.failure)).toBe(
+    'Receipt 2: it is too large for the server (status 413)',
+  );
+  expect(tooLarge.equals(await app.device.folder.read(failed.receipts[1].fileName))).toBe(true);
 
   await replacePhoto(id, failed.receipts[1], retaken);
   await app.upload();
@@ -99,11 +103,37 @@ test('a proxy timeout after storing locks the expense, and a retry stores it onc
 
   expect(await proxiedCalls('/expenses')).toMatchObject([{ status: 504 }]);
   expect(storedAmounts()).toEqual(['45.00']);
-  expect(await app.expenses()).toMatchObject([{ id, uploadStatus: 'failed', serverCopy: 'maybe' }]);
+  const left = await app.expenses();
+  expect(left).toMatchObject([{ id, uploadStatus: 'failed', serverCopy: 'maybe' }]);
+  expect(describeFailure(left[0].failure)).toBe('server unavailable');
 
   await app.upload();
   expect(await proxiedCalls('/expenses')).toMatchObject([{ status: 504 }, { status: 201 }]);
   expect(storedAmounts()).toEqual(['45.00']);
   expect(storedPhotosOf(id)).toEqual(asText(photo));
   expect(await app.expenses()).toEqual([]);
+});
+
+test('the server’s own words pass through the proxy', async () => {
+  await app.saveExpense({ amount: '45' });
+  standIn.faults.add({ call: 'expense', effect: 'refuse', reason: 'période clôturée' });
+  await app.upload();
+  const [{ failure, serverCopy }] = await app.expenses();
+  expect([describeFailure(failure), serverCopy]).toEqual(['période clôturée', 'none']);
+});
+
+test('when the server behind the proxy goes down, the rest stay editable', async () => {
+  for (const amount of ['1', '2', '3']) await app.saveExpense({ amount });
+  standIn.faults.add({ call: 'expense', effect: 'goDown' });
+  const { kind, failure } = await app.upload();
+  expect([kind, failure.status, describeFailure(failure)]).toEqual([
+    'serverGone',
+    502,
+    'server unavailable',
+  ]);
+  expect((await app.expenses()).map(({ serverCopy }) => serverCopy)).toEqual([
+    'maybe',
+    'none',
+    'none',
+  ]);
 });

@@ -1,9 +1,14 @@
 import * as fc from 'fast-check';
 
-import { centsAtRate, centsToDecimal, formatCents, normaliseRate, sumTotals } from '../money';
+import { US } from '@/test-kit/node-device';
+
+import { decimalsOf } from '../currency';
+import { centsAtRate, centsToDecimal, decimalIn, formatAmount, normaliseRate, sumTotals } from '../money';
+import { asTyped } from '../region';
 import { parseHundredths } from '../typed-number';
 
 const SEEDED = { seed: 2027, numRuns: 2000 };
+const DOLLARS = { region: US, decimals: 2 };
 const cents = fc.integer({ min: 1, max: 99_999_999 });
 const decimalOf = (units, places) => {
   const digits = String(units).padStart(places + 1, '0');
@@ -17,6 +22,8 @@ test.each([
   [',5', 50],
   ['45.', 4500],
   ['007', 700],
+  ['1,659', 165900],
+  ['45.5000', 4550],
   ['1,659.84', 165984],
   ['1.659,84', 165984],
   ['1 659,84', 165984],
@@ -28,11 +35,11 @@ test.each([
   ['٤٥٫٥٠', 4550],
   ['４５．５', 4550],
 ])('%j reads as %i hundredths', (typed, value) => {
-  expect(parseHundredths(typed)).toEqual({ value });
+  expect(parseHundredths(typed, DOLLARS)).toEqual({ value });
 });
 
 test.each([
-  ['1,659', /ambiguous/],
+  ['1.659', /ambiguous/],
   ['12.345', /ambiguous/],
   ['0.125', /two decimals/],
   ['1234.567', /two decimals/],
@@ -48,12 +55,14 @@ test.each([
     '1,65,9',
     '1.659.84',
     '12,34.5',
+    '1,0000',
+    '1234,500',
     '2²',
     '.',
     '9'.repeat(99),
   ].map((typed) => [typed, /not a number/]),
 ])('%j is refused with its cause', (typed, cause) => {
-  expect(parseHundredths(typed)).toEqual({ error: expect.stringMatching(cause) });
+  expect(parseHundredths(typed, DOLLARS)).toEqual({ error: expect.stringMatching(cause) });
 });
 
 test('an amount reads back to the cent as each region writes it', () => {
@@ -65,11 +74,42 @@ test('an amount reads back to the cent as each region writes it', () => {
     fc.property(cents, (value) => {
       expect(centsToDecimal(value)).toBe(decimalOf(value, 2));
       const written = formats.map((format) => format.format(decimalOf(value, 2)));
-      for (const typed of [formatCents(value), ...written]) {
-        expect(parseHundredths(typed).value).toBe(value);
+      for (const typed of [formatAmount(value, 'USD', US), ...written]) {
+        expect(parseHundredths(typed, DOLLARS).value).toBe(value);
       }
     }),
     { ...SEEDED, numRuns: 500 },
+  );
+});
+
+test('in its own region, an amount reads back as the app, the field and the region write it', () => {
+  const locales = ['en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'es-ES', 'pt-BR', 'ja-JP', 'sv-SE'];
+  const settings = locales.flatMap((locale) => {
+    const parts = new Intl.NumberFormat(locale).formatToParts(1_000_000.5);
+    const markOf = (wanted) => parts.find(({ type }) => type === wanted).value;
+    const region = { ...US, locale, decimalMark: markOf('decimal'), groupMark: markOf('group') };
+    return ['USD', 'JPY', 'KWD'].map((currency) => {
+      const decimals = decimalsOf(currency);
+      const format = new Intl.NumberFormat(locale, { minimumFractionDigits: decimals });
+      return { region, currency, decimals, format };
+    });
+  });
+  // Small amounts have one mark, and so are the doubtful ones.
+  const anySize = fc.oneof(cents, fc.integer({ min: 1, max: 999_999 }));
+  fc.assert(
+    fc.property(anySize, fc.constantFrom(...settings), (drawn, setting) => {
+      const { region, currency, decimals, format } = setting;
+      const value = decimals === 0 ? Math.ceil(drawn / 100) * 100 : drawn;
+      const written = [
+        formatAmount(value, currency, region),
+        asTyped(decimalIn(value, currency), region),
+        format.format(decimalOf(value, 2)),
+      ];
+      expect(written.map((typed) => parseHundredths(typed, setting).value)).toEqual(
+        Array(3).fill(value),
+      );
+    }),
+    SEEDED,
   );
 });
 

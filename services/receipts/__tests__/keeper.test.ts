@@ -1,19 +1,19 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { commitDraft, deleteDraftedExpense, discardDraft, findDraft } from '@/db/drafts';
 import { explainFailure } from '@/libs/rules/refusal';
+import { deleteExpense, discardDraft, findOpenDraft, saveDraft } from '@/services/drafts';
 import { jpegOfSize, pictureSavingAs } from '@/test-kit/disk-folder';
-import { app } from '@/test-kit/with-stand-in';
+import { NodeApp } from '@/test-kit/node-app';
+import { app, standIn } from '@/test-kit/with-stand-in';
 
 import { receiptSizeFor } from '../shrink';
 
 const open = (savedId) => app.openDraft(savedId);
 const attach = (draft, bytes = jpegOfSize(1000)) =>
   app.keeper.attach(draft.expenseId, pictureSavingAs(bytes));
-const drop = (write, ...rest) => app.keeper.drop((tx) => write(tx, app.accountId, ...rest));
-const draftReceipts = async () => (await app.write(findDraft)).receipts;
-const files = () => app.folder.list();
+const draftReceipts = async () => (await findOpenDraft(app)).receipts;
+const files = () => app.files();
 
 test.each([
   [3000, 4000, 1200, 1600],
@@ -50,7 +50,7 @@ test.each(['receipts', 'draft_receipts'])(
     await open(expenseId);
     const insert = (position, size) => () =>
       app.sqlite
-        .prepare(`insert into ${table} values ('x', ?, ?, 'x.jpg', 1, 1, ?, 0, null)`)
+        .prepare(`insert into ${table} values ('x', ?, ?, 'x.jpg', 1, 1, ?, 0, null, null)`)
         .run(expenseId, position, size);
     expect(insert(11, 10)).toThrow(/_count/);
     expect(insert(1, 10)).toThrow(/UNIQUE/);
@@ -81,10 +81,14 @@ test('a full database says so, leaves no file, and works again once there is roo
 
 test('a start sweeps spare files, and keeps those of drafts and of other accounts', async () => {
   await app.saveExpense({ amount: '1' }, [jpegOfSize(10)]);
-  await app.signIn(app.server, 'colleague');
+  await app.signIn(app, 'colleague');
   await attach(await open());
   const kept = await files();
-  writeFileSync(join(app.root, 'receipts', 'spare.jpg'), 'x');
+  const dropped = await open();
+  await attach(dropped);
+  // As a kill leaves it between the row's removal and the file's.
+  app.sqlite.prepare('delete from drafts where expense_id = ?').run(dropped.expenseId);
+  expect(await files()).toHaveLength(3);
   await app.start();
   expect(await files()).toEqual(kept);
   expect(kept).toHaveLength(2);
@@ -95,9 +99,9 @@ test('a sweep spares a photo whose row is about to be written', async () => {
   const read = async (name) => {
     sweeping = app.keeper.sweep();
     await new Promise((resolve) => setTimeout(resolve, 20));
-    return app.folder.read(name);
+    return app.ownDevice.folder.read(name);
   };
-  await app.start({ folder: { ...app.folder, read } });
+  await app.start({ folder: { ...app.ownDevice.folder, read } });
   await attach(await open());
   await sweeping;
   expect(await files()).toHaveLength(1);
@@ -112,39 +116,96 @@ describe('on a saved expense', () => {
   });
 
   test('Rotate makes a new receipt, and the old file goes at Save', async () => {
-    const [turned] = await app.keeper.rotate(draft.expenseId, receipt);
+    const [turned] = await app.keeper.rotate(draft.expenseId, receipt.id);
     expect(readFileSync(join(app.root, 'receipts', receipt.fileName))).toEqual(original);
-    await drop(commitDraft, draft.form);
+    await saveDraft(app, draft.expenseId, draft.form);
     expect(await files()).toEqual([turned.fileName]);
     expect((await app.expenses())[0].receipts).toEqual([turned]);
   });
 
   test('Cancel leaves it as it was', async () => {
-    await app.keeper.detach(draft.expenseId, receipt);
+    await app.keeper.detach(draft.expenseId, receipt.id);
     await attach(draft);
-    await drop(discardDraft);
+    await discardDraft(app, draft.expenseId);
     expect(await files()).toEqual([receipt.fileName]);
     expect((await app.expenses())[0].receipts).toEqual([receipt]);
   });
 
   test('Delete leaves no file', async () => {
     await attach(draft);
-    await drop(deleteDraftedExpense);
+    await deleteExpense(app, draft.expenseId);
     expect([await app.expenses(), await files()]).toEqual([[], []]);
   });
 
   test('a receipt that the server may have is not rotated, and one that it has is not removed', async () => {
     const { expenseId } = draft;
-    await expect(app.keeper.rotate(expenseId, { ...receipt, sendTried: true })).rejects.toThrow(
-      /may/,
-    );
-    await expect(app.keeper.detach(expenseId, { ...receipt, remoteKey: 'k' })).rejects.toThrow(
-      /has/,
-    );
+    app.sqlite.exec('update draft_receipts set send_tried = 1');
+    await expect(app.keeper.rotate(expenseId, receipt.id)).rejects.toThrow(/may already have/);
+    app.sqlite.exec("update draft_receipts set remote_key = 'k'");
+    await expect(app.keeper.detach(expenseId, receipt.id)).rejects.toThrow(/already has/);
   });
 
   test('a missing file is reported', async () => {
     rmSync(join(app.root, 'receipts', receipt.fileName));
-    await expect(app.keeper.display(receipt)).rejects.toThrow(/missing/);
+    expect(await app.keeper.inspect(receipt)).toBe('missing');
+    await expect(app.keeper.rotate(draft.expenseId, receipt.id)).rejects.toThrow(/missing/);
+  });
+
+  test('two quick turns both count, and Save just after them keeps the second', async () => {
+    const [once, twice] = [jpegOfSize(600), jpegOfSize(700)];
+    const turnOf = (bytes) => (bytes.equals(original) ? once : twice);
+    await app.start({
+      loadTurnedPicture: async (uri) => pictureSavingAs(turnOf(readFileSync(uri))),
+    });
+    await Promise.all([
+      app.keeper.rotate(draft.expenseId, receipt.id),
+      app.keeper.rotate(draft.expenseId, receipt.id),
+      saveDraft(app, draft.expenseId, draft.form),
+    ]);
+    const [saved, ...others] = (await app.expenses())[0].receipts;
+    expect([others, await files()]).toEqual([[], [saved.fileName]]);
+    expect(readFileSync(join(app.root, 'receipts', saved.fileName))).toEqual(twice);
+  });
+
+  test('a turn that fails leaves its photo, and the next photo still turns', async () => {
+    const [, second] = await attach(draft);
+    writeFileSync(join(app.root, 'receipts', receipt.fileName), Buffer.alloc(receipt.sizeBytes));
+    const turns = await Promise.allSettled(
+      [receipt, second].map(({ id }) => app.keeper.rotate(draft.expenseId, id)),
+    );
+    expect(turns[0].reason.message).toMatch(/damaged/);
+    expect(turns[1].value.map(({ id }) => id)).toEqual([
+      receipt.id,
+      app.keeper.latestIdOf(second.id),
+    ]);
+    expect(turns[1].value[1].id).not.toBe(second.id);
+  });
+});
+
+describe('after the database was cut to zero bytes', () => {
+  let reopened, before;
+  beforeEach(async () => {
+    await app.saveExpense({ amount: '1' }, [jpegOfSize(10), jpegOfSize(20)]);
+    before = await files();
+    app.sqlite.close();
+    truncateSync(join(app.root, 'expenses.db'));
+    reopened = await NodeApp.signedIn({ serverUrl: standIn.url }, new NodeApp(app.root));
+  });
+  afterEach(() => reopened.sqlite.close());
+
+  test('the photos outlive starts and uploads, and are listed as strays', async () => {
+    await reopened.saveExpense({ amount: '2' }, [jpegOfSize(30)]);
+    expect(await reopened.keeper.listStrays()).toEqual(before);
+    await reopened.describe('Denver');
+    expect(await reopened.upload()).toEqual({ kind: 'complete' });
+    await reopened.start();
+    expect([await files(), await reopened.keeper.listStrays()]).toEqual([before, before]);
+  });
+
+  test('only the strays that the user names are removed, and never a receipt', async () => {
+    await reopened.saveExpense({ amount: '2' }, [jpegOfSize(30)]);
+    const [{ receipts }] = await reopened.expenses();
+    await reopened.keeper.removeStrays([before[0], receipts[0].fileName]);
+    expect(await files()).toEqual([before[1], receipts[0].fileName].sort());
   });
 });

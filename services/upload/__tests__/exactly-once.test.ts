@@ -1,42 +1,18 @@
-import { rmSync } from 'node:fs';
+import { deepEqual, equal, ok } from 'node:assert/strict';
 
 import * as fc from 'fast-check';
 
-import { commitDraft, deleteDraftedExpense } from '@/db/drafts';
-import { startNewReport } from '@/db/reports';
-import { canRemove, canRotate, isLocked } from '@/libs/rules/model';
-import { jpegOfSize } from '@/test-kit/disk-folder';
+import { listDeliveries } from '@/db/deliveries';
+import { isLocked } from '@/libs/rules/model';
+import { isUploaded } from '@/libs/rules/upload-progress';
+import '@/test-kit/short-stacks';
 
-import { HostileWorld, NETWORK_FAULTS } from './hostile-world';
+import { Employee, ENTRIES, hexOf } from './employee';
+import { NETWORK_FAULTS } from './hostile-network';
+import { CALM, HostileWorld } from './hostile-world';
 
 const RUNS = Number(process.env.UPLOAD_RUNS ?? 300);
 const SEED = Number(process.env.UPLOAD_SEED ?? 2027);
-const CALM = { calls: [], mishap: null };
-const GL_VALUES = { ENT: '01', CC: '100' };
-
-// For each type: what the user enters for the number n, and what the server must then hold.
-const dollars = (n) => ({
-  amount: `${n}.25`,
-  quantity: null,
-  rate: null,
-  cardId: null,
-  customerId: null,
-});
-const ENTRIES = {
-  regular: (n) => [{ amount: `${n},25` }, dollars(n)],
-  companyCard: (n) => [
-    { amount: `${n}.25`, cardId: 'card-1' },
-    { ...dollars(n), cardId: 'card-1' },
-  ],
-  rebilled: (n) => [
-    { amount: `${n}.25`, customerId: 'cust-1' },
-    { ...dollars(n), customerId: 'cust-1' },
-  ],
-  mileage: (n) => [
-    { classId: 'mileage', quantity: `${2 * n}` },
-    { ...dollars(n), amount: `${n}.00`, quantity: `${2 * n}`, rate: '0.50' },
-  ],
-};
 
 const entry = fc.record({
   type: fc.constantFrom(...Object.keys(ENTRIES)),
@@ -46,170 +22,161 @@ const entry = fc.record({
 const edit = fc.record({
   kind: fc.constantFrom(
     ...['change', 'change', 'change', 'add', 'delete'],
-    ...['removePhoto', 'rotatePhoto', 'reword', 'newReport'],
+    ...['removePhoto', 'rotatePhoto', 'reword', 'newReport', 'newReport', 'checkServer'],
   ),
   pick: fc.nat(20),
   entry,
 });
 const call = fc.record({
-  fault: fc.option(fc.constantFrom(...NETWORK_FAULTS), { freq: 2 }),
+  fault: fc.option(fc.noBias(fc.constantFrom(...Object.keys(NETWORK_FAULTS))), { freq: 2 }),
   ticksThere: fc.nat(3),
   ticksBack: fc.nat(3),
 });
+const atStep = fc.noBias(fc.nat(130));
 const attempt = fc.record({
   calls: fc.array(call, { maxLength: 20, size: 'max' }),
   mishap: fc.option(
-    fc.record({
-      kind: fc.constantFrom('kill', 'kill', 'stop', 'failedWrite'),
-      atStep: fc.noBias(fc.nat(110)),
-    }),
+    fc.record({ kind: fc.constantFrom('kill', 'kill', 'stop', 'failedWrite'), atStep }),
     { freq: 3 },
   ),
+  hiding: fc.option(fc.record({ atStep, ticks: fc.nat(9) }), { freq: 2 }),
+  closesDocuments: fc.constantFrom(false, false, false, true),
   edits: fc.array(edit, { maxLength: 3 }),
 });
 const trips = fc.record({
-  ignoresKey: fc.boolean(),
+  habits: fc.record({
+    ignoresIdempotencyKey: fc.boolean(),
+    answersRepeatsWith409: fc.boolean(),
+  }),
   entries: fc.array(entry, { minLength: 1, maxLength: 5 }),
   attempts: fc.array(attempt, { minLength: 1, maxLength: 6 }),
 });
 
-/** Keeps its own record of what it entered, and does only what the screens allow. */
-class Employee {
-  /** By note, which is unique: the server's own check of ids must not be what passes the test. */
-  entered = new Map();
-  neverToArrive = [];
-  description = 'Trip 0';
-  newReports = 0;
-  rewordings = 0;
-  private notesUsed = 0;
+// These checks run by the thousand, and Node's assertions cost far less than Jest's.
+const hasNoRepeats = (list) => new Set(list).size === list.length;
 
-  constructor(private app) {}
-
-  async enter({ type, n, photoCount }, existing = null) {
-    const note = existing?.note ?? `note ${this.notesUsed++}`;
-    const [typed, values] = ENTRIES[type](n);
-    const photos = Array.from({ length: photoCount }, () => jpegOfSize(40)).slice(
-      0,
-      10 - (existing?.receipts.length ?? 0),
-    );
-    const changes = { type, classId: 'meals', glValues: GL_VALUES, note, ...typed };
-    await this.app.saveExpense(changes, photos, existing?.id);
-
-    const record = this.entered.get(note) ?? { photos: new Set() };
-    if (!existing || !isLocked(existing)) record.values = { type, glValues: GL_VALUES, ...values };
-    for (const photo of photos) record.photos.add(photo.toString('hex'));
-    this.entered.set(note, record);
-  }
-
-  async edit({ kind, pick, entry: values }) {
-    const { app } = this;
-    const list = await app.expenses();
-    const expense = list[pick % list.length];
-    if (kind === 'add') return this.enter(values);
-    if (kind === 'change') return this.enter(values, expense);
-    if (kind === 'newReport' && (await app.report()).serverDocId) {
-      this.newReports += 1;
-      await app.write((tx, id) => startNewReport(tx, id, app.newId()));
-    }
-    if (kind === 'reword' && !(await app.report()).serverDocId) {
-      await app.describe((this.description = `Trip ${++this.rewordings}`));
-    }
-    if (kind === 'delete' && list.length > 1) {
-      await app.openDraft(expense.id);
-      await app.keeper.drop((tx) => deleteDraftedExpense(tx, app.accountId));
-      this.entered.delete(expense.note);
-      if (!isLocked(expense)) this.neverToArrive.push(expense.note);
-    }
-    const index = pick % expense.receipts.length;
-    const receipt = expense.receipts[index];
-    const mayChange = { removePhoto: canRemove, rotatePhoto: canRotate }[kind];
-    if (receipt && mayChange?.(receipt))
-      await this.changePhoto(expense, index, kind === 'rotatePhoto');
-  }
-
-  private async changePhoto({ id: expenseId, note, receipts }, index, rotates) {
-    const { app } = this;
-    const { photos } = this.entered.get(note);
-    const { form } = await app.openDraft(expenseId);
-    photos.delete(await hexOf(app, receipts[index]));
-    const changed = await app.keeper[rotates ? 'rotate' : 'detach'](expenseId, receipts[index]);
-    if (rotates) photos.add(await hexOf(app, changed[index]));
-    await app.keeper.drop((tx) => commitDraft(tx, app.accountId, form));
-  }
-}
-
-const hexOf = async (app, { fileName }) => (await app.folder.read(fileName)).toString('hex');
-
-async function expectNothingLostOrDoubled({ app, server }, employee) {
+function checkNothingLostOrDoubled({ app, server }, employee, onDevice) {
   const { ledger } = server;
-  const onDevice = await app.expenses();
   const notes = ledger.expenses.map(({ note }) => note);
-  expect(notes).toEqual([...new Set(notes)]);
-  expect(notes.filter((note) => employee.neverToArrive.includes(note))).toEqual([]);
+  ok(hasNoRepeats(notes), 'an expense is stored twice');
+  ok(!notes.some((note) => employee.neverToArrive.includes(note)), 'a deleted expense arrived');
 
-  for (const [note, { values, photos }] of employee.entered) {
+  for (const [note, { values, pages }] of employee.entered) {
     const stored = ledger.expenses.find((each) => each.note === note);
     const kept = onDevice.find((each) => each.note === note);
-    expect(stored ?? kept).toBeDefined();
-    if (stored) expect(stored).toMatchObject(values);
+    ok(stored ?? kept, 'an expense is lost');
+    if (stored) deepEqual(stored, { ...stored, ...values });
+    if (stored && kept) ok(isLocked(kept), 'an expense that the server has can be edited');
 
-    const storedPhotos = ledger.receipts
+    const arrived = ledger.receipts
       .filter(({ expenseId }) => expenseId === stored?.id)
       .map((receipt) => ledger.readPhoto(receipt).toString('hex'));
-    const keptPhotos = await Promise.all((kept?.receipts ?? []).map((each) => hexOf(app, each)));
-    expect([...storedPhotos, ...keptPhotos]).toEqual(expect.arrayContaining([...photos]));
-    if (!server.ignoresIdempotencyKey) expect(storedPhotos).toEqual([...new Set(storedPhotos)]);
+    const keptPages = (kept?.receipts ?? []).map((each) => hexOf(app, each));
+    ok(pages.every((page) => [...arrived, ...keptPages].includes(page)), 'a photo is lost');
+    ok(server.ignoresIdempotencyKey || hasNoRepeats(arrived), 'a photo is stored twice');
+    const order = arrived.map((page) => pages.indexOf(page)).filter((index) => index >= 0);
+    deepEqual(order, order.toSorted(), 'pages are out of order');
+    for (const [index, { remoteKey, sendTried }] of (kept?.receipts ?? []).entries()) {
+      if (remoteKey) ok(arrived.includes(keptPages[index]) && sendTried, 'a photo counts as sent');
+    }
   }
 }
 
-async function takeTrip({ ignoresKey, entries, attempts }, alterStorage = undefined) {
-  const world = new HostileWorld();
+async function checkNamedDocuments({ app, server: { ledger } }, onDevice) {
+  const sent = (app.uploads.run?.rows ?? []).filter(isUploaded).map(({ expense }) => expense);
+  for (const { id, serverDocId } of [...sent, ...onDevice.filter(isLocked)]) {
+    const stored = ledger.expenses.find((each) => each.id === id);
+    if (stored && serverDocId !== null) equal(serverDocId, stored.serverDocId);
+  }
+  for (const { serverDocId, count } of await app.write(listDeliveries)) {
+    const held = ledger.expenses.filter((each) => each.serverDocId === serverDocId);
+    ok(serverDocId === null || count <= held.length, 'a document is said to hold too many');
+  }
+}
+
+/** Uploads once, checks all that must hold at any time, and returns the expenses that are left. */
+async function uploadAndCheck(world, employee, script, alterStorage) {
   const { app, server } = world;
-  server.ignoresIdempotencyKey = ignoresKey;
-  await world.start();
-  await world.signIn();
-  const employee = new Employee(app);
+  const { ledger } = server;
+  const storedBefore = ledger.expenses.length;
+  const inDoubtBefore = app.sqlite
+    .prepare("select id || server_doc_id from expenses where server_copy = 'maybe'")
+    .pluck()
+    .all();
+  const mustRestart = await world.upload(script, alterStorage);
+  // A start would wipe such a row.
+  const early = app.sqlite.prepare("select note from expenses where upload_status = 'uploaded'");
+  equal(early.get(), undefined);
+  if (mustRestart) await world.start();
+
+  const left = await app.expenses();
+  checkNothingLostOrDoubled(world, employee, left);
+  await checkNamedDocuments(world, left);
+  ok(world.sentIntoOutage.size <= 1, 'an outage locked more than one expense');
+  for (const { id, serverDocId } of ledger.expenses.slice(storedBefore)) {
+    // An expense in doubt is first offered to the document that may have it.
+    if (inDoubtBefore.includes(id + serverDocId)) continue;
+    const document = ledger.documents.find((each) => each.serverDocId === serverDocId);
+    equal(document.tripDescription, employee.description);
+  }
+  return left;
+}
+
+async function takeTrip(world, { habits, entries, attempts }, alterStorage) {
+  await world.beginTrip(habits);
+  const { app, server } = world;
+  const { ledger } = server;
+  const employee = new Employee(app, server);
   await app.describe(employee.description);
   for (const each of entries) await employee.enter(each);
 
-  for (const script of [...attempts, CALM]) {
-    const storedBefore = server.ledger.expenses.length;
-    await world.upload(script, alterStorage);
-    await expectNothingLostOrDoubled(world, employee);
-    for (const { serverDocId } of server.ledger.expenses.slice(storedBefore)) {
-      const document = server.ledger.documents.find((each) => each.serverDocId === serverDocId);
-      expect(document.tripDescription).toBe(employee.description);
+  let left;
+  for (const script of attempts) {
+    left = await uploadAndCheck(world, employee, script, alterStorage);
+    if (left.length === 0) break;
+    if (script.closesDocuments) {
+      for (const { serverDocId } of ledger.documents) server.closedDocuments.add(serverDocId);
     }
-    if (script === CALM || (await app.expenses()).length === 0) break;
     for (const each of script.edits) await employee.edit(each);
   }
-
-  expect([await app.expenses(), await app.folder.list()]).toEqual([[], []]);
-  expect(await app.report()).toMatchObject({
-    status: 'draft',
-    tripDescription: '',
-    serverDocId: null,
-  });
-  expect(world.mostAtOnce.expenses).toBeLessThanOrEqual(1);
-  expect(world.mostAtOnce.receipts).toBeLessThanOrEqual(4);
-  // One document, and another only where the user asked for one.
-  const documentsInUse = new Set(server.ledger.expenses.map(({ serverDocId }) => serverDocId));
-  expect(documentsInUse.size).toBeLessThanOrEqual(1 + employee.newReports);
-  if (!ignoresKey) {
-    const asked = employee.newReports + employee.rewordings;
-    expect(server.ledger.documents.length).toBeLessThanOrEqual(1 + asked);
+  // On a calm network the user gets through, at worst after following the result's advice once.
+  if (left.length > 0) left = await uploadAndCheck(world, employee, CALM, alterStorage);
+  if (left.length > 0) {
+    ok(server.answersRepeatsWith409 || server.closedDocuments.size > 0, 'a calm upload failed');
+    await employee.followAdvice(left);
+    left = await uploadAndCheck(world, employee, CALM, alterStorage);
   }
-  app.sqlite.close();
-  rmSync(app.root, { recursive: true });
+
+  const { tripDescription, serverDocId } = await app.report();
+  deepEqual([left.length, (await app.files()).length, tripDescription, serverDocId], [0, 0, '', null]);
+  ok(world.mostAtOnce.expenses <= 1 && world.mostAtOnce.receipts <= 4, 'too many calls at once');
+  // One document, and another only where the user asked for one.
+  const documentsInUse = new Set(ledger.expenses.map((each) => each.serverDocId));
+  ok(documentsInUse.size <= 1 + employee.newReports, 'the report is split');
+  if (!server.ignoresIdempotencyKey) {
+    const asked = employee.newReports + employee.rewordings;
+    ok(ledger.documents.length <= 1 + asked, 'a document is made twice');
+  }
+  world.endTrip();
 }
+
+function everyTripArrives(alterStorage = undefined) {
+  let cleanWorld = null;
+  return fc.asyncProperty(trips, async (trip) => {
+    const world = cleanWorld ?? new HostileWorld();
+    cleanWorld = null;
+    await takeTrip(world, trip, alterStorage);
+    cleanWorld = world;
+  });
+}
+
+beforeAll(() =>
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'hrtime'] }),
+);
 
 test(
   `every expense and receipt arrives exactly once, in ${RUNS} random trips`,
-  () =>
-    fc.assert(
-      fc.asyncProperty(trips, (trip) => takeTrip(trip)),
-      { seed: SEED, numRuns: RUNS },
-    ),
+  () => fc.assert(everyTripArrives(), { seed: SEED, numRuns: RUNS }),
   RUNS * 1000,
 );
 
@@ -221,7 +188,7 @@ const marking = (alter) => (storage) => ({
 test.each([
   [
     'an expense is not locked before it leaves',
-    marking((mark) => (mark.serverCopy === 'maybe' ? { uploadError: null } : mark)),
+    marking((mark) => (mark.serverCopy === 'maybe' ? { ...mark, serverCopy: undefined } : mark)),
   ],
   [
     'an expense counts as uploaded before its receipts',
@@ -230,13 +197,29 @@ test.each([
     ),
   ],
   ['the document is forgotten', (storage) => ({ ...storage, markDocument: async () => undefined })],
+  [
+    'an answer that was not understood unlocks',
+    marking((mark) =>
+      mark.failure?.code === 'notUnderstood' ? { ...mark, serverCopy: 'none' } : mark,
+    ),
+  ],
+  [
+    'a receipt counts as sent when it leaves',
+    (storage) => ({
+      ...storage,
+      markReceipt: (id, mark) => storage.markReceipt(id, { remoteKey: 'early', ...mark }),
+    }),
+  ],
+  [
+    'the first document is named, wherever the expense went',
+    marking((mark) => (mark.serverDocId ? { ...mark, serverDocId: 'ER-1001' } : mark)),
+  ],
 ])('the same trips catch a planted bug: %s', async (_bug, alterStorage) => {
-  const property = fc.asyncProperty(trips, (trip) => takeTrip(trip, alterStorage));
-  const { errorInstance } = await fc.check(property, {
+  const { errorInstance } = await fc.check(everyTripArrives(alterStorage), {
     seed: 2027,
     numRuns: 300,
     endOnFailure: true,
   });
   // An assertion must be what failed, not the harness.
-  expect(errorInstance).toHaveProperty('matcherResult');
+  expect(errorInstance).toHaveProperty('code', 'ERR_ASSERTION');
 });
