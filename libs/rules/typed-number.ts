@@ -52,6 +52,8 @@ function readParts(text: string, context: NumberContext): Checked<Parts> | null 
   if (ONE_MARK_THREE_DIGITS.test(text)) return settleThousandsOrDecimals(text, context);
   if (WHOLE.test(text)) return { value: { whole: text, decimals: '' } };
   const [, whole = '', mark, decimals = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
+  // `1,0000` is more likely ten thousand with a misplaced mark than one with four decimals.
+  if (mark === context.region.groupMark && decimals.length > 2) return null;
   return mark && WHOLE.test(whole) && !whole.includes(mark) ? { value: { whole, decimals } } : null;
 }
 
