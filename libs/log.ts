@@ -7,6 +7,7 @@ const LONGEST_CAUSE = 200;
 let lines: string[] = [];
 let file: LogFile | null = null;
 let saving = Promise.resolve();
+let isSaveWaiting = false;
 
 /** Wrappers such as Drizzle's quote the user's text, so only this error is ever read. */
 export function innermost(error: unknown): unknown {
@@ -27,12 +28,18 @@ function append(stage: string, cause: string): void {
   lines = [...lines, line.replace(/\s+/g, ' ')].slice(-MOST_LINES);
 }
 
+async function save(): Promise<void> {
+  isSaveWaiting = false;
+  await file?.write(readLog());
+}
+
 /** `detail` is written as it is: never a token, password, amount, note or description. */
 export function logEvent(stage: string, detail: string): void {
   append(stage, detail);
-  saving = saving
-    .then(() => file?.write(readLog()))
-    .catch((error) => append('log.write', causeOf(error)));
+  // A save writes the whole log, so one that is waiting takes this line along.
+  if (isSaveWaiting) return;
+  isSaveWaiting = true;
+  saving = saving.then(save).catch((error) => append('log.write', causeOf(error)));
 }
 
 export const logFault = (stage: string, error: unknown): void => logEvent(stage, causeOf(error));

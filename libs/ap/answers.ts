@@ -1,6 +1,6 @@
 import type { Failure } from '@/libs/rules/failure';
 
-import { readServerWords } from './server-words';
+import { isMarkup, readServerWords } from './server-words';
 
 export type Reply = {
   status: number;
@@ -40,7 +40,7 @@ export function interpretReply<Value>(
 
   // After a redirect, the status is that of another request, and ours may have been stored.
   if (wasRedirected || status < 400) {
-    const isWebPage = /html/i.test(contentType) || /^\s*</.test(text);
+    const isWebPage = /html/i.test(contentType) || isMarkup(text);
     const failure: Failure = { code: 'notUnderstood', status, mayNeedSignIn: isWebPage };
     return { kind: 'unclear', failure };
   }

@@ -1,5 +1,6 @@
 import { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
+import { logEvent, logFault } from '@/libs/log';
 import type { Expense, Receipt } from '@/libs/rules/model';
 import { centsToDecimal } from '@/libs/rules/money';
 
@@ -9,7 +10,7 @@ import { createHttp, type Endpoint } from './http';
 import { readJson } from './json';
 import { expenseReply, loginReply, receiptReply, reportReply } from './schemas';
 import type { ExpenseRequest, LoginReply } from './schemas';
-import { showsFailure } from './server-words';
+import { isMarkup, showsFailure } from './server-words';
 
 export type ApClient = {
   logIn(username: string, password: string): Promise<Answer<LoginReply>>;
@@ -89,8 +90,10 @@ export function createApClient(options: ClientOptions): ApClient {
       const response = await http.request<string>({ ...request, signal: controller.signal });
       return replyOf(response, serverUrl + request.url);
     } catch (error) {
-      if (isAxiosError(error)) return null;
-      throw error;
+      if (!isAxiosError(error)) throw error;
+      if (!controller.signal.aborted) logFault('ap.call', error);
+      else if (!signal?.aborted) logEvent('ap.call', 'no reply in time');
+      return null;
     } finally {
       liftDeadline();
       signal?.removeEventListener('abort', abort);
@@ -116,7 +119,7 @@ export function createApClient(options: ClientOptions): ApClient {
       // One list that the server cannot make must not keep every retry from starting.
       const isListBroken = cards && (cards.status === 500 || cards.status === 501);
       const reply = isListBroken ? await read('/expense-classes') : cards;
-      return interpretReply(reply, ({ text }) => (/^\s*</.test(text) ? undefined : true));
+      return interpretReply(reply, ({ text }) => (isMarkup(text) ? undefined : true));
     },
 
     async sendReport(reportId, tripDescription) {

@@ -3,7 +3,10 @@ import * as z from 'zod';
 import { readJson } from './json';
 
 // Where frameworks put a refusal's text, best first.
-const PLACES = ['reason', 'detail', 'errors', 'title', 'message', 'defaultmessage', 'error'];
+const PLACES = [
+  ...['reason', 'detail', 'errors', 'title', 'message'],
+  ...['defaultmessage', 'msg', 'error_description', 'error'],
+];
 const LONGEST_WORDS = 300;
 
 const entriesOf = (value: object): [string, unknown][] => Object.entries(value);
@@ -34,10 +37,13 @@ const wordsByField = (value: object, mayBeText = false): string =>
     .map((parts) => parts.filter(Boolean).join(': '))
     .join('; ');
 
+export const isMarkup = (text: string): boolean => /^\s*</.test(text);
+
 /** What the server says about a refusal, if anything. A web page says nothing. */
 export function readServerWords(text: string, contentType: string): string | undefined {
   const json = readJson(text, z.unknown());
-  const words = json === undefined && /^text\/plain/i.test(contentType) ? text : wordsIn(json);
+  const isPlain = /^text\/plain/i.test(contentType) && !isMarkup(text);
+  const words = json === undefined && isPlain ? text : wordsIn(json);
   const line = words.replace(/\s+/g, ' ').trim();
   if (line === '') return undefined;
   return line.length > LONGEST_WORDS ? `${line.slice(0, LONGEST_WORDS)}…` : line;

@@ -76,8 +76,11 @@ test('a trip full of failures leaves stages and causes in the log, and nothing p
 });
 
 test('the log outlives a restart, and keeps its last 200 lines', async () => {
+  const write = jest.fn(app.ownDevice.logFile.write);
+  await app.start({ logFile: { ...app.ownDevice.logFile, write } });
   for (let count = 1; count <= 250; count++) logEvent('stage', `line\n${count}`);
-  await until(() => contentOf('log.txt').endsWith('line 250'));
+  await until(() => write.mock.lastCall?.[0].endsWith('line 250'));
+  expect(write).toHaveBeenCalledTimes(1);
   await app.start();
   const lines = readLog().split('\n');
   expect([lines.length, lines[0]]).toEqual([200, expect.stringMatching(/stage: line 51$/)]);
