@@ -8,6 +8,9 @@ const MOST_WAITS_IN_A_ROW = 3;
 /** An answer that its caller has to deal with. */
 export type Verdict<Value> = Answer<Value> & { kind: 'accepted' | 'refused' | 'unclear' };
 
+const leavesServerInDoubt = (verdict: Verdict<unknown>): boolean =>
+  verdict.kind === 'unclear' && verdict.failure.code !== 'conflict';
+
 type DispatcherParts = {
   presence: Presence;
   /** Stops the upload, and ends the calls under way. */
@@ -23,11 +26,13 @@ type DispatcherParts = {
 export class Dispatcher {
   /** Once set, no new call starts. Calls under way still have their answers recorded. */
   halt: Ending | null = null;
-  private isServerInDoubt = false;
+  /** Unclear answers that no later probe has cleared. */
+  private doubts = 0;
   private probing: Promise<void> | null = null;
   private pause: ReturnType<typeof setTimeout> | undefined;
   private pausedUntil = 0;
   private waitsInARow = 0;
+  private waitsSoFar = 0;
   private wasTokenAccepted = false;
   private timesHidden = 0;
   private sleepers: (() => void)[] = [];
@@ -58,7 +63,7 @@ export class Dispatcher {
 
   /** The next call waits for a probe. */
   doubtServer(): void {
-    this.isServerInDoubt = true;
+    this.doubts += 1;
   }
 
   close(): void {
@@ -74,7 +79,7 @@ export class Dispatcher {
         this.waitsInARow = 0;
         this.wasTokenAccepted = true;
       }
-      if (verdict?.kind === 'unclear' && verdict.failure.code !== 'conflict') this.doubtServer();
+      if (verdict && leavesServerInDoubt(verdict)) this.doubtServer();
       if (verdict) return verdict;
     }
     return null;
@@ -84,7 +89,7 @@ export class Dispatcher {
     while (this.mayGoOn) {
       if (this.pause !== undefined || !this.parts.presence.isInFront()) {
         await new Promise<void>((resolve) => this.sleepers.push(resolve));
-      } else if (this.isServerInDoubt) {
+      } else if (this.doubts > 0) {
         await (this.probing ??= this.probe().finally(() => (this.probing = null)));
       } else return true;
     }
@@ -93,12 +98,18 @@ export class Dispatcher {
 
   /** Null when the answer fails nothing. */
   private async attempt<Value>(call: () => Promise<Answer<Value>>): Promise<Verdict<Value> | null> {
-    const timesHidden = this.timesHidden;
+    const { timesHidden, waitsSoFar } = this;
     const answer = await call();
     if (answer.kind === 'unauthorised') {
       this.haltWith({ kind: 'signInNeeded', wasTokenAccepted: this.wasTokenAccepted });
-    } else if (answer.kind === 'notYet') this.wait(answer.waitMs);
-    else {
+    } else if (answer.kind === 'notYet') {
+      // Calls that travel side by side are all told to wait, and that counts once.
+      if (this.waitsSoFar === waitsSoFar) {
+        this.waitsSoFar += 1;
+        this.waitsInARow += 1;
+      }
+      this.wait(answer.waitMs);
+    } else {
       // A phone cuts off a hidden app's calls, which says nothing about the server.
       const wasCutOff = this.parts.controller.signal.aborted || this.timesHidden > timesHidden;
       const isSilence = answer.kind === 'unclear' && answer.failure.status === undefined;
@@ -108,17 +119,16 @@ export class Dispatcher {
   }
 
   private async probe(): Promise<void> {
+    const { doubts } = this;
     const verdict = await this.attempt(this.parts.probe);
-    if (verdict?.kind === 'unclear') {
+    if (verdict?.kind === 'unclear' && leavesServerInDoubt(verdict)) {
       this.haltWith({ kind: 'serverGone', failure: verdict.failure });
       this.parts.controller.abort();
-    } else if (verdict) this.isServerInDoubt = false;
+    } else if (verdict) this.doubts -= doubts;
   }
 
   private wait(waitMs: number): void {
     const until = Math.max(this.pausedUntil, Date.now() + waitMs);
-    // Calls that travel side by side are all told to wait, and that counts once.
-    if (this.pause === undefined) this.waitsInARow += 1;
     if (waitMs > LONGEST_WAIT_MS || this.waitsInARow > MOST_WAITS_IN_A_ROW) {
       return this.haltWith({ kind: 'serverBusy', until });
     }

@@ -4,9 +4,9 @@ import { isSurelyNotStored, settlesEarlierTries, type Answer } from '@/libs/ap/a
 import type { ApClient } from '@/libs/ap/client';
 import type { Presence } from '@/libs/device/contracts';
 import { logEvent, logFault } from '@/libs/log';
-import { codeOf, isTurnedAway, type Failure } from '@/libs/rules/failure';
+import { codeOf, isTurnedAway, mayBeOnServerAlready, type Failure } from '@/libs/rules/failure';
 import { RECEIPTS_AT_ONCE } from '@/libs/rules/limits';
-import type { ExpenseWithReceipts, Receipt } from '@/libs/rules/model';
+import { isLocked, type ExpenseWithReceipts, type Receipt } from '@/libs/rules/model';
 import { explainFailure } from '@/libs/rules/refusal';
 import type { Ending, ExpenseMark, UploadEvent } from '@/libs/rules/upload-progress';
 
@@ -109,11 +109,14 @@ export class UploadMachine {
   }
 
   private async sendExpense(expense: ExpenseWithReceipts): Promise<boolean> {
-    const wasInDoubt = expense.serverCopy === 'maybe' || expense.failure?.mayBeRepeat === true;
-    const sendTo = (serverDocId: string | null): Promise<Verdict<true> | null> | null =>
-      serverDocId === null
-        ? null
-        : this.dispatcher.send(() => this.tryExpense(expense, serverDocId));
+    let wasInDoubt = mayBeOnServerAlready(expense);
+    const tryAt = (target: string): Promise<Answer<true>> => {
+      // An unclear try leaves its document on the expense, even once a 422 has unlocked it.
+      wasInDoubt ||= isLocked(expense) || expense.serverDocId !== null;
+      return this.tryExpense(expense, target);
+    };
+    const sendTo = (target: string | null): Promise<Verdict<true> | null> | null =>
+      target === null ? null : this.dispatcher.send(() => tryAt(target));
 
     // An earlier report's document may have it, and only that one's answer can tell.
     const earlier = expense.serverCopy === 'maybe' ? expense.serverDocId : null;
@@ -150,7 +153,10 @@ export class UploadMachine {
   /** For an expense that the server has. Runs beside the next expense's call. */
   private async complete(expense: ExpenseWithReceipts): Promise<void> {
     if (expense.serverCopy !== 'stored') await this.mark(expense, { serverCopy: 'stored' });
-    if (!(await this.receiptLanes.runExclusive(() => this.sendReceipts(expense)))) return;
+    const isAllSent =
+      expense.receipts.every(({ remoteKey }) => remoteKey !== null) ||
+      (await this.receiptLanes.runExclusive(() => this.sendReceipts(expense)));
+    if (!isAllSent) return;
     await this.parts.storage.wipe(expense.id);
     this.uploadedCount += 1;
     this.parts.onEvent({

@@ -43,6 +43,8 @@ export class UploadMonitor {
   }
 
   readonly advance = (event: UploadEvent): void => {
+    // A byte count can come after its upload has ended.
+    if (event.kind !== 'began' && this.run?.ending !== null) return;
     this.tracker.advance(event);
     if (event.kind === 'began') this.publish(null);
     else this.redraw ??= setTimeout(() => this.publish(null), REDRAW_MS);

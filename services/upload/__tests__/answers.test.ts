@@ -1,4 +1,5 @@
 import { describeFailure, mayBeOnServerAlready } from '@/libs/rules/failure';
+import { startNewReport } from '@/services/report';
 import { add, addEach, app, callsOf, standIn, storedAmounts, until, whatIsLeft } from '@/test-kit/with-stand-in';
 
 import { confirmOnServer } from '../upload';
@@ -136,6 +137,19 @@ describe('Already on the server', () => {
     meet({ status: 422, body: { id: ['has already been taken'] } });
     await app.upload();
     expect(await isOffered()).toEqual([true]);
+  });
+
+  test('is still offered after a new report, though a 422 has unlocked the expense', async () => {
+    const id = await add();
+    meet({ effect: 'loseReply' });
+    meet({ status: 422, times: 2, body: { id: ['has already been taken'] } });
+    await app.upload();
+    await app.upload();
+    await startNewReport(app);
+    await app.upload();
+    await confirmOnServer(app, id);
+    expect(await app.upload()).toEqual(COMPLETE);
+    expect((await app.report()).deliveries).toMatchObject([{ serverDocId: 'ER-1001' }]);
   });
 
   test('is not offered for a refusal with no unclear try before it', async () => {
