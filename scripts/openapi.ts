@@ -125,12 +125,9 @@ export const openApiDocument = (): object => ({
     ]),
     '/cards': list('listCards', listItems.cardItem),
     '/customers': list('listCustomers', listItems.customerItem),
-    '/expense-reports': upload(
-      'Report',
-      [],
-      json(schemas.reportRequest),
-      { 201: reply('The document exists.', schemas.reportReply) },
-    ),
+    '/expense-reports': upload('Report', [], json(schemas.reportRequest), {
+      201: reply('The document exists.', schemas.reportReply),
+    }),
     '/expense-reports/{serverDocId}/expenses': upload(
       'Expense',
       [inPath('serverDocId')],
@@ -144,11 +141,8 @@ export const openApiDocument = (): object => ({
         204: { description: 'As 201.' },
       },
     ),
-    '/expenses/{id}/receipts': upload(
-      'Receipt',
-      [inPath('id')],
-      JPEG_FORM,
-      { 201: reply('Stored. The body is optional.', schemas.receiptReply) },
-    ),
+    '/expenses/{id}/receipts': upload('Receipt', [inPath('id')], JPEG_FORM, {
+      201: reply('Stored. The body is optional.', schemas.receiptReply),
+    }),
   },
 });

@@ -10,7 +10,10 @@ const ADVICE: [cause: RegExp, advice: string][] = [
     /disk is full|no space|not enough space|isn.t enough space|ENOSPC|quota/i,
     'This device’s storage is full. Free some space and try again.',
   ],
-  [/image is malformed|malformed database|not a database/i, 'The app’s data on this device is damaged. Ask your help desk.'],
+  [
+    /image is malformed|malformed database|not a database/i,
+    'The app’s data on this device is damaged. Ask your help desk.',
+  ],
 ];
 const OWN_FAULT = 'Something went wrong in the app. Try again, and restart it if that fails.';
 

@@ -72,7 +72,10 @@ test('another user at the 401 neither sees nor sends the first user’s expenses
     ...{ tripDescription: 'Denver', deliveries: [] },
     expenses: [{ amountCents: 4500, receiptCount: 1 }],
   });
-  expect([(await findOpenDraft(app)).expenseId, (await app.files()).length]).toEqual([expenseId, 1]);
+  expect([(await findOpenDraft(app)).expenseId, (await app.files()).length]).toEqual([
+    expenseId,
+    1,
+  ]);
 });
 
 test('any reply shows that the server is in reach, and silence does not', async () => {

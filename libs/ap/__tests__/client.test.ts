@@ -39,7 +39,11 @@ test.each([
   [202, '{"id":"e-1"}', { kind: 'unclear' }],
   [204, '', { kind: 'accepted' }],
   [304, '', { kind: 'unclear' }],
-  [422, '{"reason":"period is closed"}', { kind: 'refused', failure: { words: 'period is closed' } }],
+  [
+    422,
+    '{"reason":"period is closed"}',
+    { kind: 'refused', failure: { words: 'period is closed' } },
+  ],
   [404, '<html>', { kind: 'refused', failure: { status: 404, words: undefined } }],
   [401, '', { kind: 'unauthorised' }],
   ...[408, 409, 429, 500, 503].map((status) => [status, '{"reason":"x"}', { kind: 'unclear' }]),

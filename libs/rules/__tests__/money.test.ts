@@ -3,7 +3,14 @@ import * as fc from 'fast-check';
 import { US } from '@/test-kit/node-device';
 
 import { decimalsOf } from '../currency';
-import { centsAtRate, centsToDecimal, decimalIn, formatAmount, normaliseRate, sumTotals } from '../money';
+import {
+  centsAtRate,
+  centsToDecimal,
+  decimalIn,
+  formatAmount,
+  normaliseRate,
+  sumTotals,
+} from '../money';
 import { asTyped } from '../region';
 import { parseHundredths } from '../typed-number';
 

@@ -1,6 +1,16 @@
 import { describeFailure, mayBeOnServerAlready } from '@/libs/rules/failure';
 import { startNewReport } from '@/services/report';
-import { add, addEach, app, callsOf, standIn, storedAmounts, until, whatIsLeft } from '@/test-kit/with-stand-in';
+import { holdTheClock } from '@/test-kit/hold-the-clock';
+import {
+  add,
+  addEach,
+  app,
+  callsOf,
+  standIn,
+  storedAmounts,
+  until,
+  whatIsLeft,
+} from '@/test-kit/with-stand-in';
 
 import { confirmOnServer } from '../upload';
 
@@ -161,10 +171,6 @@ describe('Already on the server', () => {
   });
 });
 
-/** Calls and the database run as ever, but the app's timers wait for the test. */
-const holdTheClock = () =>
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'hrtime'] });
-
 describe('Retry-After', () => {
   async function untilWaiting() {
     await until(() => {
@@ -280,10 +286,13 @@ describe('the probe', () => {
     expect(await whatIsLeft()).toEqual([notUnderstood('a web page'), 'none, pending']);
   });
 
-  test.each([403, 404, 409, 500])('is not stopped by a card list that answers %i', async (status) => {
-    await addEach(10, 20);
-    meet({ status: 500 });
-    standIn.faults.add({ id: '/cards', effect: 'reply', status, times: 99 });
-    expect([await app.upload(), await app.upload()]).toEqual([{ kind: 'partial' }, COMPLETE]);
-  });
+  test.each([403, 404, 409, 500])(
+    'is not stopped by a card list that answers %i',
+    async (status) => {
+      await addEach(10, 20);
+      meet({ status: 500 });
+      standIn.faults.add({ id: '/cards', effect: 'reply', status, times: 99 });
+      expect([await app.upload(), await app.upload()]).toEqual([{ kind: 'partial' }, COMPLETE]);
+    },
+  );
 });

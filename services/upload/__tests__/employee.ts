@@ -1,6 +1,11 @@
-import { readFileSync } from 'node:fs';
+import { createHash, randomUUID } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { insertExpense } from '@/db/expenses';
+import { replaceReceipts } from '@/db/receipts';
+import { readReport, updateReport } from '@/db/reports';
+import { receipts as receiptTable } from '@/db/schema';
 import { isTurnedAway, mayBeOnServerAlready } from '@/libs/rules/failure';
 import { canRemove, canRotate, isLocked } from '@/libs/rules/model';
 import { deleteExpense, saveDraft } from '@/services/drafts';
@@ -35,8 +40,16 @@ export const ENTRIES = {
   ],
 };
 
+export const hexOf = (app, { fileName }) =>
+  readFileSync(join(app.root, 'receipts', fileName), 'hex');
 
-export const hexOf = (app, { fileName }) => readFileSync(join(app.root, 'receipts', fileName), 'hex');
+function receiptOf(app, page) {
+  const [id, bytes] = [randomUUID(), Buffer.from(page, 'hex')];
+  const file = { fileName: `${id}.jpg`, sizeBytes: bytes.length };
+  writeFileSync(join(app.root, 'receipts', file.fileName), bytes);
+  const digest = createHash('sha256').update(bytes).digest('hex');
+  return { id, width: 1, height: 1, ...file, digest, sendTried: false, remoteKey: null };
+}
 
 /** Keeps its own record of what it entered, and does only what the screens allow. */
 export class Employee {
@@ -52,6 +65,27 @@ export class Employee {
     private app,
     private server,
   ) {}
+
+  /** The trip's first expenses are written directly, which is quicker. Later ones use the editor. */
+  setOut(entries) {
+    return this.app.write(async (tx, accountId) => {
+      const report = await readReport(tx, accountId);
+      await updateReport(tx, accountId, { tripDescription: this.description });
+      for (const { type, n, photoCount } of entries) {
+        const [id, note] = [randomUUID(), `note ${this.notesUsed++}`];
+        const values = { type, glValues: GL_VALUES, ...ENTRIES[type](n)[1] };
+        const pages = Array.from({ length: photoCount }, () => jpegOfSize(40).toString('hex'));
+        this.entered.set(note, { values, pages });
+        await insertExpense(tx, report.id, id, {
+          ...{ ...values, note, date: '2026-03-01', currency: 'USD', className: type },
+          classId: type === 'mileage' ? 'mileage' : 'meals',
+          amountCents: Number(values.amount.replace('.', '')),
+        });
+        const receipts = pages.map((page) => receiptOf(this.app, page));
+        if (photoCount > 0) await replaceReceipts(tx, receiptTable, id, receipts);
+      }
+    });
+  }
 
   async enter({ type, n, photoCount }, existing = null) {
     const { app } = this;
@@ -74,7 +108,7 @@ export class Employee {
     const { app } = this;
     if (kind === 'add') return this.enter(values);
     if (kind === 'newReport' || kind === 'reword') {
-      const { serverDocId } = await app.report();
+      const { serverDocId } = await app.write(readReport);
       if (kind === 'newReport' && serverDocId) await this.startNewReport();
       if (kind === 'reword' && !serverDocId) {
         await app.describe((this.description = `Trip ${++this.rewordings}`));

@@ -2,10 +2,11 @@ import { deepEqual, equal, ok } from 'node:assert/strict';
 
 import * as fc from 'fast-check';
 
-import { listDeliveries } from '@/db/deliveries';
+import { readReport } from '@/db/reports';
 import { isLocked } from '@/libs/rules/model';
 import { isUploaded } from '@/libs/rules/upload-progress';
 import '@/test-kit/short-stacks';
+import { runStatement } from '@/test-kit/sqlite';
 
 import { Employee, ENTRIES, hexOf } from './employee';
 import { NETWORK_FAULTS } from './hostile-network';
@@ -52,9 +53,10 @@ const trips = fc.record({
   attempts: fc.array(attempt, { minLength: 1, maxLength: 6 }),
 });
 
-// These checks run by the thousand, and Node's assertions cost far less than Jest's.
 const hasNoRepeats = (list) => new Set(list).size === list.length;
+const rowsOf = ({ sqlite }, query) => runStatement(sqlite, query, []);
 
+// These checks run by the thousand, and Node's assertions cost far less than Jest's.
 function checkNothingLostOrDoubled({ app, server }, employee, onDevice) {
   const { ledger } = server;
   const notes = ledger.expenses.map(({ note }) => note);
@@ -72,7 +74,10 @@ function checkNothingLostOrDoubled({ app, server }, employee, onDevice) {
       .filter(({ expenseId }) => expenseId === stored?.id)
       .map((receipt) => ledger.readPhoto(receipt).toString('hex'));
     const keptPages = (kept?.receipts ?? []).map((each) => hexOf(app, each));
-    ok(pages.every((page) => [...arrived, ...keptPages].includes(page)), 'a photo is lost');
+    ok(
+      pages.every((page) => [...arrived, ...keptPages].includes(page)),
+      'a photo is lost',
+    );
     ok(server.ignoresIdempotencyKey || hasNoRepeats(arrived), 'a photo is stored twice');
     const order = arrived.map((page) => pages.indexOf(page)).filter((index) => index >= 0);
     deepEqual(order, order.toSorted(), 'pages are out of order');
@@ -82,13 +87,13 @@ function checkNothingLostOrDoubled({ app, server }, employee, onDevice) {
   }
 }
 
-async function checkNamedDocuments({ app, server: { ledger } }, onDevice) {
+function checkNamedDocuments({ app, server: { ledger } }, onDevice) {
   const sent = (app.uploads.run?.rows ?? []).filter(isUploaded).map(({ expense }) => expense);
   for (const { id, serverDocId } of [...sent, ...onDevice.filter(isLocked)]) {
     const stored = ledger.expenses.find((each) => each.id === id);
     if (stored && serverDocId !== null) equal(serverDocId, stored.serverDocId);
   }
-  for (const { serverDocId, count } of await app.write(listDeliveries)) {
+  for (const [serverDocId, count] of rowsOf(app, 'select server_doc_id, count from deliveries')) {
     const held = ledger.expenses.filter((each) => each.serverDocId === serverDocId);
     ok(serverDocId === null || count <= held.length, 'a document is said to hold too many');
   }
@@ -99,19 +104,18 @@ async function uploadAndCheck(world, employee, script, alterStorage) {
   const { app, server } = world;
   const { ledger } = server;
   const storedBefore = ledger.expenses.length;
-  const inDoubtBefore = app.sqlite
-    .prepare("select id || server_doc_id from expenses where server_copy = 'maybe'")
-    .pluck()
-    .all();
+  const inDoubtBefore = rowsOf(
+    app,
+    "select id || server_doc_id from expenses where server_copy = 'maybe'",
+  ).flat();
   const mustRestart = await world.upload(script, alterStorage);
   // A start would wipe such a row.
-  const early = app.sqlite.prepare("select note from expenses where upload_status = 'uploaded'");
-  equal(early.get(), undefined);
+  equal(rowsOf(app, "select id from expenses where upload_status = 'uploaded'").length, 0);
   if (mustRestart) await world.start();
 
   const left = await app.expenses();
   checkNothingLostOrDoubled(world, employee, left);
-  await checkNamedDocuments(world, left);
+  checkNamedDocuments(world, left);
   ok(world.sentIntoOutage.size <= 1, 'an outage locked more than one expense');
   for (const { id, serverDocId } of ledger.expenses.slice(storedBefore)) {
     // An expense in doubt is first offered to the document that may have it.
@@ -127,8 +131,7 @@ async function takeTrip(world, { habits, entries, attempts }, alterStorage) {
   const { app, server } = world;
   const { ledger } = server;
   const employee = new Employee(app, server);
-  await app.describe(employee.description);
-  for (const each of entries) await employee.enter(each);
+  await employee.setOut(entries);
 
   let left;
   for (const script of attempts) {
@@ -147,8 +150,11 @@ async function takeTrip(world, { habits, entries, attempts }, alterStorage) {
     left = await uploadAndCheck(world, employee, CALM, alterStorage);
   }
 
-  const { tripDescription, serverDocId } = await app.report();
-  deepEqual([left.length, (await app.files()).length, tripDescription, serverDocId], [0, 0, '', null]);
+  const { tripDescription, serverDocId } = await app.write(readReport);
+  deepEqual(
+    [left.length, (await app.files()).length, tripDescription, serverDocId],
+    [0, 0, '', null],
+  );
   ok(world.mostAtOnce.expenses <= 1 && world.mostAtOnce.receipts <= 4, 'too many calls at once');
   // One document, and another only where the user asked for one.
   const documentsInUse = new Set(ledger.expenses.map((each) => each.serverDocId));
@@ -169,10 +175,6 @@ function everyTripArrives(alterStorage = undefined) {
     cleanWorld = world;
   });
 }
-
-beforeAll(() =>
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'hrtime'] }),
-);
 
 test(
   `every expense and receipt arrives exactly once, in ${RUNS} random trips`,

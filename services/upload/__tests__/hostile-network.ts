@@ -1,7 +1,13 @@
 const page = (status = 200) => ({ status, data: '<html>' });
 const bare = (status) => ({ status, data: '' });
-const askingToWait = (status, seconds) => ({ ...bare(status), headers: { 'retry-after': seconds } });
-const redirected = (reply) => ({ ...reply, request: { responseURL: 'http://localhost/elsewhere' } });
+const askingToWait = (status, seconds) => ({
+  ...bare(status),
+  headers: { 'retry-after': seconds },
+});
+const redirected = (reply) => ({
+  ...reply,
+  request: { responseURL: 'http://localhost/elsewhere' },
+});
 
 const afterStoring = (reply) => async (deliver) => deliver().then(() => reply);
 const forStoredExpense = (reply) => async (deliver, kind) => {
@@ -14,7 +20,9 @@ export const NETWORK_FAULTS = {
   lostOnTheWay: () => null,
   replyLost: afterStoring(null),
   proxyPage: () => page(),
-  ...Object.fromEntries([401, 403, 404, 409, 413, 500].map((status) => [status, () => bare(status)])),
+  ...Object.fromEntries(
+    [401, 403, 404, 409, 413, 500].map((status) => [status, () => bare(status)]),
+  ),
   // The API promises that a stored expense is never answered with a 422.
   422: (deliver, _kind, isStored) => (isStored() ? deliver() : bare(422)),
   errorAfterStoring: afterStoring(bare(503)),

@@ -5,6 +5,7 @@ import { AxiosError } from 'axios';
 
 import { createApi, createState } from '@/stand-in/api';
 import { scratchFolder } from '@/test-kit/disk-folder';
+import { holdTheClock } from '@/test-kit/hold-the-clock';
 import { NodeApp } from '@/test-kit/node-app';
 import { connectionTo } from '@/test-kit/sqlite';
 
@@ -20,7 +21,6 @@ const ticks = async (count) => {
 /**
  * The real client, machine, SQLite and stand-in, with a network and a device between them that
  * misbehave as a script says. Every statement, file call and request is a step that can be the last.
- * It needs Jest's fake timers, so that a wait takes the same steps in every run.
  */
 export class HostileWorld {
   app = new NodeApp(scratchFolder(), ':memory:');
@@ -46,9 +46,13 @@ export class HostileWorld {
     this.server = { ...createState(this.serverFolder), ...habits, ...(sessions && { sessions }) };
     this.api = createApi(this.server);
     this.mostAtOnce = { expenses: 0, receipts: 0 };
-    if (sessions) return void this.app.sqlite.exec('delete from deliveries; delete from known_files');
+    if (sessions)
+      return void this.app.sqlite.exec('delete from deliveries; delete from known_files');
+    jest.useRealTimers();
     await this.start();
     await this.app.signIn({ serverUrl: 'http://localhost', adapter: this.carry });
+    // So that a wait takes the same steps in every run.
+    holdTheClock();
   }
 
   endTrip() {
@@ -79,9 +83,11 @@ export class HostileWorld {
     this.script = { ...script, calls: [...script.calls] };
     this.stepsTaken = 0;
     this.sentIntoOutage.clear();
-    await this.app.upload({ storage: alterStorage(createUploadStorage(this.app)) }).catch((error) => {
-      if (!script.mishap) throw error;
-    });
+    await this.app
+      .upload({ storage: alterStorage(createUploadStorage(this.app)) })
+      .catch((error) => {
+        if (!script.mishap) throw error;
+      });
     await this.returning;
     const mustRestart = this.isKilled || script.mishap?.kind === 'failedWrite';
     this.script = CALM;

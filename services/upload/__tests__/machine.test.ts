@@ -6,7 +6,17 @@ import { PATIENCE } from '@/libs/ap/deadlines';
 import { discardDraft, saveDraft } from '@/services/drafts';
 import { describeTrip, startNewReport } from '@/services/report';
 import { startSlowLink } from '@/test-kit/slow-link';
-import { add, addEach, app, callsOf, photos, standIn, storedAmounts, until, whatIsLeft } from '@/test-kit/with-stand-in';
+import {
+  add,
+  addEach,
+  app,
+  callsOf,
+  photos,
+  standIn,
+  storedAmounts,
+  until,
+  whatIsLeft,
+} from '@/test-kit/with-stand-in';
 
 import { previewUpload } from '../gate';
 import { createUploadStorage } from '../storage';
@@ -104,7 +114,10 @@ test('a wipe leaves no trace in the database file or the folder', async () => {
 test('when the report call fails, nothing else is sent', async () => {
   await add();
   standIn.faults.add({ call: 'report', effect: 'refuse', reason: 'no open period' });
-  expect(await app.upload()).toMatchObject({ kind: 'reportFailed', failure: { words: 'no open period' } });
+  expect(await app.upload()).toMatchObject({
+    kind: 'reportFailed',
+    failure: { words: 'no open period' },
+  });
   expect(await app.expenses()).toMatchObject([{ uploadStatus: 'pending', serverCopy: 'none' }]);
   expect(callsOf('expense')).toEqual([]);
 });
@@ -277,9 +290,7 @@ test('the required last receipt of a locked expense can only be replaced', async
   await app.upload();
   const { form, receipts } = await open(expenseId);
   await app.keeper.detach(expenseId, receipts[0].id);
-  await expect(saveDraft(app, expenseId, form)).rejects.toThrow(
-    /requires a receipt/,
-  );
+  await expect(saveDraft(app, expenseId, form)).rejects.toThrow(/requires a receipt/);
   await app.saveExpense({}, photos(1), expenseId);
   expect(await app.upload()).toEqual(COMPLETE);
   expect(callsOf('expense')).toHaveLength(1);

@@ -8,7 +8,8 @@ import { add, addEach, app, callsOf, standIn, until, whatIsLeft } from '@/test-k
 
 const COMPLETE = { kind: 'complete' };
 const meet = (fault) => standIn.faults.add({ call: 'expense', effect: 'refuse', ...fault });
-const result = async () => resultOf(app.uploads.run.rows, app.uploads.run.ending, await app.report());
+const result = async () =>
+  resultOf(app.uploads.run.rows, app.uploads.run.ending, await app.report());
 const notes = async () =>
   notesOn((await result()).sent, app.uploads.run.reportId, (await app.report()).deliveries);
 const deliveries = async () =>
@@ -164,7 +165,9 @@ test('the summary has the document, a line an expense by date, and both totals',
   await add(0, { type: 'rebilled', ...byCard, amount: '5', date: '2026-03-03' });
   await app.upload();
   const { sent } = await result();
-  expect(summaryText(app.uploads.run.tripDescription, sent, [], 'USD', GERMANY).split('\n')).toEqual([
+  expect(
+    summaryText(app.uploads.run.tripDescription, sent, [], 'USD', GERMANY).split('\n'),
+  ).toEqual([
     'Denver',
     'Document ER-1001',
     '',
