@@ -16,8 +16,21 @@ function newDevice() {
     /** Statements that match fail as on a full disk. */
     failingSql: null,
     isConnected: true,
-    connectionListeners: new Set(),
-    appStateListeners: new Set(),
+    /** What NetInfo believes. */
+    isReportedConnected: true,
+    /** Every HTTP call so far: its method, path, status and receivedBytes. */
+    calls: [],
+    openCalls: new Map(),
+    appState: 'active',
+    /** Where the phone is now. `Date` stays in the zone that Jest started in. */
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    locale: {
+      languageCode: 'en',
+      regionCode: 'US',
+      decimalSeparator: '.',
+      digitGroupingSeparator: ',',
+      currencyCode: 'EUR',
+    },
     permission: { granted: true, canAskAgain: true },
     permissionRequests: 0,
     /** `ready`, `silent`, `missing` or `busy`. */
@@ -33,6 +46,11 @@ function newDevice() {
 }
 
 /** The state of the pretend phone, which the fake native modules read. */
-export const device = newDevice();
+export const device = {
+  ...newDevice(),
+  // Modules subscribe as they load, which is once for a file of tests.
+  connectionListeners: new Set(),
+  appStateListeners: new Set(),
+};
 
 export const resetDevice = () => Object.assign(device, newDevice());

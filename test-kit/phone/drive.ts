@@ -8,12 +8,13 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { createStore, Provider } from 'jotai';
 import { createElement } from 'react';
-import { Alert } from 'react-native';
+import { Alert, Platform } from 'react-native';
 
 import { Ledger } from '@/stand-in/ledger';
 
 import { scratchFolder } from '../disk-folder';
 import { device } from './device';
+import { cutOffCalls, netInfo } from './fake-network';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -63,6 +64,7 @@ export function kill() {
   for (const database of device.openDatabases.splice(0)) database.close();
   unmount?.();
   unmount = null;
+  cutOffCalls();
 }
 
 export function relaunch() {
@@ -72,6 +74,8 @@ export function relaunch() {
 
 export const button = (name) => screen.findByRole('button', { name });
 export const see = (text) => screen.findByText(text);
+// Counted, since Jest takes seconds to print an element at each failed try.
+export const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 export const type = async (name, text) =>
   fireEvent.changeText(await screen.findByLabelText(name), text);
 
@@ -103,10 +107,16 @@ export async function signIn(password = 'demo') {
   await tap('Sign in');
 }
 
+/** Sign-in does not wait for the lists, and Report says so until all are there. */
+export async function listsLoaded() {
+  await button('Add expense');
+  await gone(/Loading lists/);
+}
+
 export async function start() {
   launch();
   await signIn();
-  await button('Add expense');
+  await listsLoaded();
 }
 
 export async function fillExpense(amount = '45') {
@@ -126,15 +136,37 @@ export async function save() {
   await button('Add expense');
 }
 
+/** Returns the question that Upload asked first. */
+export async function upload() {
+  await tap('Upload');
+  return answer('Upload now');
+}
+
 export function filesIn(folder) {
   const path = join(device.container, folder);
   return existsSync(path) ? readdirSync(path) : [];
 }
 
-export const comeToFront = () =>
-  act(async () => device.appStateListeners.forEach((listener) => listener('active')));
+const setAppState = (state) =>
+  act(async () => {
+    device.appState = state;
+    device.appStateListeners.forEach((listener) => listener(state));
+  });
 
+export const comeToFront = () => setAppState('active');
+
+/** Both systems soon end a hidden app's calls, and NetInfo says nothing of that. */
+export async function switchAway() {
+  if (Platform.OS === 'ios') await setAppState('inactive');
+  await setAppState('background');
+  await act(async () => cutOffCalls());
+}
+
+/** NetInfo misses a change that is made while the app is hidden. */
 export function setConnected(isConnected) {
   device.isConnected = isConnected;
-  act(() => device.connectionListeners.forEach((listener) => listener({ isConnected })));
+  if (!isConnected) act(cutOffCalls);
+  if (device.appState === 'background') return;
+  device.isReportedConnected = isConnected;
+  act(() => void netInfo.tell());
 }

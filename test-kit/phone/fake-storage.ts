@@ -30,6 +30,8 @@ class File extends Entry {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
+  text = async () => fs.readFileSync(this.path, 'utf8');
+  write = (text) => fs.writeFileSync(this.path, text);
   delete = () => fs.unlinkSync(this.path);
   async move(destination) {
     await new Promise(setImmediate);
@@ -60,6 +62,8 @@ export const fileSystem = {
 export const sqlite = {
   async openDatabaseAsync(name) {
     const database = new BetterSqlite(join(device.container, 'documents', name));
+    // Like expo-sqlite, which leaves SQLite's defensive mode off.
+    database.unsafeMode(true);
     device.openDatabases.push(database);
     // A killed app runs no further.
     const whileAlive = async (work) => (database.open ? work() : new Promise(() => undefined));

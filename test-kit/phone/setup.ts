@@ -1,9 +1,9 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest's factories cannot use imports. */
 import { timeoutManager } from '@tanstack/react-query';
-import { Alert, AppState } from 'react-native';
+import { Alert, AppState, Share } from 'react-native';
 
 import { device, resetDevice } from './device';
-import { PhoneXhr } from './fake-network';
+import { netInfo } from './fake-network';
 
 jest.mock('expo-file-system', () => require('./fake-storage').fileSystem);
 jest.mock('expo-sqlite', () => require('./fake-storage').sqlite);
@@ -14,13 +14,23 @@ jest.mock('@react-native-community/netinfo', () => require('./fake-network').net
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');
   const digestStringAsync = async (_, text) => createHash('sha256').update(text).digest('hex');
-  return { randomUUID, digestStringAsync, CryptoDigestAlgorithm: {} };
+  const digest = async (_, bytes) =>
+    Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer;
+  return { randomUUID, digest, digestStringAsync, CryptoDigestAlgorithm: {} };
 });
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
+  __esModule: true,
+  default: require('./fake-network').networking,
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),
 }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'EUR' }] }));
+jest.mock('expo-localization', () => {
+  const { device: phone } = require('./device');
+  return { getLocales: () => [phone.locale], getCalendars: () => [{ timeZone: phone.timeZone }] };
+});
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `expenses://${path}`,
@@ -45,10 +55,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 // What React Native sets up before any module loads.
-globalThis.XMLHttpRequest = PhoneXhr;
+globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 require('expo/src/winter/FormData').installFormDataPatch(FormData);
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
+
+Object.defineProperty(AppState, 'currentState', { get: () => device.appState });
+AppState.addEventListener = (event, listener) => {
+  if (event === 'change') device.appStateListeners.add(listener);
+  return { remove: () => device.appStateListeners.delete(listener) };
+};
 
 // The query cache's five-minute timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
@@ -64,9 +80,7 @@ beforeEach(() => {
   resetDevice();
   jest.clearAllMocks();
   jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
-    const { appStateListeners } = device;
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  netInfo.tell();
+  device.appStateListeners.forEach((listener) => listener(device.appState));
 });

@@ -82,7 +82,7 @@ test('Defaults and the picker fill a new expense, from a cold start offline', as
   await user.save();
 
   user.kill();
-  device.isConnected = false;
+  user.setConnected(false);
   user.launch();
   expect(await button('Upload')).toBeDisabled();
   await tap('Add expense');
@@ -90,7 +90,7 @@ test('Defaults and the picker fill a new expense, from a cold start offline', as
   await tap(/^Expense class,/);
   await see(/Offline\. Last refreshed/);
   await user.type('Search', 'no such class');
-  await see('No values available');
+  await see(/Nothing matches/);
   await user.type('Search', 'MEALS');
   expect(await screen.findAllByTestId('picker-row')).toHaveLength(1);
 });
@@ -102,16 +102,16 @@ test('Upload result pauses for a sign-in, shows a failure, and retries it', asyn
   await user.type('Trip description', 'Denver');
   await user.server.change({ fault: { call: 'expense', effect: 'refuse', status: 401 } });
   await user.server.change({ fault: { call: 'expense', effect: 'refuse', reason: 'over budget' } });
-  await tap('Upload');
+  await user.upload();
   await user.signIn();
   await see('over budget');
-  await see('Document ER-1001');
 
   user.setConnected(false);
   expect(await button('Retry failed')).toBeDisabled();
   user.setConnected(true);
   await tap('Retry failed');
   await see('All sent');
+  await see('Document ER-1001');
   await tap('Back to report');
   expect(await screen.findByLabelText('Trip description')).toHaveDisplayValue('');
   expect(user.server.ledger().expenses).toMatchObject([{ amount: '45.00' }]);
@@ -123,8 +123,8 @@ test('a connection lost before the system reports it leaves the expenses pending
   await user.save();
   await user.type('Trip description', 'Denver');
   device.isConnected = false;
-  await tap('Upload');
-  await see('Interrupted');
+  await user.upload();
+  await see('Not sent');
   expect(screen.getByTestId('upload-row')).toHaveTextContent(/Pending/);
 });
 
@@ -168,14 +168,13 @@ test('after a full disk, the description on screen is the one sent, and nothing 
   await user.fillExpense('45');
   await user.save();
   await user.type('Trip description', 'Den');
-  await user.server.change({ fault: { call: 'expense', effect: 'refuse' } });
   device.failingSql = /^update "reports"/;
   await user.type('Trip description', 'Denver');
   await see(/The description was not saved.*storage is full/);
 
-  // The upload can now begin, but not record its end.
-  device.failingSql = /^delete from "receipts"/;
-  await tap('Upload');
+  // The upload can now begin, but not wipe what it has sent.
+  device.failingSql = /^delete from "expenses"/;
+  await user.upload();
   await see(/could not save its progress.*storage is full/);
   expect(user.server.ledger().documents).toMatchObject([{ tripDescription: 'Denver' }]);
 

@@ -146,7 +146,7 @@ describe('a photo', () => {
 
     await user.save();
     await user.type('Trip description', 'Denver');
-    await tap('Upload');
+    await user.upload();
     await see('All sent');
     const ledger = user.server.ledger();
     expect(ledger.receipts).toMatchObject([{ fileName }]);
