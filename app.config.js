@@ -5,6 +5,7 @@ module.exports = ({ config }) => ({
   ios: {
     ...config.ios,
     infoPlist: {
+      ...config.ios.infoPlist,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: process.env.LOCAL_NETWORK === '1',

@@ -46,7 +46,11 @@ function checkIos(project: string): void {
   assert.match(plist, /NSAllowsArbitraryLoads<\/key><false\/>/);
   assert.doesNotMatch(plist, /NSAllowsLocalNetworking<\/key><true\/>|NSExceptionDomains/);
   assert.match(plist, /NSCameraUsageDescription<\/key><string>[^<]*photograph the receipts/);
-  assert.deepEqual(plist.match(/\w+UsageDescription/g), ['NSCameraUsageDescription']);
+  // Without the second, Save Image in the share sheet crashes the app.
+  assert.deepEqual(plist.match(/\w+UsageDescription/g)?.sort(), [
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+  ]);
 
   // Built with Xcode 27, an app without scenes crashes at launch.
   assert.match(plist, /UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</);
@@ -83,17 +87,40 @@ async function checkAndroid(project: string): Promise<void> {
   assert.match(filesAt(join(main, 'res')).join(), /splashscreen_logo[^]*ic_launcher_foreground/);
 }
 
+/** Kotlin cannot be compiled here, so what the plugin calls is looked up in React Native's source. */
+function checkAndroidHttp(project: string): void {
+  const sources = filesAt(join(project, 'app/src/main/java'));
+  const path = sources.find((file) => file.endsWith('MainApplication.kt'));
+  assert.ok(path, 'There is no MainApplication.kt');
+  assert.match(
+    readFileSync(path, 'utf8'),
+    /super\.onCreate\(\)[^]*setOkHttpClientFactory \{[^}]*listOf\(okhttp3\.Protocol\.HTTP_1_1\)[^}]*ConnectionPool\([^]*loadReactNative\(this\)/,
+  );
+
+  const read = (file: string): string =>
+    readFileSync(join('node_modules/react-native/ReactAndroid', file), 'utf8');
+  const network = 'src/main/java/com/facebook/react/modules/network';
+  const provider = read(`${network}/OkHttpClientProvider.kt`);
+  assert.match(provider, /public fun setOkHttpClientFactory\(factory: OkHttpClientFactory\??\)/);
+  assert.match(provider, /public fun createClientBuilder\(\): OkHttpClient\.Builder/);
+  assert.match(read(`${network}/OkHttpClientFactory.kt`), /public fun interface/);
+  assert.match(read(`${network}/NetworkingModule.kt`), /OkHttpClientProvider\.createClient\(/);
+  // `api` puts OkHttp on the app's compile classpath.
+  assert.match(read('build.gradle.kts'), /api\(libs\.okhttp3\)/);
+}
+
 async function checkNative(scratch: string): Promise<void> {
-  checkBundles(resolve('.cache/native-bundles'));
+  if (!process.argv.includes('--no-bundles')) checkBundles(resolve('.cache/native-bundles'));
 
   // Prebuild rewrites package.json, so it works on a copy.
-  for (const path of ['app.json', 'app.config.js', 'package.json', 'assets']) {
+  for (const path of ['app.json', 'app.config.js', 'package.json', 'assets', 'plugins']) {
     cpSync(path, join(scratch, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'), 'junction');
   runExpo(['prebuild', '--no-install'], scratch);
   checkIos(join(scratch, 'ios'));
   await checkAndroid(join(scratch, 'android'));
+  checkAndroidHttp(join(scratch, 'android'));
   console.log('The native configuration is as it should be.');
 }
 
