@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useRegion } from '@/hooks/app/use-region';
+import { usePresentRegion } from '@/hooks/app/use-region';
 import { usePalette } from '@/hooks/ui/use-palette';
 import { dayOf, formatDay, instantOn } from '@/libs/rules/days';
 
@@ -15,15 +15,16 @@ import { Field } from './field';
 /** The system's calendar: iOS brings its own button, and Android's is a dialog. */
 export function DateField({ value, latest, onChange, ...field }: DateFieldProps): ReactElement {
   const [isDialogOpen, setDialogOpen] = useState(false);
-  const region = useRegion();
+  const region = usePresentRegion();
   const { timeZone } = region;
   // Android's picker turns its value into a day in JavaScript, whose zone is the one that the app
-  // started in. Its limit, and all of iOS's picker, go by the device's present zone.
+  // started in. Its limit goes by the device's present zone, and iOS's picker by the one it is told.
   const isInStartZone = Platform.OS === 'android';
   const calendar = (
     <DateTimePicker
       testID="calendar"
       mode="date"
+      timeZoneName={timeZone}
       display="compact"
       accentColor={usePalette().tint}
       value={isInStartZone ? parseISO(`${value}T12:00`) : instantOn(value, timeZone)}

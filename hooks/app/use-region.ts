@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
 import { readRegion } from '@/libs/device/region';
 import type { Region } from '@/libs/rules/region';
@@ -13,3 +14,11 @@ export const useRegion = (): Region =>
     initialData: readRegion,
     refetchOnWindowFocus: 'always',
   }).data;
+
+const isInFront = (): boolean => focusManager.isFocused();
+
+/** For a form: read afresh, as Save will read it, and again at a return, when it may be another day. */
+export function usePresentRegion(): Region {
+  useSyncExternalStore(focusManager.subscribe, isInFront);
+  return readRegion();
+}

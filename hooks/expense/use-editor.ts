@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { keys } from '@/hooks/app/query-keys';
 import { useAction } from '@/hooks/app/use-action';
+import { usePresentRegion } from '@/hooks/app/use-region';
 import { useReread } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
 import type { EditorContext } from '@/hooks/lists/use-lists';
@@ -57,8 +58,7 @@ export function useEditor(stored: Draft, context: EditorContext): Editor {
   const draft = { ...stored, form };
   const { expenseId, saved } = draft;
 
-  // Read afresh, as Save will read it.
-  const region = workspace.device.readRegion();
+  const region = usePresentRegion();
   const today = todayIn(region);
   const expenseClass = context.classes.find(({ id }) => id === form.classId);
   const { errors } = checkDraft(draft, { ...context, expenseClass, region });

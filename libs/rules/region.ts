@@ -25,8 +25,12 @@ export const asTyped = (decimal: string, { decimalMark }: Region): string =>
 /** `1659.84` as `1.659,84`. The marks are the device's, which a user can set apart from the locale. */
 export function formatDecimal(decimal: string | number, region: Region): string {
   const [whole, decimals] = String(decimal).split('.');
+  const digits = [...String(Number(whole))];
+  // Intl only says where the groups end: on iOS it writes a language's own digits, whatever is asked.
   const grouped = numberFormatOf(region.locale)
     .format(Number(whole))
-    .replace(/\D/g, region.groupMark);
+    .split(/[.,'’\s\u066c\u060c]/)
+    .map((group) => digits.splice(0, [...group].length).join(''))
+    .join(region.groupMark);
   return decimals === undefined ? grouped : grouped + region.decimalMark + decimals;
 }
