@@ -13,7 +13,8 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['**/__tests__/*.test.tsx'],
+  // What is the same on both phones runs once.
+  testMatch: ['**/__tests__/*.test.tsx', ...(platform === 'ios' ? ['!**/*.once.test.tsx'] : [])],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test-kit/short-stacks.js', '<rootDir>/test-kit/phone/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${SOURCE_PACKAGES})`],

@@ -22,6 +22,8 @@ function newDevice() {
     calls: [],
     openCalls: new Map(),
     appState: 'active',
+    /** How far the phone's clock is ahead of the real one. */
+    clockShiftMs: 0,
     /** Where the phone is now. `Date` stays in the zone that Jest started in. */
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     locale: {
@@ -52,5 +54,7 @@ export const device = {
   connectionListeners: new Set(),
   appStateListeners: new Set(),
 };
+
+export const databasePath = () => join(device.container, 'documents/expenses.db');
 
 export const resetDevice = () => Object.assign(device, newDevice());

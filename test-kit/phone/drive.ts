@@ -2,13 +2,14 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { createStore, Provider } from 'jotai';
 import { createElement } from 'react';
-import { Alert, Platform } from 'react-native';
+import { Alert, Platform, Share } from 'react-native';
 
 import { Ledger } from '@/stand-in/ledger';
 
@@ -136,6 +137,22 @@ export async function save() {
   await button('Add expense');
 }
 
+export async function addExpense(amount) {
+  await fillExpense(amount);
+  await save();
+}
+
+export const expectTotals = (total, due) =>
+  waitFor(() => {
+    expect(screen.getByTestId('total-expenses')).toHaveTextContent(total);
+    expect(screen.getByTestId('amount-due-you')).toHaveTextContent(due);
+  });
+
+export const expectDescription = (text) =>
+  waitFor(() => expect(screen.getByLabelText('Trip description')).toHaveDisplayValue(text));
+
+export const openExpense = async () => fireEvent.press(await screen.findByTestId('expense-row'));
+
 /** Returns the question that Upload asked first. */
 export async function upload() {
   await tap('Upload');
@@ -146,6 +163,9 @@ export function filesIn(folder) {
   const path = join(device.container, folder);
   return existsSync(path) ? readdirSync(path) : [];
 }
+
+/** The clock runs on from this instant. */
+export const setClock = (instant) => void (device.clockShiftMs += Date.parse(instant) - Date.now());
 
 const setAppState = (state) =>
   act(async () => {
@@ -169,4 +189,12 @@ export function setConnected(isConnected) {
   if (device.appState === 'background') return;
   device.isReportedConnected = isConnected;
   act(() => void netInfo.tell());
+}
+
+/** Gives the app time to do what it should not. */
+export const idle = () => act(() => sleep(400));
+
+/** React Native on iOS never answers when the user picks an app and then cancels there. */
+export function backOutOfNextShare() {
+  if (Platform.OS === 'ios') Share.share.mockReturnValueOnce(new Promise(() => undefined));
 }

@@ -4,6 +4,7 @@ import { Alert, AppState, Share } from 'react-native';
 
 import { device, resetDevice } from './device';
 import { netInfo } from './fake-network';
+import './hermes';
 
 jest.mock('expo-file-system', () => require('./fake-storage').fileSystem);
 jest.mock('expo-sqlite', () => require('./fake-storage').sqlite);
@@ -37,7 +38,15 @@ jest.mock('expo-linking', () => ({
   addEventListener: () => ({ remove: () => undefined }),
   openSettings: jest.fn(async () => undefined),
 }));
-jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: 'DateTimePicker' }));
+// By path, since the package does not export these files.
+jest.mock('../../node_modules/@expo/ui/src/swift-ui/DatePicker', () => ({
+  DatePicker: 'SystemCalendar',
+}));
+jest.mock('../../node_modules/@expo/ui/src/jetpack-compose/DatePicker', () => ({
+  DatePickerDialog: 'SystemCalendar',
+}));
+jest.mock('../../node_modules/@expo/ui/src/swift-ui/Host', () => ({ Host: 'Host' }));
+jest.mock('../../node_modules/@expo/ui/src/jetpack-compose/Host', () => ({ Host: 'Host' }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -59,6 +68,9 @@ globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpReque
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 require('expo/src/winter/FormData').installFormDataPatch(FormData);
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
+
+const realNow = Date.now;
+Date.now = () => realNow() + device.clockShiftMs;
 
 Object.defineProperty(AppState, 'currentState', { get: () => device.appState });
 AppState.addEventListener = (event, listener) => {

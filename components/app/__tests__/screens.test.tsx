@@ -1,21 +1,14 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
 
-import { device } from '@/test-kit/phone/device';
+import { openCalendar } from '@/test-kit/phone/calendar';
+import { databasePath, device } from '@/test-kit/phone/device';
 import * as user from '@/test-kit/phone/drive';
 import { netInfo } from '@/test-kit/phone/fake-network';
 
-const { tap, see, button } = user;
-const databasePath = () => join(device.container, 'documents/expenses.db');
-const expectTotals = (total, due) =>
-  waitFor(() => {
-    expect(screen.getByTestId('total-expenses')).toHaveTextContent(total);
-    expect(screen.getByTestId('amount-due-you')).toHaveTextContent(due);
-  });
+const { tap, see, button, expectTotals } = user;
 
 test('Sign-in refuses inline, keeps the token in the keychain alone, and remembers the URL', async () => {
   user.launch();
@@ -51,11 +44,11 @@ test('a keychain that cannot be read, or that outlived its install, means signed
 });
 
 test('the editor takes a decimal comma and the calendar’s day, and Report shows them', async () => {
+  user.setClock('2026-08-20T23:30Z');
   await user.start();
   await see('No expenses yet – tap Add expense');
   await user.fillExpense('2,55');
-  if (Platform.OS === 'android') await tap(/^Date,/);
-  fireEvent(screen.getByTestId('calendar'), 'valueChange', {}, new Date(2026, 7, 1, 23, 30));
+  (await openCalendar()).choose('2026-08-01');
   await user.save();
   await expectTotals('2.55', '2.55');
   expect(screen.getByTestId('expense-row')).toHaveTextContent(
