@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useAction } from '@/hooks/app/use-action';
-import { useWorkspace } from '@/hooks/app/use-workspace';
+import { usePresentRegion } from '@/hooks/app/use-region';
 import { useMakeDefault } from '@/hooks/defaults/use-defaults';
 import type { EditorContext } from '@/hooks/lists/use-lists';
 import { useImportAsPages, type Choosers } from '@/hooks/receipts/use-import';
@@ -47,8 +47,7 @@ export type Editor = EditorActions &
 export function useEditor(stored: Draft, context: EditorContext): Editor {
   const action = useAction();
   const { run, error } = action;
-  // Read afresh, as Save will read it.
-  const region = useWorkspace().device.readRegion();
+  const region = usePresentRegion();
   const { form, change, failure } = useForm(stored, region);
   const draft = {
     ...stored,

@@ -1,10 +1,12 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest's factories cannot use imports. */
 import { timeoutManager } from '@tanstack/react-query';
-import { Alert, AppState } from 'react-native';
+import { Alert, AppState, Share } from 'react-native';
 
 import { device, resetDevice } from './device';
 import { PhoneXhr } from './fake-network';
 import './fake-scanner';
+import { netInfo } from './fake-network';
+import './hermes';
 
 jest.mock('expo-file-system', () => require('./fake-storage').fileSystem);
 jest.mock('expo-sqlite', () => require('./fake-storage').sqlite);
@@ -15,20 +17,38 @@ jest.mock('@react-native-community/netinfo', () => require('./fake-network').net
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');
   const digestStringAsync = async (_, text) => createHash('sha256').update(text).digest('hex');
-  return { randomUUID, digestStringAsync, CryptoDigestAlgorithm: {} };
+  const digest = async (_, bytes) =>
+    Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer;
+  return { randomUUID, digest, digestStringAsync, CryptoDigestAlgorithm: {} };
 });
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
+  __esModule: true,
+  default: require('./fake-network').networking,
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),
 }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'EUR' }] }));
+jest.mock('expo-localization', () => {
+  const { device: phone } = require('./device');
+  return { getLocales: () => [phone.locale], getCalendars: () => [{ timeZone: phone.timeZone }] };
+});
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `expenses://${path}`,
   addEventListener: () => ({ remove: () => undefined }),
   openSettings: jest.fn(async () => undefined),
 }));
-jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: 'DateTimePicker' }));
+// By path, since the package does not export these files.
+jest.mock('../../node_modules/@expo/ui/src/swift-ui/DatePicker', () => ({
+  DatePicker: 'SystemCalendar',
+}));
+jest.mock('../../node_modules/@expo/ui/src/jetpack-compose/DatePicker', () => ({
+  DatePickerDialog: 'SystemCalendar',
+}));
+jest.mock('../../node_modules/@expo/ui/src/swift-ui/Host', () => ({ Host: 'Host' }));
+jest.mock('../../node_modules/@expo/ui/src/jetpack-compose/Host', () => ({ Host: 'Host' }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -46,10 +66,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 // What React Native sets up before any module loads.
-globalThis.XMLHttpRequest = PhoneXhr;
+globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 require('expo/src/winter/FormData').installFormDataPatch(FormData);
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
+
+const realNow = Date.now;
+Date.now = () => realNow() + device.clockShiftMs;
+
+Object.defineProperty(AppState, 'currentState', { get: () => device.appState });
+AppState.addEventListener = (event, listener) => {
+  if (event === 'change') device.appStateListeners.add(listener);
+  return { remove: () => device.appStateListeners.delete(listener) };
+};
 
 // The query cache's five-minute timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
@@ -65,9 +94,7 @@ beforeEach(() => {
   resetDevice();
   jest.clearAllMocks();
   jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
-    const { appStateListeners } = device;
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  netInfo.tell();
+  device.appStateListeners.forEach((listener) => listener(device.appState));
 });
