@@ -53,7 +53,7 @@ for (const [colorScheme, width, height] of [
   ['dark', 1024, 1366],
 ]) {
   test.describe(`${colorScheme}, ${width} wide`, () => {
-    test.use({ colorScheme, viewport: { width, height } });
+    test.use({ hasScanner: true, colorScheme, viewport: { width, height } });
     test('every screen passes axe, and nothing is small or clipped at 100% or 200% text', async ({
       newApp: app,
       page,

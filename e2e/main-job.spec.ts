@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import { expect, test } from './support/fixtures';
 
-test.use({ serviceWorkers: 'allow' });
+test.use({ hasScanner: true, serviceWorkers: 'allow' });
 
 test('the whole job runs against one host, with no console error', async ({
   newApp: app,

@@ -7,6 +7,8 @@ import { feedOf } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { scannerAddresses, twinsScript } from './support/scanner-twins';
 
+test.use({ hasScanner: true });
+
 const PHOTO = { width: 1200, height: 1600 };
 const dataUri = (jpeg) => `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 

@@ -8,6 +8,8 @@ import { feedOf, launchOptionsFor, PHONE, USUAL_FRAME } from './browser';
 import { WarmBrowser } from './warm-browser';
 
 type Fixtures = {
+  /** A scan costs seconds of CPU and crops the photo, so a test has to ask for it. */
+  hasScanner: boolean;
   standIn: StandIn;
   /** The app before its first load. */
   newApp: App;
@@ -22,6 +24,7 @@ export const test = base.extend<Fixtures, { warmBrowser: WarmBrowser }>({
     permissions: PHONE.permissions,
     serviceWorkers: PHONE.serviceWorkers,
   },
+  hasScanner: [false, { option: true }],
   launchOptions: [
     async ({}, provide) => provide(launchOptionsFor(await feedOf(USUAL_FRAME))),
     { scope: 'worker' },
@@ -71,7 +74,12 @@ export const test = base.extend<Fixtures, { warmBrowser: WarmBrowser }>({
     if (testInfo.status !== testInfo.expectedStatus) await context.close();
     await warmBrowser.takeBack(context);
   },
-  page: async ({ context }, provide) => provide(context.pages()[0]!),
+  async page({ context, hasScanner }, provide) {
+    const page = context.pages()[0]!;
+    // As in a browser without SIMD, where the scanner gives up before it loads a file.
+    if (!hasScanner) await page.addInitScript('WebAssembly.validate = () => false');
+    await provide(page);
+  },
   async newApp({ page, standIn }, provide) {
     const uncaught: Error[] = [];
     page.on('pageerror', (error) => uncaught.push(error));
