@@ -26,6 +26,8 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testMatch: ['**/__tests__/*.test.ts'],
+      // A global is slow to reach from Jest's sandbox, and the scanner needs this one for each pixel.
+      sandboxInjectedGlobals: ['Math'],
     },
     phone('ios'),
     phone('android'),

@@ -32,7 +32,8 @@ export function readReceipt(pages: Line[][], options: ReadOptions): Reading {
   const entries = entriesFor(rows, decimalsOf(likeliest));
   if (!entries.some(isFigure)) return NOTHING;
 
-  const { sure, likely } = totalOf(entries);
+  const { sure, candidates } = totalOf(entries);
+  const likely = candidates.map(({ figure }) => figure);
   const currency = currencyOf(textOf(likely[0]?.row.lines ?? []), text, place);
   const isForeign = currency !== null && !currency.currencies.includes(options.currency);
   // A device's region tells how dates are written at home, and a foreign currency may tell better.

@@ -9,7 +9,7 @@ import {
   type Patch,
 } from './geometry';
 import { textAxisOf } from './picture/detect';
-import { findLines, glanceAtText, hasText, type FoundText } from './picture/find-text';
+import { findLines, glanceAtText, hasText, isSeenWell, type FoundText } from './picture/find-text';
 import { groundOf } from './picture/ground';
 import { isLegible } from './picture/legibility';
 import { outlinesOf, type Outlines } from './picture/paper';
@@ -93,7 +93,7 @@ export async function scanParts(parts: Pixels[], models: Models, crop: Crop): Pr
 
   for (const [index, pixels] of parts.entries()) {
     const [before, part, after] = [-1, 0, 1].map((step) => crop.parts[index + step]);
-    const expected: number = fullest?.found.printHeight ?? pixels.width / 42;
+    const expected: FoundText = fullest?.found ?? { boxes: [], printHeight: pixels.width / 32 };
     const found = await findLines(pixels, models, wholeOf(pixels), expected);
     if (found.boxes.length > (fullest?.found.boxes.length ?? 0)) fullest = { pixels, found };
 
@@ -138,7 +138,7 @@ async function findReceipt(pixels: Pixels, models: Models): Promise<Found | null
   const rough = textAxisOf(glance.boxes);
   const layout = { ...glance, angle: rough, outlines: outlinesAround(glance.boxes) };
   const region = patchOf(inkAt(pixels, layout, rough), rough);
-  const text = await findLines(pixels, models, region, glance.printHeight);
+  const text = isSeenWell(pixels, glance) ? glance : await findLines(pixels, models, region, glance);
   if (!hasText(text)) return null;
   const outlines = outlinesAround([...glance.boxes, ...text.boxes]);
   return { ...text, angle: textAxisOf(text.boxes, rough), outlines };

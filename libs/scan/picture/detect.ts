@@ -79,6 +79,3 @@ export function textAxisOf(boxes: Patch[], near = 0): number {
   );
   return votes.length > 0 ? median(votes) : near;
 }
-
-export const lineHeightOf = (boxes: Patch[]): number =>
-  median(boxes.filter(isLong).map(({ height }) => height));

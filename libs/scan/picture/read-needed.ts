@@ -1,191 +1,150 @@
-import { centre, median, right, union } from '../geometry';
-import { hasAmount } from '../text/amounts';
+import { amountsIn, hasAmount } from '../text/amounts';
 import { cardLastFourOf } from '../text/card';
 import { signsIn } from '../text/currency';
-import { datesIn } from '../text/dates';
-import { isJourney, mentionsIn } from '../text/day';
-import { entriesFor, isFigure } from '../text/entries';
-import { isTotal, namesCard } from '../text/labels';
+import { datesIn, hasTime } from '../text/dates';
+import { isJourney, mentionsIn, type Mention } from '../text/day';
+import { isFigure } from '../text/entries';
+import { isTotal, lettersOf, namesCard } from '../text/labels';
 import { merchantOf, ROWS_IN_THE_HEAD } from '../text/merchant';
 import { placeOf } from '../text/place';
-import { plain, rowsOf, textOf, type Row } from '../text/rows';
-import { totalOf } from '../text/total';
+import { plain } from '../text/rows';
+import { totalOf, type Candidate } from '../text/total';
 import type { Line } from '../types';
-import type { Text } from './recognise';
+import { Page } from './page';
 import type { Spot } from './spots';
 
 /** Lengths are in line heights. */
-const LONGEST_AMOUNT = 6;
 const LONGEST_TIP_LINE = 4.5;
-const SHORTEST_DATE = 2.5;
-/** A tax code or a speck. */
-const STRAY_LENGTH = 1.15;
-const CLEAR = 0.9;
+const SHORTEST_DATE = 2.8;
 const ROWS_OF_A_CARD_SLIP = 10;
+const MOST_ROWS_OF_TOTALS = 12;
 
 /** Reads the total's block, the name, the date and the card, and leaves out items and small talk. */
 export async function readNeededLines(spots: Spot[]): Promise<{ lines: Line[]; clarity: number }> {
   const page = new Page(spots);
-  await readHead(page);
+  (globalThis as any).ph?.('up');
+  await readName(page);
+  (globalThis as any).ph?.('name');
   const totalRow = await readTotal(page);
+  (globalThis as any).ph?.('rest');
   await readDate(page, totalRow);
+  (globalThis as any).ph?.('date');
   await readCard(page, totalRow);
+  (globalThis as any).ph?.('card');
   await readPlace(page);
+  (globalThis as any).ph?.('place');
   return { lines: page.rows.flatMap(({ lines }) => lines), clarity: page.clarity };
 }
 
-class Page {
-  readonly layout: Spot[][];
-  private readonly texts = new Map<Spot, Text>();
-  private readonly studied = new Set<Spot>();
-  private readonly middle: number;
-
-  constructor(spots: Spot[]) {
-    this.layout = rowsOf(spots.filter(({ length }) => length > STRAY_LENGTH));
-    this.middle = centre(union(spots.map(({ box }) => box))).x;
-  }
-
-  /** What has been read, with an empty row wherever nothing has. */
-  get rows(): Row[] {
-    const lineOf = (spot: Spot): Line[] => {
-      const { text = '', confidence = 0 } = this.texts.get(spot) ?? {};
-      return text ? [{ text, confidence, box: spot.box, slope: spot.slope }] : [];
-    };
-    return this.layout.map((row) => ({ page: 0, lines: row.flatMap(lineOf) }));
-  }
-
-  get text(): string {
-    return [...this.texts.values()].map(({ text }) => text).join('\n');
-  }
-
-  get clarity(): number {
-    return median([...this.texts.values()].map(({ meanConfidence }) => meanConfidence));
-  }
-
-  /** The short line that ends a row on the right, where a price would be. */
-  priceIn(row: Spot[]): Spot | undefined {
-    const last = row.at(-1);
-    return last && last.length < LONGEST_AMOUNT && right(last.box) > this.middle ? last : undefined;
-  }
-
-  async study(spot: Spot): Promise<string> {
-    if (!this.studied.has(spot)) {
-      this.studied.add(spot);
-      const [first, second] = [this.texts.get(spot), await spot.study()];
-      const keepsFirst =
-        first && first.confidence > second.confidence && first.text.length >= second.text.length;
-      this.texts.set(spot, keepsFirst ? first : second);
-    }
-    return this.texts.get(spot)?.text ?? '';
-  }
-
-  /** Skims, and studies a line whose digits matter and were not clear. */
-  async read(spots: Spot[] = []): Promise<void> {
-    for (const spot of spots.filter((each) => !this.texts.has(each))) {
-      const skimmed = await spot.skim();
-      this.texts.set(spot, skimmed);
-      const matters = /\d[.,/-]\d\d?(?:[./-]|\b)|\d:\d\d|[x*]{3}\d/i.test(skimmed.text);
-      if (matters && skimmed.confidence < CLEAR) await this.study(spot);
-    }
-  }
-}
-
-async function readHead(page: Page): Promise<void> {
-  const head = page.layout.slice(0, ROWS_IN_THE_HEAD);
-  const heightOf = (row: Spot[]): number => Math.max(...row.map(({ box }) => box.height));
+async function readName(page: Page): Promise<void> {
   let nameHeight = 0;
-  for (const row of head) {
-    if (heightOf(row) <= 1.4 * nameHeight) continue;
+  for (const row of page.layout.slice(0, ROWS_IN_THE_HEAD)) {
+    const height = Math.max(...row.map(({ box }) => box.height));
+    if (height <= 1.4 * nameHeight) continue;
     await page.read(row);
-    if (nameHeight === 0 && merchantOf(page.rows)) nameHeight = heightOf(row);
+    if (nameHeight === 0 && merchantOf(page.rows)) nameHeight = height;
   }
 }
 
-/** Goes up from the last price until it has passed the total's block. Returns the total's row. */
+const isBorneOut = (total: Candidate | null): boolean => total !== null && total.support >= 2;
+
+/** The sure total, or one that is borne out, since reading the items will not lift its doubt. */
+function totalOn(page: Page): Candidate | null {
+  const { sure, candidates } = totalOf(page.entries);
+  return sure ?? candidates.find((each) => isTotal(each.figure) && isBorneOut(each)) ?? null;
+}
+
+/** Returns the total's row, or the number of rows when there is none. */
 async function readTotal(page: Page): Promise<number> {
-  const verdict = (): ReturnType<typeof totalOf> => totalOf(entriesFor(page.rows));
-  let lastPriced = -1;
+  await readPricesUpwards(page);
+  (globalThis as any).ph?.('prices');
+  const totalRow = totalOn(page)?.figure.rowIndex ?? Infinity;
+  // Anything below the total could overrule it, unless it is prose at the foot of the receipt.
+  for (const [index, row] of page.layout.entries()) {
+    const mayOverrule = index === totalRow + 1 || row[0]!.length < LONGEST_TIP_LINE;
+    if (index > totalRow && mayOverrule) await page.read([row[0]!, ...row.slice(-1)]);
+  }
+  (globalThis as any).ph?.('below');
+
+  if (!totalOn(page)) await page.read(page.layout.flat());
+  if (!isBorneOut(totalOf(page.entries).sure)) {
+    const labelled = page.entries.filter(({ kind }) => kind !== 'other' && kind !== 'aside');
+    const rows = labelled.filter((entry) => isFigure(entry) || isTotal(entry));
+    for (const { rowIndex } of rows.slice(0, MOST_ROWS_OF_TOTALS)) {
+      await page.study(page.layout[rowIndex]?.slice(-1));
+    }
+  }
+  return totalOn(page)?.figure.rowIndex ?? page.layout.length;
+}
+
+/** Goes up from the foot until it has passed the total's block. */
+async function readPricesUpwards(page: Page): Promise<void> {
   let itemsPassed = 0;
   for (const [index, row] of [...page.layout.entries()].reverse()) {
     const price = page.priceIn(row);
-    if (!price || !/\d/.test(row.length > 1 ? await page.study(price) : await skim(price)))
-      continue;
-    if (!hasAmount(textOf(page.rows[index]!.lines)) && row.length === 1) continue;
-    await page.read(row);
-    const here = entriesFor(page.rows).findLast(({ rowIndex }) => rowIndex === index);
-    if (!here || !isFigure(here)) continue;
-    lastPriced = Math.max(lastPriced, index);
-    itemsPassed = here.kind === 'other' ? itemsPassed + 1 : 0;
+    if (!price) continue;
+    const skimmed = await page.read([price]);
+    const mayBeMisread = !hasAmount(skimmed) && /^\W*\d[\d\W]{1,6}$/.test(skimmed);
+    const [amount] = amountsIn(plain(mayBeMisread ? await page.study([price]) : skimmed));
+    if (!amount?.cents) continue;
+    // The columns of a tax table matter only in its row of totals.
+    const label = lettersOf(plain(await page.read(row.slice(0, 1))));
+    if (row.length < 3 || label.length > 3) await page.read(row);
 
-    const { sure } = verdict();
-    if (!sure || !isTotal(sure.figure) || index >= sure.figure.rowIndex) continue;
-    const isBorneOut = sure.support >= 2;
-    if (isBorneOut ? here.kind === 'subtotal' || itemsPassed >= 1 : itemsPassed >= 3) break;
-  }
-
-  const totalRow = verdict().sure?.figure.rowIndex ?? -1;
-  // Anything below the total could overrule it, unless it is prose at the foot of the receipt.
-  for (const [index, row] of page.layout.entries()) {
-    const mayOverrule =
-      index <= lastPriced + 1 || row.length > 1 || row[0]!.length < LONGEST_TIP_LINE;
-    if (totalRow >= 0 && index > totalRow && mayOverrule) await page.read(row);
-  }
-  if (!verdict().sure) await page.read(page.layout.flat());
-  return verdict().sure?.figure.rowIndex ?? page.layout.length;
-
-  async function skim(spot: Spot): Promise<string> {
-    await page.read([spot]);
-    return page.text;
+    const kind = page.entries.findLast(({ rowIndex }) => rowIndex === index)?.kind;
+    itemsPassed = kind === 'other' ? itemsPassed + 1 : 0;
+    const total = totalOn(page);
+    if (!total || !isTotal(total.figure)) continue;
+    const isSettled = totalOf(page.entries).sure ? isBorneOut(total) : kind === 'subtotal';
+    if (isSettled || itemsPassed >= 3) return;
   }
 }
 
 /** The date is nearly always just above the items or below the total, and seldom among them. */
 async function readDate(page: Page, totalRow: number): Promise<void> {
   const { layout } = page;
-  const isItem = (index: number): boolean =>
-    layout[index]!.length > 1 && page.priceIn(layout[index]!) !== undefined;
-  const firstColumns = Math.max(
-    0,
-    layout.findIndex((_row, at) => at > 2 && isItem(at)),
-  );
+  const hasColumns = (row: Spot[], index: number): boolean =>
+    index > 2 && row.length > 1 && page.priceIn(row) !== undefined;
+  const firstColumns = Math.max(0, layout.findIndex(hasColumns));
   const distanceOf = (index: number): number => {
     if (index > totalRow) return 2 + Math.min(index - totalRow, layout.length - index) / 2;
-    return index < firstColumns ? firstColumns - index : (index - firstColumns) * 0.9;
+    return Math.abs(index - firstColumns);
   };
-  const order = [...layout.keys()].sort((a, b) => distanceOf(a) - distanceOf(b));
 
-  for (const index of order) {
+  for (const index of [...layout.keys()].sort((a, b) => distanceOf(a) - distanceOf(b))) {
     const enough = isJourney(plain(page.text)) ? 4 : 1;
     if (mentionsIn(page.rows).some(({ points }) => points >= enough)) return;
     const row = layout[index]!;
-    await page.read(row.filter(({ length }) => length > SHORTEST_DATE));
-    if (datesIn(plain(textOf(page.rows[index]!.lines))).length === 0) continue;
+    const long = row.filter(({ length }) => length > SHORTEST_DATE);
+    let text = plain(await page.read(long));
+    if (datesIn(text).length === 0 && /\d:\d\d:|\d\/\d+\/|201\d|202\d|dat[eu]/.test(text)) {
+      text = plain(await page.study(long));
+    }
+    if (datesIn(text).length === 0) continue;
     // Its label is beside it or over it, and may say that it is some other date.
-    await page.read(row);
-    if (!/\d:\d\d/.test(textOf(page.rows[index]!.lines))) await page.read(layout[index - 1]);
+    if (!hasTime(await page.read(row))) await page.read(layout[index - 1]);
   }
 }
 
 async function readCard(page: Page, totalRow: number): Promise<void> {
-  const paysCash = entriesFor(page.rows).some(({ kind, cents }) => kind === 'change' && cents);
-  const isNamed = (): boolean => entriesFor(page.rows).some(({ letters }) => namesCard(letters));
-  if (paysCash) return;
-  await page.read(page.layout[totalRow + 1]);
+  if (page.entries.some(({ kind, cents }) => kind === 'change' && cents)) return;
   const below = page.layout.slice(totalRow + 1, totalRow + 1 + ROWS_OF_A_CARD_SLIP);
-  const above = page.layout.slice(Math.max(0, totalRow - ROWS_OF_A_CARD_SLIP), totalRow).reverse();
+  const above = page.layout.slice(Math.max(0, totalRow - 2), totalRow).reverse();
   for (const row of [...below, ...above]) {
-    if (!isNamed() || cardLastFourOf(page.rows)) return;
-    await page.read(row);
+    if (!page.entries.some(({ letters }) => namesCard(letters))) return; 
+    if (cardLastFourOf(page.rows)) return;
+    await page.read(row.filter((spot) => spot.length > SHORTEST_DATE));
   }
 }
 
+const isAmbiguous = ({ dayFirst, monthFirst }: Mention): boolean =>
+  dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
+
 /** The address tells the currency when no sign does, and which way round a date such as 3/4 is. */
 async function readPlace(page: Page): Promise<void> {
-  const isAmbiguous = ({ dayFirst, monthFirst }: ReturnType<typeof mentionsIn>[number]): boolean =>
-    dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
   const isPlain = signsIn(page.text).some(({ currencies }) => currencies.length === 1);
   if (isPlain && !mentionsIn(page.rows).some(isAmbiguous)) return;
-  for (const index of [2, 3, 1, 4, 0]) {
+  for (const index of [2, 3, 1, 4]) {
     if (placeOf(page.text)) return;
     await page.read(page.layout[index]);
   }

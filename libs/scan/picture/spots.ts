@@ -3,9 +3,10 @@ import type { Line, Models, Pixels, Rect } from '../types';
 import { recogniseLine, type Text } from './recognise';
 
 /** The width that a character gets in the reader's input. Narrower ones start to go missing. */
-const CHARACTER_WIDTH = { skim: 16, study: 23 };
+const CHARACTER_WIDTH = { skim: 13, study: 19 };
 /** In line heights, until a receipt's own print has been measured. */
-const USUAL_PITCH = 0.42;
+const USUAL_PITCH = 0.4;
+const NARROWEST_PITCH = 0.24;
 
 export type Reader = Record<'skim' | 'study', (box: Patch) => Promise<Text>>;
 
@@ -19,15 +20,24 @@ export type Spot = Pick<Line, 'box' | 'slope'> & {
 
 /** Reading takes time by the width, so lines are squeezed as far as this receipt's print allows. */
 export function readerOf(pixels: Pixels, models: Models): Reader {
-  const pitches: number[] = [];
+  const measured: { pitch: number; height: number }[] = [];
   const skimmed = new Map<Patch, Text>();
 
+  /** Tall print is often no wider than the rest, but small print is narrower. */
+  function pitchOf({ height }: Patch): number {
+    if (measured.length < 2) return USUAL_PITCH * height;
+    const narrow = (values: number[]): number => quantile(values, 0.35);
+    const usual = narrow(measured.map(({ pitch }) => pitch));
+    const inHeights = narrow(measured.map((each) => each.pitch / each.height));
+    return clamp(usual, NARROWEST_PITCH * height, 1.1 * inHeights * height);
+  }
+
   async function read(box: Patch, characterWidth: number): Promise<Text> {
-    const measured = pitches.length >= 2 ? quantile(pitches, 0.4) / box.height : USUAL_PITCH;
-    const characters = box.width / box.height / clamp(measured, 0.3, 0.6);
-    const text = await recogniseLine(pixels, models, box, characters * characterWidth);
+    const text = await recogniseLine(pixels, models, box, (box.width / pitchOf(box)) * characterWidth);
     const { length } = text.text;
-    if (length >= 5 && text.confidence > 0.8) pitches.push(box.width / (length + 1));
+    if (length >= 5 && text.confidence > 0.7) {
+      measured.push({ pitch: box.width / (length + 1), height: box.height });
+    }
     return text;
   }
 
@@ -45,7 +55,7 @@ export function readerOf(pixels: Pixels, models: Models): Reader {
 export function spotOf(patch: Patch, reader: Reader, angle: number, canvas: Rect): Spot {
   const { x, y } = turned(patch, -angle);
   const { width, height } = patch;
-  const hasDirection = width > 2.8 * height;
+  const hasDirection = width > 2.2 * height;
   return {
     box: fractionOf(canvas, { x: x - width / 2, y: y - height / 2, width, height }),
     ...(hasDirection && { slope: (Math.tan(patch.angle - angle) * canvas.width) / canvas.height }),

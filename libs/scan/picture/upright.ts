@@ -4,10 +4,10 @@ import type { Text } from './recognise';
 
 const MOST_PROBES = 6;
 /** Letters read clearly. Digits do not count, since most read as well upside down. */
-const CLEAR_LEAD = 12;
+const CLEAR_LEAD = 9;
 const FEWEST_CHARACTERS = 6;
 
-export const flipped = (box: Patch): Patch => ({ ...box, angle: box.angle + Math.PI });
+export const flipped = <Box extends Patch>(box: Box): Box => ({ ...box, angle: box.angle + Math.PI });
 
 const clearCount = ({ text, meanConfidence }: Text, characters: RegExp): number =>
   meanConfidence > 0.85 ? (text.match(characters)?.length ?? 0) : 0;
@@ -28,7 +28,7 @@ export async function wayUpOf(
   for (const box of probes) {
     const upright = await skim(box);
     const letters = clearCount(upright, /\p{L}/gu);
-    const turnedOver = letters >= 6 && upright.confidence > 0.7 ? null : await skim(flipped(box));
+    const turnedOver = letters >= 6 ? null : await skim(flipped(box));
     lead += letters - (turnedOver ? clearCount(turnedOver, /\p{L}/gu) : 0);
     characters += Math.max(...[upright, turnedOver ?? upright].map((at) => clearCount(at, /\w/g)));
     if (Math.abs(lead) >= CLEAR_LEAD) break;

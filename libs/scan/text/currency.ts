@@ -6,10 +6,10 @@ type Sign = { name: string; currencies: string[] };
 
 const DOLLARS =
   'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU DOP BND FJD JMD TTD BSD BBD XCD NAD';
-// Codes that are also words, such as ALL, TRY and PEN, are left out.
+// Codes that are also words are left out: ALL, TRY, PEN, and the BHD of Malaysian company names.
 const CODES =
   'USD EUR GBP CHF CAD AUD NZD SGD HKD TWD MYR JPY CNY KRW INR IDR THB VND PHP SEK NOK DKK ISK ' +
-  'PLN CZK HUF RON BRL MXN ARS CLP ZAR AED SAR QAR KWD BHD OMR JOD ILS EGP';
+  'PLN CZK HUF RON BRL MXN ARS CLP ZAR AED SAR QAR KWD OMR JOD ILS EGP';
 
 const NUMBER = String.raw`\d[\d.,]*`;
 const before = (sign: string): string => String.raw`(?<![A-Za-z])(?:${sign})\.? {0,2}-?\d`;
@@ -34,7 +34,8 @@ const SIGN_TABLE: [string, string, string][] = [
     `(?:(?<![A-Z])|(?<=TOTAL|SUMME|AMOUNT))${code}(?![A-Za-z])`,
   ]),
   ['EUR', 'EUR', `€|${beside('EURO|Euro')}`],
-  ['MYR', 'MYR', String.raw`(?<![A-Z])RM {0,2}-?[\dO]*\.\d\d|\(RM\)`],
+  // On a hotel's bill, the RM of DELUXE RM or KING RM is a room.
+  ['MYR', 'MYR', String.raw`(?<![A-Z]|(?:DELUXE|STANDARD|GUEST|KING|QUEEN|DOUBLE|SINGLE) ?)RM {0,2}-?[\dO]*\.\d\d|\(RM\)`],
   ['GBP', 'GBP EGP', '£'],
   ['INR', 'INR', '₹'],
   ['Rs', 'INR PKR LKR NPR MUR', before('Rs')],

@@ -25,7 +25,7 @@ const MONTHS = [
 const MONTH = `(${MONTHS.join('|')})`;
 const TIME = String.raw`(?:[01]?\d|2[0-3]):[0-5]\d`;
 // The reader often drops the space between a date and its time.
-const YEAR = String.raw`(20\d\d(?!:\d)|\d\d)(?=${TIME}|(?!\d|:\d))`;
+const YEAR = String.raw`(20\d\d(?!:\d)|\d\d)(?=${TIME}|(?<=20\d\d)\d{3,4}:|(?!\d|:\d))`;
 const START = String.raw`(?:(?<!\d)|(?<=:\d\d))`;
 const GAP = String.raw`[ ,./\-']{0,3}`;
 
@@ -38,7 +38,7 @@ const monthOf = (name = ''): number =>
 function inDigits([first, mark, second, year]: string[]): [Day | null, Day | null] {
   const [dayFirst, monthFirst] = [dayOf(year, second, first), dayOf(year, first, second)];
   // Those who write dates with points put the day first.
-  return mark === '.' && dayFirst ? [dayFirst, null] : [dayFirst, monthFirst];
+  return (mark === '.' || mark === ',') && dayFirst ? [dayFirst, null] : [dayFirst, monthFirst];
 }
 
 const FORMS: Form[] = [
@@ -47,7 +47,7 @@ const FORMS: Form[] = [
     read: ([year, month, day]) => either(dayOf(year, month, day)),
   },
   {
-    pattern: String.raw`${START}(?<!\d[./])(\d\d?) ?([/.]) ?(\d\d?) ?[/.,] ?${YEAR}(?![./]\d)`,
+    pattern: String.raw`${START}(?<!\d[./])(\d\d?) ?([/.]|,(?=\d\d\.\d\d)) ?(\d\d?) ?[/.,] ?${YEAR}(?![./]\d)`,
     read: inDigits,
   },
   { pattern: String.raw`${START}(?<!\d-)(\d\d?)(-)(\d\d?)-${YEAR}(?!-\d{3})`, read: inDigits },

@@ -1,3 +1,4 @@
+import { centre, right } from '../geometry';
 import { CASH_ROUNDING, changeIn, paidIn } from './arithmetic';
 import { isFigure, type Entry, type Figure } from './entries';
 import { isPayment, isTotal } from './labels';
@@ -8,6 +9,8 @@ import type { Candidate } from './total';
 const CLEARLY_READ = 0.85;
 /** A tip, or a tax and a service charge together, add no more than this share. */
 const MOST_ADDED = 0.6;
+/** The points for adding up and for having been paid, together. */
+const WELL_SUPPORTED = 4;
 const ROWS_NEAR = 3;
 
 type Case = Candidate & { standing: Figure[]; before: Entry[]; after: Entry[]; figures: Figure[] };
@@ -22,7 +25,7 @@ export function isInDoubt(best: Candidate, standing: Figure[], entries: Entry[])
     after: entries.filter((entry) => entry.rowIndex > rowIndex),
     figures: entries.filter(isFigure),
   };
-  const doubts = [isRefund, hasAnotherTotal, mayHaveTip, hasLargerNote, wasPaidOtherwise, isShaky];
+  const doubts = [isRefund, hasAnotherTotal, mayHaveTip, mayGoOn, hasLargerNote, wasPaidOtherwise, isShaky];
   return doubts.some((doubt) => doubt(facts));
 }
 
@@ -30,15 +33,12 @@ const isRefund = ({ figure }: Case): boolean => figure.isNegative && isTotal(fig
 
 /** A share of a split bill, a second receipt, or a total whose tip could not be read. */
 function hasAnotherTotal({ figure, standing, support }: Case): boolean {
-  return standing.some(
-    (other) =>
-      (isTotal(other) &&
-        Math.abs(other.cents - figure.cents) >= CASH_ROUNDING &&
-        (other.rowIndex > figure.rowIndex
-          ? other.cents > figure.cents || support < 4
-          : other.cents > figure.cents && support < 2)) ||
-      (isTotal(other) && other.rowIndex > figure.rowIndex && isShareOf(figure, other)),
-  );
+  return standing.filter(isTotal).some((other) => {
+    if (Math.abs(other.cents - figure.cents) < CASH_ROUNDING) return false;
+    const isLarger = other.cents > figure.cents;
+    if (other.rowIndex < figure.rowIndex) return isLarger && support < WELL_SUPPORTED / 2;
+    return isLarger || support < WELL_SUPPORTED || isShareOf(figure, other);
+  });
 }
 
 const isShareOf = (whole: Figure, share: Figure): boolean =>
@@ -47,7 +47,7 @@ const isShareOf = (whole: Figure, share: Figure): boolean =>
 /** A tip below the total, or the lines for writing one and a new total by hand. */
 function mayHaveTip({ figure, before, after }: Case): boolean {
   const isCounted = (tip: Entry): boolean =>
-    /incl|inkl|compris/.test(tip.letters) ||
+    isIncluded(tip) ||
     before.some(({ kind, cents }) => kind === tip.kind && cents === tip.cents) ||
     after.some(({ kind, cents }) => kind === 'subtotal' && cents! < figure.cents);
 
@@ -61,20 +61,34 @@ function mayHaveTip({ figure, before, after }: Case): boolean {
   });
 }
 
-/** A bare amount under the total, and a little larger, is how people note what they paid. */
+/** A charge follows the total, and nothing shows that it was part of it. */
+const mayGoOn = ({ figure, after, figures }: Case): boolean =>
+  after[0]?.kind === 'fee' &&
+  Boolean(after[0].cents) &&
+  !isIncluded(after[0]) &&
+  !paidIn(figures).includes(figure.cents);
+
+const isIncluded = ({ letters }: Entry): boolean => /incl|inkl|compris/.test(letters);
+
+/** A bare number under the total, and a little larger, is how people note what they paid. */
 function hasLargerNote({ figure, after, figures }: Case): boolean {
-  const isTendered = (cents: number): boolean => cents - changeIn(figures) === figure.cents;
-  return after.some(
-    ({ letters, cents, columns, row, rowIndex }) =>
-      letters.length < 3 &&
-      columns.length === 1 &&
-      cents !== null &&
-      cents > figure.cents &&
-      cents <= (1 + MOST_ADDED) * figure.cents &&
-      rowIndex <= figure.rowIndex + 2 * ROWS_NEAR &&
-      !textOf(row.lines).includes('%') &&
-      !isTendered(cents),
-  );
+  const near = after.filter(({ rowIndex }) => rowIndex <= figure.rowIndex + 2 * ROWS_NEAR);
+  const isLarger = (cents: number): boolean =>
+    cents > figure.cents &&
+    cents <= (1 + MOST_ADDED) * figure.cents &&
+    cents - changeIn(figures) !== figure.cents;
+
+  return near.some(({ letters, cents, columns, row }) => {
+    const text = textOf(row.lines);
+    if (letters.length >= 3 || columns.length > 1 || text.includes('%')) return false;
+    if (cents !== null) return isLarger(cents);
+    // Handwriting often loses its point and its last digits, but it starts right.
+    const isUnderIt = row.lines.some(({ box }) => right(box) > centre(figure.box).x);
+    const [, digits = ''] = /^\D*(\d{2,6})\D*$/.exec(text.replace(/[\s.,:'-]/g, '')) ?? [];
+    const length = String(figure.cents).length;
+    const fits = digits.length >= length - 2 && digits.length <= length;
+    return isUnderIt && fits && isLarger(Number(digits.padEnd(length, '0')));
+  });
 }
 
 function wasPaidOtherwise({ figure, figures, support }: Case): boolean {
@@ -85,7 +99,9 @@ function wasPaidOtherwise({ figure, figures, support }: Case): boolean {
   const payments = figures.filter((each) => isPayment(each) && each.rowIndex > figure.rowIndex);
   const isCharge = ({ kind, confidence }: Figure): boolean =>
     kind === 'payment' && confidence >= CLEARLY_READ && changeIn(figures) === 0;
-  if (payments.some(({ cents }) => cents === figure.cents)) return false;
+  const isCovered = ({ kind, cents }: Figure): boolean =>
+    kind === 'due' && paid.includes(figure.cents - cents);
+  if (payments.some(({ cents }) => cents === figure.cents) || figures.some(isCovered)) return false;
   // Cash that covers the total says nothing when the change was not read.
   const disagrees = ({ cents }: Figure): boolean => cents < figure.cents || changeIn(figures) > 0;
   return payments.some((each) => isCharge(each) || (support < 1 && disagrees(each)));

@@ -26,13 +26,14 @@ const TOTAL = '(?:t[o0a]?[tl]a[l1it]|tota|tot[l1i]|otal|ttl|summe|gesamt|jumlah|
 const TAX = '(?:tax|[gh]st|[psq]st|vat|m[wu]?st|ust|steuer|tva|iva|btw|impuesto|imposto|税)';
 const CARD =
   'visa|master|amex|americanexp|discover|maestro|giro|debit|credit|kredit|card|karte|carte|carta' +
-  '|tarjeta|bancomat|multibanco|contactless|cashless|eftpos|paypal|applepay|googlepay|wallet' +
+  '|tarjeta|bancomat|multibanco|contactless|eftpos|paypal|applepay|googlepay|wallet' +
   '|^(?:mc|cb|ec|pin|pinnen|atm|eccash)$';
 
 /** In English, German, French, Spanish, Italian, Dutch and Portuguese. The first match counts. */
 const RULES: [Kind, string][] = [
   ['aside', 'suggest|recommend|saved|saving|gespart|erspar|econom|ahorr|risparm|bespaar|voordeel'],
   ['aside', 'points|punkte|forward|ubertrag|pagetotal|available|remaining|limit|previous|cashback'],
+  ['aside', '(?:card|gift|new|account)bal|wouldbe|supplies|(?:zero|standard)rated'],
   ['aside', 'per(?:person|guest|night|pass|gal|lit)|eachpay|average|exchange|taxable|umrechn'],
   [
     'aside',
@@ -73,7 +74,8 @@ const RULES: [Kind, string][] = [
   ['due', `balance|(?:${TOTAL}|amount|amt|bal|payment)(?:due|owing|owed)|^due$|saldo|solde`],
   ['final', 'endbetrag|endsumme|rechnungsbetrag|gesamtbetrag|montantttc|amountcharged|amountincl'],
   ['tax', `${TOTAL}(?:sales|of|de|du)?${TAX}|${TAX}(?:es)?(?:amt|amount)?${TOTAL}$`],
-  ['fee', 'service|servic|serviz|svc|srv|surcharge|fees?$|bedienung|delivery|tolls?$|coperto'],
+  ['total', `^(?:${TOTAL}|parking)fee$`],
+  ['fee', 'servic|serviz|svc|srv|surcharge|fees?$|bedienung|delivery|tolls?$|coperto'],
   [
     'cash',
     'cash(?!less|ier)|^bar(?:geld|zahlung|eur|euro)?$|gegeben|espece|efectivo|contant|dinheiro',
@@ -83,7 +85,7 @@ const RULES: [Kind, string][] = [
   ['total', `${TOTAL}|^tot$|^som[am]?$|^suma$`],
   [
     'payment',
-    'paid|payment|deposit|voucher|zahlung|bezahlt|paiement|pay[eé]$|pag[oa]|betaald|^pay$',
+    'cashless|paid|payment|deposit|voucher|zahlung|bezahlt|paiement|pay[eé]$|pag[oa]|betaald|^pay$',
   ],
   ['tax', `^(?:incl?|inkl|dont|di|enth).*${TAX}|^.?${TAX}|${TAX}(?:es)?.?$|tax|^tx`],
   ['amount', '^(?:sale|purchase|transaction|trans|fuel|charged?)?(?:amount|amt|sale|purchase)$'],

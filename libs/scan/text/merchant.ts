@@ -11,10 +11,10 @@ const GREETING =
   /^(?:welcome ?to|thank ?you ?for ?\w+ ?(?:at|with)|willkommen ?(?:bei|im)|bienvenue ?(?:chez|a))\s*/i;
 const NOT_A_NAME = new RegExp(
   String.raw`^(?:tax ?|simplified ?tax ?|sales ?|official ?|your ?|e-?ticket ?)?(?:invoice|receipt)` +
-    String.raw`|^(?:guest|customer|merchant|order|table|check|server|cashier|date|page|tel|phone|fax)\b` +
+    String.raw`|^(?:eur$|station|guest|customer|merchant|order|table|check|server|cashier|date|page|tel|phone|fax)\b` +
     String.raw`|^(?:welcome|thank|dine ?in|take ?out|to ?go|copy|reprint|duplicate|cash ?(?:bill|sale))` +
     String.raw`|^(?:rechnung|quittung|kassenbon|kundenbeleg|factur|fattura|ricevuta|recibo|your ?guest)` +
-    String.raw`|www\.|http|@|\d{4}|^\d{3}|^(?:no|lot)\b|\d.*(?:st|ave|rd|blvd|street|road|hwy)\.?$` +
+    String.raw`|reprint|,\s?[a-z]{2}$|www\.|http|@|\d{4}|^\d{3}|^(?:no|lot)\b|\d.*(?:st|ave|rd|blvd|street|road|hwy)\.?$` +
     String.raw`|(?:str|stra[sb]+e|weg|platz)\.? ?\d|^jalan`,
 );
 const COMPANY_FORM = /^(?:sdn\.? ?bhd|trading|enterprise|restaurant|gmbh|ltd|llc|inc)\b/i;

@@ -3,18 +3,14 @@ import type { Line } from '../types';
 
 type Placed = Pick<Line, 'box' | 'slope'>;
 
-const NEIGHBOURS = 5;
-
 /** Lines that are printed side by side, from top to bottom and then from left to right. */
 export function rowsOf<Item extends Placed>(items: Item[]): Item[][] {
   const middle = median(items.map(({ box }) => centre(box).x));
-  const sloped = items.filter(({ slope }) => slope !== undefined);
+  const sloped = items.filter(({ slope }) => slope !== undefined).sort((a, b) => a.slope! - b.slope!);
   // Paper curls, so each line is followed to the middle at the slope of the long lines near it.
   const levelOf = (item: Item): number => {
     const { x, y } = centre(item.box);
-    const distance = (other: Item): number => Math.abs(centre(other.box).y - y);
-    const near = [...sloped].sort((a, b) => distance(a) - distance(b)).slice(0, NEIGHBOURS);
-    return y + (middle - x) * median(near.map(({ slope }) => slope ?? 0));
+    return y + (middle - x) * slopeNear(item, sloped);
   };
   const placed = items.map((item) => ({ item, level: levelOf(item) }));
   type Row = typeof placed;
@@ -44,6 +40,16 @@ export function rowsOf<Item extends Placed>(items: Item[]): Item[][] {
   return [...new Set(rowOf.values())]
     .sort((a, b) => meanLevel(a) - meanLevel(b))
     .map((row) => row.map(({ item }) => item).sort((a, b) => a.box.x - b.box.x));
+}
+
+/** The median of the slopes, in which a line weighs more the longer and the nearer it is. */
+function slopeNear({ box }: Placed, bySlope: Placed[]): number {
+  const weights = bySlope.map((other) => {
+    const rowsAway = (centre(other.box).y - centre(box).y) / box.height;
+    return other.box.width ** 1.5 / (4 + rowsAway ** 2);
+  });
+  let rest = weights.reduce((sum, weight) => sum + weight, 0) / 2;
+  return bySlope.find((_other, index) => (rest -= weights[index]!) <= 0)?.slope ?? 0;
 }
 
 const areStacked = ({ box: a }: Placed, { box: b }: Placed): boolean =>

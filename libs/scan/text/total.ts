@@ -6,7 +6,7 @@ import { isFigure, type Entry, type Figure } from './entries';
 import { isPayment, isTotal, type Kind } from './labels';
 
 const LABEL_POINTS: Partial<Record<Kind, number>> = { final: 3, due: 3, total: 2 };
-const POINTS = { sum: 2, paid: 2, paidWithChange: 3, gross: 1, repeat: 0.5, settled: 1 };
+const POINTS = { sum: 2, paid: 2, paidWithChange: 3, gross: 1, repeat: 0.5, settled: 3 };
 const ENOUGH_WITH_LABEL = 2;
 const ENOUGH_WITHOUT_LABEL = 3;
 const CLEAR_LEAD = 1;
@@ -19,7 +19,8 @@ export type Candidate = {
   support: number;
 };
 
-export type Verdict = { sure: Candidate | null; likely: Figure[] };
+/** `candidates` has the likeliest first. */
+export type Verdict = { sure: Candidate | null; candidates: Candidate[] };
 
 export function totalOf(entries: Entry[]): Verdict {
   const figures = entries.filter(isFigure).map(withGrossOfTable);
@@ -39,12 +40,18 @@ export function totalOf(entries: Entry[]): Verdict {
     pointsOf(best) >= (best.label > 0 ? ENOUGH_WITH_LABEL : ENOUGH_WITHOUT_LABEL) &&
     pointsOf(best) - (rival ? pointsOf(rival) : 0) >= CLEAR_LEAD &&
     !isInDoubt(best, standing, entries);
-  return { sure: isSure ? best : null, likely: candidates.map(({ figure }) => figure) };
+  return { sure: isSure ? best : null, candidates };
 }
 
 const NEVER_THE_TOTAL = new Set<Kind>(['aside', 'tax', 'tip', 'discount', 'rounding', 'change']);
 
 const pointsOf = ({ label, support }: Candidate): number => label + support;
+
+/** A total's label is often the one thing in large or reversed print, and goes unread. */
+const isBare = ({ letters }: Figure): boolean => letters === '';
+
+const isOfSubtotal = (figure: Figure, figures: Figure[]): boolean =>
+  figures.some((each) => each.kind === 'subtotal' && leadsTo(figures, each, figure));
 
 const withGrossOfTable = (figure: Figure): Figure =>
   figure.kind === 'table' ? { ...figure, cents: Math.max(...figure.columns) } : figure;
@@ -74,16 +81,21 @@ function weigh(same: Figure[], figures: Figure[], entries: Entry[]): Candidate {
   const figure = same.reduce((best, each) => (labelOf(each) >= labelOf(best) ? each : best));
   const { cents } = figure;
   const hasChange = changeIn(figures) > 0;
+  // A payment cannot vouch for itself.
+  const isPaid = paidIn(figures).includes(cents) && (hasChange || !same.every(isPayment));
   const isSettled =
     isPayment(figure) &&
     new Set(figures.filter(isPayment).map((payment) => payment.cents)).size === 1 &&
     figures.some((each) => each.kind === 'due' && each.cents === 0);
 
+  const addsUp = (each: Figure): boolean =>
+    each.kind === 'other' ? isBare(each) && isOfSubtotal(each, figures) : isSum(figures, each);
   const supports: [boolean, number][] = [
-    [same.some((each) => each.kind !== 'other' && isSum(figures, each)), POINTS.sum],
-    [paidIn(figures).includes(cents), hasChange ? POINTS.paidWithChange : POINTS.paid],
+    [same.some(addsUp), POINTS.sum],
+    [isPaid, hasChange ? POINTS.paidWithChange : POINTS.paid],
     [grossesIn(figures).includes(cents), POINTS.gross],
     [same.length > 1, POINTS.repeat],
+    [isPayment(figure) && same.some(addsUp), POINTS.paid],
     [isSettled && !hasChange, POINTS.settled],
   ];
   const support = supports.reduce((sum, [holds, points]) => sum + (holds ? points : 0), 0);
@@ -99,9 +111,10 @@ function labelPointsOf(figure: Figure, figures: Figure[], entries: Entry[]): num
 
   // With no total in sight, a weaker label will do.
   if (figure.kind === 'table') return grossesIn([figure]).includes(figure.cents) ? 1 : 0;
+  if (isBare(figure)) return isLast && isOfSubtotal(figure, figures) ? 1 : 0;
   if (figure.kind === 'amount') return isLast ? 2 : 0;
   const above = entries.find(({ rowIndex }) => rowIndex === figure.rowIndex - 1);
   const isCalledPaid = /paid|bezahlt|betaald|paye|pagado|pagato/.test(figure.letters);
   const isWhole = isCalledPaid || (above?.cents === null && isTotal(above));
-  return isPayment(figure) && isWhole && isLast && changeIn(figures) === 0 ? 1 : 0;
+  return isPayment(figure) && isWhole && isLast && changeIn(figures) === 0 ? 2 : 0;
 }
