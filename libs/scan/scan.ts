@@ -1,22 +1,10 @@
-import {
-  bottom,
-  centre,
-  cornersOf,
-  fractionOf,
-  longSide,
-  patchOf,
-  wholeOf,
-  type Patch,
-} from './geometry';
-import { textAxisOf } from './picture/detect';
-import { findLines, glanceAtText, hasText, isSeenWell, type FoundText } from './picture/find-text';
-import { groundOf } from './picture/ground';
+import { bottom, centre, fractionOf, longSide, wholeOf } from './geometry';
+import { findReceipt } from './picture/find-receipt';
+import { findLines, type FoundText } from './picture/find-text';
 import { isLegible } from './picture/legibility';
-import { outlinesOf, type Outlines } from './picture/paper';
 import {
   cropOf,
   enlargementOf,
-  inkAt,
   planCrop,
   split,
   wholePicture,
@@ -29,10 +17,12 @@ import { flipped, wayUpOf } from './picture/upright';
 import { hasAmount } from './text/amounts';
 import { entriesFor, isFigure } from './text/entries';
 import { rowsOfPages } from './text/rows';
-import type { Crop, Models, Pixels, Scan, ScanOptions } from './types';
+import type { Crop, Line, Models, Pixels, Rect, Scan, ScanOptions } from './types';
 
 /** Smaller print than this, in pixels, loses its decimal points. */
-const RELIABLE_PRINT_HEIGHT = 10;
+const RELIABLE_PRINT_HEIGHT = 12;
+/** So many lines are a receipt, even if they are too small to read. */
+const MANY_LINES = 25;
 /** No camera takes a picture this much taller than wide: it is a screenshot or a scan. */
 const SCROLL_ASPECT = 4;
 
@@ -44,6 +34,10 @@ const lookCloser = (plan: Plan): Scan => ({
   lines: [],
   needsCloserLook: true,
 });
+
+/** With cents, or as a total in a currency that has none. */
+const showsMoney = (lines: Line[]): boolean =>
+  lines.some(({ text }) => hasAmount(text)) || entriesFor(rowsOfPages([lines]), 0).some(isFigure);
 
 /** Finds the receipt in a picture and plans its crop. Reads it too, unless its print is too small. */
 export async function scanPicture(
@@ -70,18 +64,14 @@ export async function scanPicture(
   const plan = planCrop(pixels, { ...found, angle }, options);
   const enlargement = enlargementOf(plan.parts[0]!, fullScale);
   const isTooSmall = found.printHeight < RELIABLE_PRINT_HEIGHT && enlargement > 1.25;
+  if (isTooSmall && cropOf(plan) && (wayUp || boxes.length >= MANY_LINES)) return lookCloser(plan);
   if (!wayUp) return NO_RECEIPT;
-  if (isTooSmall && cropOf(plan)) return lookCloser(plan);
 
   const spots = boxes.map((box) => spotOf(box, reader, plan.angle, plan.canvas));
   const { lines, clarity } = await readNeededLines(spots);
   const legible = isLegible(printOf(pixels, boxes), found.printHeight * enlargement, clarity);
   // A poster or a keyboard has text too.
-  if (
-    !entriesFor(rowsOfPages([lines]), 0).some(isFigure) &&
-    !lines.some(({ text }) => hasAmount(text))
-  )
-    return { ...NO_RECEIPT, isLegible: legible };
+  if (!showsMoney(lines)) return { ...NO_RECEIPT, isLegible: legible };
   return { crop: cropOf(plan), isLegible: legible, lines, needsCloserLook: false };
 }
 
@@ -93,8 +83,7 @@ export async function scanParts(parts: Pixels[], models: Models, crop: Crop): Pr
 
   for (const [index, pixels] of parts.entries()) {
     const [before, part, after] = [-1, 0, 1].map((step) => crop.parts[index + step]);
-    const expected: FoundText = fullest?.found ?? { boxes: [], printHeight: pixels.width / 32 };
-    const found = await findLines(pixels, models, wholeOf(pixels), expected);
+    const found: FoundText = await findLines(pixels, models, wholeOf(pixels), fullest?.found ?? null);
     if (found.boxes.length > (fullest?.found.boxes.length ?? 0)) fullest = { pixels, found };
 
     const reader = readerOf(pixels, models);
@@ -114,7 +103,7 @@ export async function scanParts(parts: Pixels[], models: Models, crop: Crop): Pr
 }
 
 /** Where the whole canvas lies, in the pixels of a part that was cut from it. */
-function canvasAround(pixels: Pixels, part: Crop['parts'][number]): Crop['parts'][number] {
+function canvasAround(pixels: Pixels, part: Rect): Rect {
   const { x, y, width, height } = fractionOf(part, { x: 0, y: 0, width: 1, height: 1 });
   return {
     x: x * pixels.width,
@@ -122,24 +111,4 @@ function canvasAround(pixels: Pixels, part: Crop['parts'][number]): Crop['parts'
     width: width * pixels.width,
     height: height * pixels.height,
   };
-}
-
-type Found = FoundText & { angle: number; outlines: Outlines };
-
-async function findReceipt(pixels: Pixels, models: Models): Promise<Found | null> {
-  const glance = await glanceAtText(pixels, models);
-  if (!hasText(glance)) return null;
-  const ground = groundOf(pixels);
-  // Only dark ink can be told from its ground, so a dark screen is kept whole.
-  const everything = printOf(pixels, glance.boxes).isLightOnDark && cornersOf(wholeOf(pixels));
-  const outlinesAround = (text: Patch[]): Outlines =>
-    everything ? { paper: everything, ink: everything } : outlinesOf(ground, text);
-
-  const rough = textAxisOf(glance.boxes);
-  const layout = { ...glance, angle: rough, outlines: outlinesAround(glance.boxes) };
-  const region = patchOf(inkAt(pixels, layout, rough), rough);
-  const text = isSeenWell(pixels, glance) ? glance : await findLines(pixels, models, region, glance);
-  if (!hasText(text)) return null;
-  const outlines = outlinesAround([...glance.boxes, ...text.boxes]);
-  return { ...text, angle: textAxisOf(text.boxes, rough), outlines };
 }

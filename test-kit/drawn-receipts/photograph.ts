@@ -20,7 +20,8 @@ export async function photograph(paper: Buffer | null, setting: Setting): Promis
   const { width, height } = setting.frame ?? { width: 1_200, height: 1_600 };
   const table = Buffer.alloc(width * height * 4, 255);
   for (let at = 0; at < width * height; at++) {
-    const [x, y] = [(at % width) / width, at / width / height];
+    const x = (at % width) / width;
+    const y = at / width / height;
     const grain = 5 * Math.sin(190 * x + 6 * Math.sin(9 * y)) + 3 * Math.sin(47 * x + 5 * y);
     for (let colour = 0; colour < 3; colour++) {
       table[at * 4 + colour] = TABLES[setting.table][colour]! + grain;

@@ -1,6 +1,6 @@
 import { area, clamp, cornersOf, levelBounds, quantile, wholeOf, type Patch } from '../geometry';
 import type { Models, Pixels } from '../types';
-import { detectText, isLong, textAxisOf } from './detect';
+import { detectText, isLong } from './detect';
 import { fitted, type TextBox } from './fit';
 
 /** The detector's time goes by area. These are in its own pixels. */
@@ -9,8 +9,9 @@ const LARGEST_AREA = 1_024 * 768;
 const BEST_PRINT_HEIGHT = 10;
 const LEAST_PRINT_HEIGHT = 7.5;
 const NARROWEST_TEXT = 256;
-/** In radians. */
-const LEVEL = 0.08;
+const USUAL_WIDTH = 352;
+
+const LARGEST_SCALE = 2.2;
 const FEWEST_LINES = 3;
 
 export type FoundText = {
@@ -33,38 +34,32 @@ async function findAt(
   return { boxes, printHeight: quantile(heights, 0.4) };
 }
 
-/** A quick look at the whole picture: enough to tell where the text is, and which way it runs. */
-export async function glanceAtText(pixels: Pixels, models: Models): Promise<FoundText> {
-  const whole = wholeOf(pixels);
-  const glance = await findAt(pixels, models, whole, Math.sqrt(GLANCE_AREA / area(pixels)));
-  if (hasText(glance)) return glance;
-  return findAt(pixels, models, whole, Math.sqrt(LARGEST_AREA / area(pixels)));
-}
+export type Glance = FoundText & { scale: number };
 
-/** Large, level print is already seen well at a glance. */
-export const isSeenWell = (pixels: Pixels, { printHeight, boxes }: FoundText): boolean =>
-  printHeight * Math.sqrt(GLANCE_AREA / area(pixels)) >= 0.9 * BEST_PRINT_HEIGHT &&
-  levelBounds(boxes.flatMap(cornersOf), 0).width > 0.6 * pixels.width &&
-  Math.abs(textAxisOf(boxes)) < LEVEL;
+/** A quick look at the whole picture, which misses small print. */
+export async function glanceAtText(pixels: Pixels, models: Models): Promise<Glance> {
+  const scale = Math.sqrt(GLANCE_AREA / area(pixels));
+  return { ...(await findAt(pixels, models, wholeOf(pixels), scale)), scale };
+}
 
 /** Every line in a region, seen at the smallest scale that keeps the lines apart. */
 export async function findLines(
   pixels: Pixels,
   models: Models,
   region: Patch,
-  expected: FoundText,
+  seenBefore: FoundText | null,
 ): Promise<FoundText> {
-  const largest = Math.min(2, Math.sqrt(LARGEST_AREA / area(region)));
-  const scaleFor = ({ boxes, printHeight }: FoundText): number => {
+  const largest = Math.min(LARGEST_SCALE, Math.sqrt(LARGEST_AREA / area(region)));
+  const scaleFor = (text: FoundText | null): number => {
+    if (!text || !hasText(text)) return Math.min(largest, USUAL_WIDTH / region.width);
     // Lines that a glance ran together look like large print, so the text's width counts too.
-    const width = levelBounds(boxes.flatMap(cornersOf), region.angle).width;
-    const least = NARROWEST_TEXT / (boxes.length > 0 ? width : region.width);
-    return clamp(BEST_PRINT_HEIGHT / printHeight, least, largest);
+    const { width } = levelBounds(text.boxes.flatMap(cornersOf), region.angle);
+    return clamp(BEST_PRINT_HEIGHT / text.printHeight, NARROWEST_TEXT / width, largest);
   };
 
-  const scale = scaleFor(expected);
+  const scale = scaleFor(seenBefore);
   const found = await findAt(pixels, models, region, scale);
-  const better = scaleFor(found);
-  const isGoodEnough = found.printHeight * scale >= LEAST_PRINT_HEIGHT || better < 1.25 * scale;
-  return isGoodEnough ? found : findAt(pixels, models, region, better);
+  const isGoodEnough = hasText(found) && found.printHeight * scale >= LEAST_PRINT_HEIGHT;
+  const better = hasText(found) ? scaleFor(found) : largest;
+  return isGoodEnough || better < 1.25 * scale ? found : findAt(pixels, models, region, better);
 }

@@ -30,7 +30,10 @@ export function groundOf(pixels: Pixels): Ground {
 
   for (let cell = 0; cell < mean.length; cell++) {
     const corner = (Math.floor(cell / size.width) * pixels.width + (cell % size.width)) * cellSize;
-    let [reds, blues, sum, least] = [0, 0, 0, 255];
+    let reds = 0;
+    let blues = 0;
+    let sum = 0;
+    let least = 255;
     for (let down = 0; down < cellSize; down++) {
       for (let across = 0; across < cellSize; across++) {
         const at = (corner + down * pixels.width + across) * 4;
@@ -58,7 +61,7 @@ function spread(grid: Float32Array, size: Size, reach: number, sign: 1 | -1): Fl
     for (let cell = 0; cell < values.length; cell++) {
       const place = Math.floor(cell / step) % length;
       const last = Math.min(reach, length - 1 - place);
-      let best = -Infinity;
+      let best = sign * values[cell]!;
       for (let offset = -Math.min(reach, place); offset <= last; offset++) {
         best = Math.max(best, sign * values[cell + offset * step]!);
       }

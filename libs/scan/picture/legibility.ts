@@ -2,7 +2,7 @@ import type { Print } from './print';
 
 const LEAST_BRIGHTNESS = 0.17;
 const LEAST_SHARPNESS = 0.2;
-const LEAST_PRINT_HEIGHT = 5;
+const LEAST_PRINT_HEIGHT = 6;
 const LEAST_CLARITY = 0.8;
 
 /** `printHeight` is in pixels of the uploaded JPEG, and `clarity` is the reader's confidence. */

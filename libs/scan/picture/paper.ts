@@ -20,8 +20,8 @@ export type Outlines = { paper: Point[]; ink: Point[] };
  * the ink is found too: any mark on that paper, and any strong one on what might also be paper.
  */
 export function outlinesOf(ground: Ground, text: Patch[]): Outlines {
-  const { light, dimmest, brightest, darkest, warmth } = ground;
-  const seeds = text.flatMap((box) => cellsAlong(ground, box));
+  const { light, dimmest, brightest, warmth } = ground;
+  const seeds = text.length > 0 ? text.flatMap((box) => cellsAlong(ground, box)) : marksOf(ground);
   const paperLight = median(seeds.map((cell) => light[cell]!));
   const paperWarmth = median(seeds.map((cell) => warmth[cell]!));
 
@@ -30,12 +30,10 @@ export function outlinesOf(ground: Ground, text: Patch[]): Outlines {
   const onPaper = new Uint8Array(light.length);
   const paper = flood(ground, seeds, onPaper, (cell) => isLit(cell) && isEven(cell));
 
-  const isDarkerBy = (cell: number, share: number): boolean =>
-    dimmest[cell]! - darkest[cell]! > Math.max(NOISE, share * dimmest[cell]!);
   const mayBePaper = (cell: number): boolean =>
     isLit(cell) && Math.abs(warmth[cell]! - paperWarmth) < SAME_WARMTH;
   const isInk = (cell: number): boolean =>
-    onPaper[cell] ? isDarkerBy(cell, FAINT_INK) : mayBePaper(cell) && isDarkerBy(cell, STRONG_INK);
+    onPaper[cell] ? isDarkerBy(ground, cell, FAINT_INK) : mayBePaper(cell) && isDarkerBy(ground, cell, STRONG_INK);
   const strokes = patchesOf(ground, isInk).filter(
     (cells) => cells.length >= (cells.some((cell) => onPaper[cell]) ? 4 : 12),
   );
@@ -50,6 +48,17 @@ export function outlinesOf(ground: Ground, text: Patch[]): Outlines {
     paper: outlineOf(ground, paper),
     ink: [...outlineOf(ground, [...strokes, ...holes].flat()), ...text.flatMap(cornersOf)],
   };
+}
+
+const isDarkerBy = ({ dimmest, darkest }: Ground, cell: number, share: number): boolean =>
+  dimmest[cell]! - darkest[cell]! > Math.max(NOISE, share * dimmest[cell]!);
+
+/** Where print too small to be seen as text would be: marks on the brighter part of the picture. */
+function marksOf(ground: Ground): number[] {
+  const brightest = ground.light.reduce((most, light) => Math.max(most, light), 0);
+  return [...ground.light.keys()].filter(
+    (cell) => ground.dimmest[cell]! > 0.6 * brightest && isDarkerBy(ground, cell, FAINT_INK),
+  );
 }
 
 function cellsAlong({ width, height, cellSize }: Ground, box: Patch): number[] {
@@ -76,13 +85,14 @@ const isAtBorder = ({ width, height }: Ground, cell: number): boolean =>
 
 /** The outer ends of each row of cells. */
 function outlineOf({ width, cellSize }: Ground, cells: number[]): Point[] {
-  const ends = new Map<number, [number, number]>();
+  const firsts: number[] = [];
+  const lasts: number[] = [];
   for (const cell of cells) {
-    const [row, column] = [Math.floor(cell / width), cell % width];
-    const [first, last] = ends.get(row) ?? [column, column];
-    ends.set(row, [Math.min(first, column), Math.max(last, column)]);
+    const row = Math.floor(cell / width);
+    firsts[row] = Math.min(firsts[row] ?? width, cell % width);
+    lasts[row] = Math.max(lasts[row] ?? 0, (cell % width) + 1);
   }
-  return [...ends].flatMap(([row, [first, last]]) =>
-    [first, last + 1].map((column) => ({ x: column * cellSize, y: (row + 0.5) * cellSize })),
+  return firsts.flatMap((first, row) =>
+    [first, lasts[row]!].map((column) => ({ x: column * cellSize, y: (row + 0.5) * cellSize })),
   );
 }

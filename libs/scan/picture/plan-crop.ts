@@ -30,8 +30,8 @@ const UNNOTICED_BLANK_SHARE = 0.01;
 const NEARLY_WHOLE = 0.9;
 
 /** Heights of print in an uploaded JPEG. */
-const SPLIT_BELOW = 10;
-const HEIGHT_IN_PARTS = 14;
+const SPLIT_BELOW = 11;
+const HEIGHT_IN_PARTS = 16;
 const LEAST_ASPECT_TO_SPLIT = 2;
 const PART_OVERLAP = 0.1;
 

@@ -19,10 +19,10 @@ export async function wayUpOf(
   skim: (box: Patch) => Promise<Text>,
 ): Promise<'upright' | 'flipped' | null> {
   // The top lines go first, because they are wanted anyway for the merchant's name.
-  const probes = boxes
-    .filter(isLong)
-    .sort((a, b) => turned(a, -angle).y - turned(b, -angle).y)
-    .filter((_box, index, all) => index < 2 || index % Math.ceil(all.length / MOST_PROBES) === 0);
+  const lines = boxes.filter(isLong).sort((a, b) => turned(a, -angle).y - turned(b, -angle).y);
+  const tallest = lines.reduce((best, box) => (box.height > best.height ? box : best));
+  const spread = lines.filter((_box, index) => index % Math.ceil(lines.length / MOST_PROBES) === 0);
+  const probes = new Set([...lines.slice(0, 2), tallest, ...spread]);
 
   let [lead, characters] = [0, 0];
   for (const box of probes) {
