@@ -3,7 +3,6 @@ import { timeoutManager } from '@tanstack/react-query';
 import { Alert, AppState, Share } from 'react-native';
 
 import { device, resetDevice } from './device';
-import { PhoneXhr } from './fake-network';
 import './fake-scanner';
 import { netInfo } from './fake-network';
 import './hermes';
