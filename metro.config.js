@@ -1,8 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { buildPdfKit } = require('./libs/device/drawing/build');
 const { buildScanWorker } = require('./libs/scan/worker/build');
 
 buildScanWorker(__dirname);
+buildPdfKit(__dirname);
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm'); // SQLite in the browser

@@ -63,7 +63,9 @@ async function checkReading(name: string, phone: Phone): Promise<void> {
   const photo = await feedOf(PHOTO);
   let lose: OnLost | undefined;
   const scannerOn = (changes: Partial<Phone>): ReturnType<typeof createScanQueue> =>
-    createScanQueue((onLost) => startOnPhone({ ...phone, ...changes }, (lose = onLost)));
+    createScanQueue((onLost) =>
+      startOnPhone('scanning', { ...phone, ...changes }, (lose = onLost)),
+    );
 
   // As in iOS's Lockdown Mode.
   const locked = scannerOn({ prelude: 'delete window.WebAssembly;' });

@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 
-import type { PageActions } from '@/libs/device/scanner-bridge';
+import type { PageActions, PageJob, PageRole } from '@/libs/device/scanner-bridge';
 import { startInWebView, type ScannerFiles, type ScannerView } from '@/libs/device/scanner-view';
 import { asFailure } from '@/libs/scan/worker/failure';
 import type { Engine, OnLost, ScannerFile } from '@/libs/scan/worker/protocol';
@@ -24,9 +24,9 @@ export type Phone = {
 
 type Call = { uid: string; actionId: keyof PageActions; args: unknown[] };
 
-const propsOf = ({ job, actions }: ScannerView): object => ({
+const propsOf = ({ role, job, actions }: ScannerView): object => ({
   names: Object.keys(actions),
-  props: { job },
+  props: { role, job },
 });
 
 const filesOf = ({ files }: Phone): ScannerFiles => ({
@@ -58,7 +58,11 @@ function writePage({ os, page, prelude = '' }: Phone, view: ScannerView): string
   return pathToFileURL(path).href;
 }
 
-export function startOnPhone(phone: Phone, onLost: OnLost): Engine {
+export function startOnPhone<Work extends PageJob['task'], Result>(
+  role: PageRole,
+  phone: Phone,
+  onLost: OnLost,
+): Engine<string, Work, Result> {
   const { tab } = phone;
   let shown: ScannerView | null = null;
 
@@ -93,5 +97,5 @@ export function startOnPhone(phone: Phone, onLost: OnLost): Engine {
     shown = view;
     if (view && isNew) serve(view).catch((error) => onLost(asFailure(error)));
   }
-  return startInWebView(filesOf(phone), show, onLost);
+  return startInWebView(role, filesOf(phone), show, onLost);
 }

@@ -1,12 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { Refusal } from '@/libs/rules/refusal';
-
 import type { ChosenFile, OpenedFile } from './contracts';
-import { inspectFile } from './file-format';
-import { usefulSize } from './picture-size';
+import { createDrawer } from './drawing/drawer';
+import { startDrawing, type DrawingHost } from './drawing/start-drawing';
+import { openFile, type FileDevice } from './open-file';
 import { pictureOf } from './picture.web';
+import { scannerAssets } from './scanner-assets';
+import { bytesAt } from './scanner.web';
 
+/** The image picker's browser build would reject them all for one file that is not named as an image. */
 async function choose(type: string[]): Promise<ChosenFile[]> {
   const { assets } = await getDocumentAsync({ type, multiple: true, base64: false });
   return (assets ?? []).map(({ name, uri, size = 0 }) => ({
@@ -22,23 +24,18 @@ export const choosePhotos = (_most: number): Promise<ChosenFile[]> => choose(['i
 
 export const chooseFiles = (): Promise<ChosenFile[]> => choose(['image/*', 'application/pdf']);
 
-export async function openChosenFile({ uri }: ChosenFile): Promise<OpenedFile> {
-  const blob = await (await fetch(uri)).blob();
-  const facts = inspectFile(new Uint8Array(await blob.arrayBuffer()));
-  if (!facts || facts.format === 'pdf') throw new Refusal('This file is not a photo.');
-  return {
-    pageCount: 1,
-    async loadPage() {
-      const bitmap = await createImageBitmap(blob);
-      const { width, height } = usefulSize(bitmap);
-      const canvas = new OffscreenCanvas(width, height);
-      const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
-      context.fillStyle = 'white';
-      context.fillRect(0, 0, width, height);
-      context.drawImage(bitmap, 0, 0, width, height);
-      bitmap.close();
-      return pictureOf(canvas.transferToImageBitmap());
-    },
-    close: () => undefined,
-  };
-}
+const thisPage: DrawingHost<ImageBitmap> = {
+  readPdfKit: () => bytesAt(String(scannerAssets().pdfKit)),
+  readFile: bytesAt,
+  keep: (canvas) => createImageBitmap(canvas),
+};
+
+const draw = createDrawer((onLost) => startDrawing(thisPage, onLost), pictureOf);
+
+const browser: FileDevice = {
+  readBytes: async (uri) => new Uint8Array(await bytesAt(uri)),
+  decodeImage: (file) => draw({ name: 'image', file }),
+  draw,
+};
+
+export const openChosenFile = (file: ChosenFile): Promise<OpenedFile> => openFile(browser, file);

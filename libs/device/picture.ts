@@ -11,6 +11,7 @@ import type { Rect } from '@/libs/scan/types';
 
 import type { Picture, Size } from './contracts';
 import { planCut } from './cut-plan';
+import { usefulSize } from './picture-size';
 
 type Bitmap = PictureRef | ImageRef;
 
@@ -35,6 +36,11 @@ async function render(
   }
 }
 
+const resize = (source: Bitmap, size: Size): Promise<ImageRef> =>
+  render(source, (context) => {
+    for (const step of resizeSteps(source, size)) context.resize(step);
+  });
+
 const crop = (context: ImageManipulatorContext, { x, y, width, height }: Rect): unknown =>
   context.crop({ originX: x, originY: y, width, height });
 
@@ -45,9 +51,7 @@ export function pictureOf(source: Bitmap): Picture {
     width,
     height,
     async saveJpeg(size, quality) {
-      const image = await render(source, (context) => {
-        for (const step of resizeSteps({ width, height }, size)) context.resize(step);
-      });
+      const image = await resize(source, size);
       try {
         return (await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
       } finally {
@@ -72,6 +76,14 @@ export function pictureOf(source: Bitmap): Picture {
 }
 
 export const loadPicture = async (uri: string): Promise<Picture> => pictureOf(await render(uri));
+
+/** Loads an image of any size. Both phones apply its EXIF orientation as they decode it. */
+export async function loadUsefulPicture(uri: string): Promise<Picture> {
+  const whole = await render(uri);
+  const size = usefulSize(whole);
+  if (size.width === whole.width && size.height === whole.height) return pictureOf(whole);
+  return pictureOf(await resize(whole, size).finally(() => whole.release()));
+}
 
 /** Loads a JPEG, turned a quarter clockwise. */
 export const loadTurnedPicture = async (uri: string): Promise<Picture> =>

@@ -3,20 +3,25 @@ import type { FailureReport } from '@/libs/scan/worker/failure';
 import type { Reply, ScannerFile } from '@/libs/scan/worker/protocol';
 import type { Task } from '@/libs/scan/worker/tasks';
 
+import type { DrawTask } from './drawing/tasks';
+
 export const PART_BYTES = 1 << 20;
 
 /** The number under which the page says that it is ready. Jobs count up from it. */
 export const START_JOB = 0;
 
-/** The page can read the scanner's files and the present job's nth JPEG, and nothing else. */
+/** The page can read the scanner's files and the present job's nth file, and nothing else. */
 export type PageFile = ScannerFile | number;
 
-export type PageJob = { id: number; task: Task; jpegCount: number };
+/** Each role has a web view of its own, on the same page. */
+export type PageRole = 'scanning' | 'drawing';
+
+export type PageJob = { id: number; task: Task | DrawTask; jpegCount: number };
 
 export type PageActions = {
   /** Base64 of the file's nth part. The last part is short, or empty. */
   readPart(file: PageFile, index: number): Promise<string>;
-  onReply(jobId: number, reply: Reply): Promise<void>;
+  onReply(jobId: number, reply: Reply<unknown>): Promise<void>;
   onLost(failure: FailureReport): Promise<void>;
 };
 

@@ -2,7 +2,13 @@ import { failureFrom } from '@/libs/scan/worker/failure';
 import type { Engine, OnLost, ScannerFile } from '@/libs/scan/worker/protocol';
 import { createMailbox } from '@/libs/scan/worker/replies';
 
-import { PART_BYTES, START_JOB, type PageActions, type PageJob } from './scanner-bridge';
+import {
+  PART_BYTES,
+  START_JOB,
+  type PageActions,
+  type PageJob,
+  type PageRole,
+} from './scanner-bridge';
 
 export type ScannerFiles = {
   /** The URI of one of the app's own files. */
@@ -11,16 +17,23 @@ export type ScannerFiles = {
 };
 
 /** One life of the web view, as its host renders it. */
-export type ScannerView = { key: number; job: PageJob | null; actions: PageActions; lose: OnLost };
+export type ScannerView = {
+  key: number;
+  role: PageRole;
+  job: PageJob | null;
+  actions: PageActions;
+  lose: OnLost;
+};
 
 let viewCount = 0;
 
 /** An engine whose worker runs in a web view. `show` is told what to render, and null at the end. */
-export function startInWebView(
+export function startInWebView<Work extends PageJob['task'], Result>(
+  role: PageRole,
   files: ScannerFiles,
   show: (view: ScannerView | null) => void,
   lose: OnLost,
-): Engine {
+): Engine<string, Work, Result> {
   const key = ++viewCount;
   const mailbox = createMailbox();
   const located: Partial<Record<ScannerFile, string>> = {};
@@ -41,12 +54,12 @@ export function startInWebView(
     onLost: async (report) => lose(failureFrom(report)),
   };
 
-  show({ key, job: null, actions, lose });
+  show({ key, role, job: null, actions, lose });
   return {
     ready: mailbox.next(),
     run(jpegUris, task) {
       present = { id: present.id + 1, jpegUris };
-      show({ key, job: { id: present.id, task, jpegCount: jpegUris.length }, actions, lose });
+      show({ key, role, job: { id: present.id, task, jpegCount: jpegUris.length }, actions, lose });
       return mailbox.next();
     },
     stop: () => show(null),

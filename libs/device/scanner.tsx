@@ -7,12 +7,19 @@ import { asFailure, ScannerFailure } from '@/libs/scan/worker/failure';
 import type { OnLost } from '@/libs/scan/worker/protocol';
 import { createScanQueue, type ScanQueue } from '@/libs/scan/worker/queue';
 
+import type { DrawEngine } from './drawing/tasks';
+import type { PageRole } from './scanner-bridge';
 import { scannerFiles } from './scanner-files';
 import ScannerPage from './scanner-page';
 import { startInWebView, type ScannerView } from './scanner-view';
 
 const store = createStore();
-const viewAtom = atom<ScannerView | null>(null);
+const viewsAtom = atom<Record<PageRole, ScannerView | null>>({ scanning: null, drawing: null });
+
+const showAs =
+  (role: PageRole) =>
+  (view: ScannerView | null): void =>
+    store.set(viewsAtom, (views) => ({ ...views, [role]: view }));
 
 /** iOS 16.4 has WebAssembly's SIMD, but computes wrong results with it. */
 function isSystemTooOld(): boolean {
@@ -23,8 +30,12 @@ function isSystemTooOld(): boolean {
 
 export const scanner: ScanQueue = createScanQueue((onLost) => {
   if (isSystemTooOld()) throw new ScannerFailure('unavailable', 'The scanner needs iOS 16.5');
-  return startInWebView(scannerFiles, (view) => store.set(viewAtom, view), onLost);
+  return startInWebView('scanning', scannerFiles, showAs('scanning'), onLost);
 });
+
+/** Its drawings are JPEGs, as base64. */
+export const startDrawingView = (onLost: OnLost): DrawEngine<string> =>
+  startInWebView('drawing', scannerFiles, showAs('drawing'), onLost);
 
 /** Tells the queue when the web view goes or cannot be rendered, which must not end the app. */
 class Watch extends Component<PropsWithChildren<{ lose: OnLost }>, { isBroken: boolean }> {
@@ -45,37 +56,37 @@ class Watch extends Component<PropsWithChildren<{ lose: OnLost }>, { isBroken: b
   }
 }
 
-function WebView({ view: { job, actions, lose } }: { view: ScannerView }): ReactElement {
+function WebView({ view: { role, job, actions, lose } }: { view: ScannerView }): ReactElement {
   // Expo would reload the page, but an Android web view is of no use once its process is gone.
   const onKilled = (): void =>
     lose(new ScannerFailure('killed', "The system ended the web view's process"));
   const dom = { onContentProcessDidTerminate: onKilled, onRenderProcessGone: onKilled };
   return (
     <View aria-hidden pointerEvents="none" style={styles.speck}>
-      <ScannerPage job={job} {...actions} dom={{ ...dom, style: styles.page }} />
+      <ScannerPage role={role} job={job} {...actions} dom={{ ...dom, style: styles.page }} />
     </View>
   );
 }
 
 /**
- * Holds the scanner's web view while it is wanted. Mount one, beside the navigator: in a screen it
+ * Holds the web views while they are wanted. Mount one, beside the navigator: in a screen it
  * would start cold after every move, as from the camera to the editor.
  *
  * iOS suspends a web view that is in no window, as is all that a full-screen modal covers. The
  * overlay is a child of the window itself. Android's screens leave the root view attached.
  */
-export function ScannerHost(): ReactElement | null {
-  const view = useAtomValue(viewAtom, { store });
-  const webView = view && (
+export function ScannerHost(): ReactElement {
+  const views = Object.values(useAtomValue(viewsAtom, { store })).filter((view) => view !== null);
+  const webViews = views.map((view) => (
     <Watch key={view.key} lose={view.lose}>
       <WebView view={view} />
     </Watch>
-  );
-  if (Platform.OS !== 'ios') return webView;
+  ));
+  if (Platform.OS !== 'ios') return <>{webViews}</>;
   // The overlay stays, because mounting one moves VoiceOver's focus.
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {webView}
+      {webViews}
     </FullWindowOverlay>
   );
 }

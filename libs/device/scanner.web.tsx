@@ -4,7 +4,7 @@ import { startWorker } from '@/libs/scan/worker/start-worker';
 
 import { scannerAssets } from './scanner-assets';
 
-async function bytesAt(address: string): Promise<ArrayBuffer> {
+export async function bytesAt(address: string): Promise<ArrayBuffer> {
   const response = await fetch(address);
   if (!response.ok) throw new Error(`${address} was answered with ${response.status}`);
   return response.arrayBuffer();

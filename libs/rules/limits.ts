@@ -12,8 +12,8 @@ export const RECEIPT_LONG_SIDE = 1_600;
 export const RECEIPT_QUALITY = 0.7;
 
 export const MAX_FILE_BYTES = 25_000_000;
-/** Leaves room for the 108 MP cameras. */
-export const MAX_IMAGE_PIXELS = 110_000_000;
+/** Room for 64 MP cameras. A phone decodes an image whole, at four bytes a pixel. */
+export const MAX_IMAGE_PIXELS = 65_000_000;
 /** A chosen image or page is shrunk to this. iOS has no canvas above 4,096 × 4,096. */
 export const PICTURE_PIXELS = 16_000_000;
 /** What an expense's receipts can hold, laid end to end. */

@@ -29,9 +29,12 @@ function afterRunningFor(seconds: number, onTime: () => void): () => void {
  * Runs one job at a time. An engine is started on demand, and stopped when idle and after any
  * failure. The deadlines are kept here, outside the engine, so they hold when it is frozen.
  */
-export function createScanQueue(startEngine: (onLost: OnLost) => Engine): ScanQueue {
+export function createJobQueue<Started extends Pick<Engine, 'ready' | 'stop'>>(
+  startEngine: (onLost: OnLost) => Started,
+  idleSeconds: number,
+): <Result>(job: (engine: Started) => Promise<Result>) => Promise<Result> {
   const mutex = new Mutex();
-  let loaded: Engine | undefined;
+  let loaded: Started | undefined;
   let unavailable: ScannerFailure | undefined;
   let failStep: OnLost | undefined;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -42,7 +45,7 @@ export function createScanQueue(startEngine: (onLost: OnLost) => Engine): ScanQu
     loaded = undefined;
   }
 
-  function load(): Engine {
+  function load(): Started {
     const engine = startEngine((failure) => {
       if (engine !== loaded) return;
       unload();
@@ -66,7 +69,7 @@ export function createScanQueue(startEngine: (onLost: OnLost) => Engine): ScanQu
   }
 
   async function attempt<Result>(
-    job: (engine: Engine) => Promise<Result>,
+    job: (engine: Started) => Promise<Result>,
     wasKilled = false,
   ): Promise<Result> {
     if (unavailable) throw unavailable;
@@ -84,14 +87,17 @@ export function createScanQueue(startEngine: (onLost: OnLost) => Engine): ScanQu
     }
   }
 
-  const enqueue = <Result>(job: (engine: Engine) => Promise<Result>): Promise<Result> =>
+  return (job) =>
     mutex.runExclusive(async () => {
       clearTimeout(idleTimer);
       const result = await attempt(job);
-      idleTimer = setTimeout(unload, IDLE_SECONDS * 1000);
+      idleTimer = setTimeout(unload, idleSeconds * 1000);
       return result;
     });
+}
 
+export function createScanQueue(startEngine: (onLost: OnLost) => Engine): ScanQueue {
+  const enqueue = createJobQueue(startEngine, IDLE_SECONDS);
   return {
     warmUp: () => enqueue(async () => undefined),
     scan: (jpegUri, options) =>
