@@ -1,5 +1,5 @@
-// Opens the scanner's page of the phones' release export from file://, and has it read a receipt.
-// `npm run check:native` makes that export.
+// Opens the scanner's page of the phones' release export from file://, and has it read a receipt
+// and draw PDFs. `npm run check:native` makes that export.
 import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -14,6 +14,7 @@ import { createScanQueue } from '@/libs/scan/worker/queue';
 
 import { feedOf } from '../support/browser';
 import { scannerFilesIn } from '../support/scanner-files';
+import { checkDrawing } from './check-drawing';
 import { openChromium, openWebKit } from './engines';
 import { startOnPhone, type Phone } from './native-side';
 
@@ -51,6 +52,9 @@ function checkShipped(os: Phone['os'], files: Phone['files']): string {
   const page = String(pages[0]?.path);
   const bundle = readFileSync(join(EXPORT, fileMetadata[os].bundle));
   assert.ok(bundle.includes(basename(page)), `${os}'s bundle names that page`);
+  const hasPdfjs = (path: string): boolean => readFileSync(path).includes('GetDocRequest');
+  const scripts = [join(EXPORT, fileMetadata[os].bundle), ...shipped];
+  assert.deepEqual(scripts.filter(hasPdfjs), [files.pdfKit], `${os} has pdf.js only in its kit`);
   return page;
 }
 
@@ -96,7 +100,10 @@ async function checkScanner(scratch: string): Promise<void> {
   ] as const) {
     const page = join(scratch, checkShipped(os, files));
     const tab = await openTab();
-    await checkReading(name, { os, tab, page, files }).finally(tab.close);
+    const phone = { os, tab, page, files };
+    await checkReading(name, phone)
+      .then(() => checkDrawing(name, phone, scratch))
+      .finally(tab.close);
   }
 }
 

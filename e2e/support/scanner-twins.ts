@@ -15,18 +15,26 @@ export const scannerAddresses = (): Record<ScannerFile, string> =>
     ]),
   ) as Record<ScannerFile, string>;
 
-/** A script that puts the scanner's and the picture's twins into a page, as `twins`. */
+/** A script that puts the scanner's, the picture's and the chooser's twins into a page, as `twins`. */
 export async function twinsScript(): Promise<string> {
   const assets = `export const scannerAssets = () => (${JSON.stringify(scannerAddresses())});`;
   const { outputFiles } = await build({
     stdin: {
-      contents: `export * from './scanner.web'; export * from './picture.web';`,
+      contents: `export * from './scanner.web'; export * from './picture.web'; export * from './chooser.web';`,
       resolveDir: 'libs/device',
     },
     bundle: true,
     write: false,
     globalName: 'twins',
+    resolveExtensions: ['.web.js', '.tsx', '.ts', '.js'],
     plugins: [
+      {
+        name: 'all that the document picker needs of Expo',
+        setup: ({ onLoad }) =>
+          onLoad({ filter: /expo-modules-core/ }, () => ({
+            contents: 'export const Platform = { isDOMAvailable: true };',
+          })),
+      },
       {
         name: 'assets of the built app',
         setup: ({ onLoad }) =>
