@@ -16,7 +16,7 @@ function buildPdfKit(projectRoot) {
       .map((name) => [name, readFileSync(join(pdfjs, folder, name), 'base64')]),
   );
   const define = { 'import.meta.url': '""' };
-  const worker = bundle(projectRoot, join(pdfjs, 'legacy/build/pdf.worker.mjs'), { define });
+  const worker = bundle(projectRoot, 'libs/device/drawing/pdf-worker.ts', { define });
   const kit = bundle(projectRoot, 'libs/device/drawing/pdf-kit.ts', {
     globalName: 'pdfKit',
     define: {

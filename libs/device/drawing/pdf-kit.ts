@@ -5,6 +5,7 @@ import { PICTURE_PIXELS } from '@/libs/rules/limits';
 
 import { usefulSize } from '../picture-size';
 import { freeCanvas, whiteCanvas } from './canvas';
+import { decodeFor } from './page-decoder';
 import { flawed, type DrawAnswer, type OpenPdf } from './tasks';
 
 declare const PDF_WORKER_SCRIPT: string;
@@ -94,6 +95,7 @@ export function openPdf(bytes: ArrayBuffer, onBroken: (error: Error) => void): O
     event.preventDefault();
     onBroken(new Error('The PDF worker broke'));
   };
+  decodeFor(port);
   const worker = PDFWorker.create({ port, verbosity: ERRORS_ONLY });
   const opening = getDocument({ ...OPTIONS, data: bytes, worker }).promise;
   return {
