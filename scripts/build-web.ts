@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { readCompanySettings } from './company-settings';
 import { runExpo } from './expo';
 import { digestOf, filesAt } from './files';
 import { writeServiceWorker } from './write-service-worker';
@@ -21,13 +22,18 @@ const sourceFiles = (): string[] =>
     .flatMap(filesAt)
     .filter((file) => !file.includes('__tests__'));
 
-/** Builds the browser app, unless the last build came from the same sources. */
-export function buildWebApp(): void {
-  const digest = digestOf(sourceFiles());
+/**
+ * Builds the browser app, unless the last build came from the same sources and settings.
+ * `settingsFile` is as in COMPANY_SETTINGS. Tests take none, since they must call only the stand-in.
+ */
+export function buildWebApp(settingsFile = 'none'): void {
+  const digest = digestOf(sourceFiles()) + JSON.stringify(readCompanySettings('.', settingsFile));
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
 
   console.log('Building the browser app. This takes about a minute.');
-  runExpo(['export', '--platform', 'web', '--output-dir', APP_FOLDER]);
+  runExpo(['export', '--platform', 'web', '--output-dir', APP_FOLDER], '.', {
+    COMPANY_SETTINGS: settingsFile,
+  });
   writeServiceWorker(APP_FOLDER);
   writeFileSync(STAMP, digest);
 }

@@ -1,15 +1,48 @@
 // Proves what can be proved of the phone builds without a phone or either platform's SDK.
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { runExpo } from './expo';
+import { version } from '@/package.json';
+
+import { OFFLINE_ENV, runExpo } from './expo';
 import { filesAt } from './files';
 
 const HERMES_SIGNATURE = 'c61fbc03c103191f';
+// What prebuild reads. It rewrites package.json, so it works on a copy.
+const CONFIG_FILES = [
+  ...['app.json', 'app.config.js', 'package.json', 'assets'],
+  ...['scripts/company-settings.ts', 'libs/rules/server-url.ts'],
+];
+// Xcode and Gradle run this, to write the config that the app reads on a phone.
+const EMBED_CONFIG = resolve('node_modules/expo-constants/scripts/getAppConfig.js');
+const USUAL_FILE_ONLY = { COMPANY_SETTINGS: '' };
+
+type Build = {
+  settingsFile?: string;
+  name: string;
+  id: string;
+  number: number;
+  serverUrl?: string;
+};
+const BUILDS: Build[] = [
+  { name: 'Expenses', id: 'com.example.expenses', number: 1 },
+  {
+    settingsFile: 'company.example.json',
+    name: 'Example Travel',
+    id: 'com.example.travel',
+    number: 2,
+    serverUrl: 'https://ap.example.com/api/v1',
+  },
+];
+
+function assertHolds(text: string, ...parts: string[]): void {
+  for (const part of parts) assert.ok(text.includes(part), `${part} is missing`);
+}
 
 function checkBundles(folder: string): void {
   // Hermes's compiler for Linux is built for x64 only.
@@ -37,29 +70,37 @@ function checkBundles(folder: string): void {
   }
 }
 
-function checkIos(project: string): void {
-  const plist = readFileSync(join(project, 'Expenses/Info.plist'), 'utf8').replace(/>\s+</g, '><');
+function checkIos(project: string, { name, id, number }: Build): void {
+  const target = join(project, name.replaceAll(' ', ''));
+  const plist = readFileSync(join(target, 'Info.plist'), 'utf8').replace(/>\s+</g, '><');
   assert.doesNotMatch(plist, /Landscape/);
   assert.match(plist, /<string>UIInterfaceOrientationPortrait<\/string>/);
   assert.match(plist, /UIRequiresFullScreen<\/key><true\/>/);
-  assert.match(plist, /CFBundleDisplayName<\/key><string>Expenses</);
+  assertHolds(
+    plist,
+    `CFBundleDisplayName</key><string>${name}<`,
+    `CFBundleShortVersionString</key><string>${version}<`,
+    `CFBundleVersion</key><string>${number}<`,
+    `NSCameraUsageDescription</key><string>${name} uses the camera to photograph the receipts`,
+  );
+  const xcodeProject = readFileSync(`${target}.xcodeproj/project.pbxproj`, 'utf8');
+  assertHolds(xcodeProject.replaceAll('"', ''), `PRODUCT_BUNDLE_IDENTIFIER = ${id};`);
   assert.match(plist, /NSAllowsArbitraryLoads<\/key><false\/>/);
   assert.doesNotMatch(plist, /NSAllowsLocalNetworking<\/key><true\/>|NSExceptionDomains/);
-  assert.match(plist, /NSCameraUsageDescription<\/key><string>[^<]*photograph the receipts/);
   assert.deepEqual(plist.match(/\w+UsageDescription/g), ['NSCameraUsageDescription']);
 
   // Built with Xcode 27, an app without scenes crashes at launch.
   assert.match(plist, /UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</);
-  const appDelegate = readFileSync(join(project, 'Expenses/AppDelegate.swift'), 'utf8');
+  const appDelegate = readFileSync(join(target, 'AppDelegate.swift'), 'utf8');
   assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
   assert.doesNotMatch(appDelegate, /UIWindow\(|startReactNative/);
 
-  const images = filesAt(join(project, 'Expenses/Images.xcassets')).join();
+  const images = filesAt(join(target, 'Images.xcassets')).join();
   assert.match(images, /AppIcon\.appiconset.[^,]*\.png/);
   assert.match(images, /SplashScreenLogo/);
 }
 
-async function checkAndroid(project: string): Promise<void> {
+async function checkAndroid(project: string, { name, id, number }: Build): Promise<void> {
   const main = join(project, 'app/src/main');
   const { Manifest } = AndroidConfig;
   const file = await Manifest.readAndroidManifestAsync(join(main, 'AndroidManifest.xml'));
@@ -79,22 +120,36 @@ async function checkAndroid(project: string): Promise<void> {
   assert.equal(application['android:allowBackup'], 'false');
   assert.notEqual(application['android:usesCleartextTraffic'], 'true');
   assert.equal(Manifest.getMainActivityOrThrow(file).$['android:screenOrientation'], 'portrait');
-  assert.match(readFileSync(join(main, 'res/values/strings.xml'), 'utf8'), /"app_name">Expenses</);
+  assertHolds(readFileSync(join(main, 'res/values/strings.xml'), 'utf8'), `"app_name">${name}<`);
+  assertHolds(
+    readFileSync(join(project, 'app/build.gradle'), 'utf8'),
+    ...[`applicationId '${id}'`, `versionCode ${number}\n`, `versionName "${version}"`],
+  );
   assert.match(filesAt(join(main, 'res')).join(), /splashscreen_logo[^]*ic_launcher_foreground/);
 }
 
-async function checkNative(scratch: string): Promise<void> {
-  checkBundles(resolve('.cache/native-bundles'));
+function checkEmbeddedConfig(folder: string, { name, serverUrl }: Build): void {
+  execFileSync(process.execPath, [EMBED_CONFIG, folder, folder], {
+    env: { ...OFFLINE_ENV, ...USUAL_FILE_ONLY },
+  });
+  const config = JSON.parse(readFileSync(join(folder, 'app.config'), 'utf8'));
+  assert.deepEqual([config.name, config.extra.serverUrl], [name, serverUrl]);
+}
 
-  // Prebuild rewrites package.json, so it works on a copy.
-  for (const path of ['app.json', 'app.config.js', 'package.json', 'assets']) {
-    cpSync(path, join(scratch, path), { recursive: true });
-  }
-  symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'), 'junction');
-  runExpo(['prebuild', '--no-install'], scratch);
-  checkIos(join(scratch, 'ios'));
-  await checkAndroid(join(scratch, 'android'));
-  console.log('The native configuration is as it should be.');
+async function checkProjects(folder: string, build: Build): Promise<void> {
+  for (const path of CONFIG_FILES) cpSync(path, join(folder, path), { recursive: true });
+  if (build.settingsFile) cpSync(build.settingsFile, join(folder, 'company.json'));
+  symlinkSync(resolve('node_modules'), join(folder, 'node_modules'), 'junction');
+  runExpo(['prebuild', '--no-install'], folder, USUAL_FILE_ONLY);
+  checkIos(join(folder, 'ios'), build);
+  await checkAndroid(join(folder, 'android'), build);
+  checkEmbeddedConfig(folder, build);
+}
+
+async function checkNative(scratch: string): Promise<void> {
+  for (const build of BUILDS) await checkProjects(join(scratch, build.id), build);
+  console.log('The native configuration is as it should be, with a company’s settings too.');
+  checkBundles(resolve('.cache/native-bundles'));
 }
 
 const scratch = mkdtempSync(join(tmpdir(), 'expenses-native-'));

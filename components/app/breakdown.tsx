@@ -11,6 +11,7 @@ import { useOwnQueryClient } from '@/hooks/app/query-client';
 import { useAllPhotos } from '@/hooks/receipts/use-found-photos';
 import { usePalette } from '@/hooks/ui/use-palette';
 import { restartApp } from '@/hooks/app/use-startup';
+import { appName } from '@/libs/device/build';
 import { logFault } from '@/libs/log';
 
 /** Shown in place of the app when it cannot go on. */
@@ -33,7 +34,7 @@ export function Breakdown({ message }: { message: string }): ReactElement {
     <ScrollView role="main" style={{ backgroundColor }} contentContainerStyle={{ flexGrow: 1 }}>
       <EmptyState
         icon="alert-triangle"
-        title="Expenses can’t open"
+        title={`${appName} can’t open`}
         message={`${message}\n\nNothing has been deleted. Do not uninstall the app: that would erase what is not uploaded yet.`}
       >
         <Button label="Try again" look="filled" onPress={restartApp} />

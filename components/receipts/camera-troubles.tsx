@@ -5,9 +5,10 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import type { CameraPermission } from '@/hooks/receipts/use-camera-access';
+import { appName } from '@/libs/device/build';
 import type { CameraFault } from '@/libs/device/contracts';
 
-const WHY = 'Expenses uses the camera only to photograph your receipts.';
+const WHY = `${appName} uses the camera only to photograph your receipts.`;
 const KEPT = 'What you have typed is kept.';
 
 const FAULTS: Record<CameraFault, { title: string; message: string }> = {

@@ -13,6 +13,7 @@ import { useLeave } from '@/hooks/navigation/use-leave';
 import { useAccountId } from '@/hooks/app/use-workspace';
 import { useLastSignIn, type LastSignIn } from '@/hooks/session/use-session';
 import { useSignInForm } from '@/hooks/session/use-sign-in-form';
+import { appName } from '@/libs/device/build';
 
 export function SignInScreen(): ReactElement {
   const remembered = useLastSignIn();
@@ -20,7 +21,8 @@ export function SignInScreen(): ReactElement {
 }
 
 function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
-  const { typed, errors, warning, failure, isBusy, change, submit } = useSignInForm(remembered);
+  const { asksForServer, typed, errors, warning, failure, isBusy, change, submit } =
+    useSignInForm(remembered);
   const isSigningInAgain = useAccountId() !== null;
   const leave = useLeave();
   const usernameInput = useRef<TextInput>(null);
@@ -30,7 +32,7 @@ function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
     <FormScroll>
       <View style={styles.intro}>
         <Text role="heading" variant="largeTitle">
-          {isSigningInAgain ? 'Session expired' : 'Expenses'}
+          {isSigningInAgain ? 'Session expired' : appName}
         </Text>
         <Text colour="quietInk">
           {isSigningInAgain
@@ -39,17 +41,19 @@ function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
         </Text>
       </View>
       {!isSigningInAgain && <FoundPhotosNotice />}
-      <TextField
-        label="Server URL"
-        {...AS_TYPED}
-        inputMode="url"
-        placeholder="https://ap.example.com"
-        enterKeyHint="next"
-        value={typed.serverUrl}
-        error={errors.serverUrl}
-        onChangeText={(serverUrl) => change({ serverUrl })}
-        onSubmitEditing={() => usernameInput.current?.focus()}
-      />
+      {asksForServer && (
+        <TextField
+          label="Server URL"
+          {...AS_TYPED}
+          inputMode="url"
+          placeholder="https://ap.example.com"
+          enterKeyHint="next"
+          value={typed.serverUrl}
+          error={errors.serverUrl}
+          onChangeText={(serverUrl) => change({ serverUrl })}
+          onSubmitEditing={() => usernameInput.current?.focus()}
+        />
+      )}
       <Columns>
         <TextField
           ref={usernameInput}

@@ -1,18 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { keys } from '@/hooks/app/query-keys';
 import { useAction } from '@/hooks/app/use-action';
-import { useAccountId } from '@/hooks/app/use-workspace';
+import { useAccountId, useApp } from '@/hooks/app/use-workspace';
 import { useLeave } from '@/hooks/navigation/use-leave';
 import { useConfirm } from '@/hooks/ui/use-confirmation';
+import { presetServerUrl } from '@/libs/device/build';
 import { normaliseServerUrl } from '@/libs/rules/server-url';
 import { countOf } from '@/libs/rules/text';
+import { findServersOwed } from '@/services/servers-owed';
 
 import { useSignIn, type Credentials, type LastSignIn } from './use-session';
 
 export type SignInForm = {
+  /** False in a company's own build, unless expenses are waiting for an earlier server. */
+  asksForServer: boolean;
   typed: Credentials;
   errors: Partial<Credentials>;
-  /** Set while the form names another account than the one whose expenses are waiting. */
+  /** Set while expenses are waiting for another account, or for an earlier server. */
   warning: string | null;
   failure: string | null;
   isBusy: boolean;
@@ -20,14 +26,31 @@ export type SignInForm = {
   submit: () => void;
 };
 
+/** An update can preset another server. What was recorded for the old one must stay in reach. */
+function useEarlierServerNotice(): string | null {
+  const app = useApp();
+  const { data: serversOwed = [] } = useQuery({
+    queryKey: [...keys.lastSignIn, 'serversOwed'],
+    queryFn: () => findServersOwed(app),
+    enabled: presetServerUrl !== null,
+    gcTime: 0,
+    throwOnError: true,
+  });
+  const earlier = serversOwed.filter((serverUrl) => serverUrl !== presetServerUrl);
+  if (earlier.length === 0) return null;
+  return `Your company now uses ${presetServerUrl}, but this device still holds expenses for ${earlier.join(' and ')}. Sign in there and upload them. Then sign out, in Defaults, and sign in again.`;
+}
+
 export function useSignInForm(last: LastSignIn): SignInForm {
   const signIn = useSignIn();
   const confirm = useConfirm();
   const leave = useLeave();
   const accountId = useAccountId();
   const { run, isBusy, error } = useAction();
+  const earlierServerNotice = useEarlierServerNotice();
+  const firstUrl = last.unsentCount > 0 ? last.serverUrl : (presetServerUrl ?? last.serverUrl);
   const [typed, setTyped] = useState({
-    serverUrl: last.serverUrl,
+    serverUrl: firstUrl,
     username: last.username,
     password: '',
   });
@@ -58,9 +81,10 @@ export function useSignInForm(last: LastSignIn): SignInForm {
   }
 
   return {
+    asksForServer: firstUrl !== presetServerUrl || earlierServerNotice !== null,
     typed,
     errors: wasSubmitted ? errors : {},
-    warning,
+    warning: warning ?? earlierServerNotice,
     failure: error,
     isBusy,
     change: (changes) => setTyped((old) => ({ ...old, ...changes })),

@@ -4,10 +4,10 @@ import { AppState } from 'react-native';
 
 import { loggedAs } from '@/libs/log';
 
+import { appName } from './build';
 import type { CameraAccess } from './contracts';
 
-export const HOW_TO_ALLOW_CAMERA =
-  'In your phone’s settings, find Expenses and allow Camera. If the switch is missing or greyed out, a restriction or your company’s device policy blocks it: ask your IT team.';
+export const HOW_TO_ALLOW_CAMERA = `In your phone’s settings, find ${appName} and allow Camera. If the switch is missing or greyed out, a restriction or your company’s device policy blocks it: ask your IT team.`;
 
 /** Shows the system's prompt if it still may. */
 export async function requestCameraAccess(): Promise<CameraAccess> {
