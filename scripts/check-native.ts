@@ -130,7 +130,7 @@ async function checkAndroid(project: string, { name, id, number }: Build): Promi
 
 function checkEmbeddedConfig(folder: string, { name, serverUrl }: Build): void {
   execFileSync(process.execPath, [EMBED_CONFIG, folder, folder], {
-    env: { ...OFFLINE_ENV, ...USUAL_FILE_ONLY },
+    env: { ...OFFLINE_ENV, ...USUAL_FILE_ONLY, NODE_ENV: 'production' },
   });
   const config = JSON.parse(readFileSync(join(folder, 'app.config'), 'utf8'));
   assert.deepEqual([config.name, config.extra.serverUrl], [name, serverUrl]);

@@ -13,11 +13,13 @@ import { demoCompany, type Company } from './company';
 import { play } from './effects';
 import { Faults, type CallName } from './faults';
 import { USUAL_HABITS, type Habits } from './habits';
-import { reasonToRefuse } from './judge';
 import { Ledger } from './ledger';
 import { listReply } from './list-reply';
+import { refuse } from './refuse';
+import { takeExpense } from './take-expense';
 
 const TOKEN_LIFE_MS = 8 * 60 * 60 * 1000;
+const USUAL_PROXY_LIMIT_BYTES = 1024 * 1024;
 
 export type Call = {
   call: CallName;
@@ -36,6 +38,8 @@ export type StandInState = Habits & {
   faults: Faults;
   sessions: Map<string, { userId: string; expiresAt: number }>;
   closedDocuments: Set<string>;
+  /** The last reason for each expense id that was refused. */
+  refusals: Map<string, string>;
   calls: Call[];
 };
 
@@ -46,12 +50,9 @@ export const createState = (folder: string): StandInState => ({
   faults: new Faults(),
   sessions: new Map(),
   closedDocuments: new Set(),
+  refusals: new Map(),
   calls: [],
 });
-
-function refuse(status: 401 | 404 | 409 | 422, reason: string): never {
-  throw new HTTPException(status, { res: Response.json({ reason }, { status }) });
-}
 
 async function readBody<Body>(context: Context, schema: z.ZodType<Body>): Promise<Body> {
   const parsed = schema.safeParse(await context.req.json().catch(() => null));
@@ -79,9 +80,13 @@ export function createApi(state: StandInState): Hono {
   const asExpense = as('expense', async ({ req }) => (await req.json().catch(() => null))?.id);
   const asReceipt = as('receipt', ({ req }) => req.param('id'));
 
-  function userOf({ req }: Context): string {
+  function userOf({ req, redirect }: Context): string {
     const session = state.sessions.get(req.header('Authorization')?.replace(/^Bearer /, '') ?? '');
-    return session && session.expiresAt > Date.now() ? session.userId : refuse(401, 'sign in');
+    if (session && session.expiresAt > Date.now()) return session.userId;
+    if (state.takesBadTokens) return state.company.users[0]?.userId ?? '';
+    if (state.redirectsBadTokens)
+      throw new HTTPException(302, { res: redirect('/portal/sign-in') });
+    return refuse(401, 'sign in');
   }
   const isOwnDocument = (userId: string, wanted: string | undefined): boolean =>
     ledger.documents.some((each) => each.serverDocId === wanted && each.userId === userId);
@@ -104,7 +109,7 @@ export function createApi(state: StandInState): Hono {
       state.sessions.set(token, { userId: user.userId, expiresAt });
       const { baseCurrency } = state.company;
       return context.json({
-        userId: user.userId,
+        userId: state.changesUserIds ? randomUUID() : user.userId,
         token,
         expiresAt: new Date(expiresAt),
         baseCurrency,
@@ -145,25 +150,19 @@ export function createApi(state: StandInState): Hono {
       const serverDocId = context.req.param('serverDocId');
       if (!isOwnDocument(userOf(context), serverDocId)) refuse(404, 'there is no such document');
       const expense = await readBody(context, expenseRequest);
-      // A stored id is answered before any rule: a 422 tells the app that it was never stored.
-      if (ledger.expenses.some(({ id }) => id === expense.id)) {
-        if (state.answersRepeatsWith409) refuse(409, 'an expense with this id already exists');
-      } else {
-        const reason = state.closedDocuments.has(serverDocId)
-          ? 'the document is closed'
-          : reasonToRefuse(expense, state.company);
-        if (reason) refuse(422, reason);
-        ledger.addExpense({ ...expense, serverDocId });
-      }
+      const row = await takeExpense(state, { ...expense, serverDocId });
       return state.answersExpensesWith204
         ? context.body(null, 204)
-        : context.json({ id: expense.id }, 201);
+        : context.json({ id: state.answersWithOwnIds ? row : expense.id }, 201);
     })
 
     .post('/expenses/:id/receipts', asReceipt, async (context) => {
       const expenseId = context.req.param('id');
       const serverDocId = ledger.expenses.find(({ id }) => id === expenseId)?.serverDocId;
       if (!isOwnDocument(userOf(context), serverDocId)) refuse(404, 'there is no such expense');
+      if (state.refusesLateReceipts && ledger.expenses.at(-1)?.id !== expenseId) {
+        refuse(422, 'this expense takes no more receipts');
+      }
 
       const form = await context.req.formData().catch(() => new FormData());
       const file = form.get('file');
@@ -171,6 +170,8 @@ export function createApi(state: StandInState): Hono {
         return refuse(422, 'send one JPEG, as the part "file"');
       }
       if (file.size > MAX_RECEIPT_BYTES) refuse(422, 'the photo is over 2 MB');
+      if (state.refusesLargeReceipts && file.size > USUAL_PROXY_LIMIT_BYTES)
+        refuse(413, 'too large');
       const jpeg = new Uint8Array(await file.arrayBuffer());
       const key = keyOf(context);
       const { remoteKey } =
