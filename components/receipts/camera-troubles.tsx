@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -14,7 +14,7 @@ const KEPT = 'What you have typed is kept.';
 const FAULTS: Record<CameraFault, { title: string; message: string }> = {
   missing: {
     title: 'No camera found',
-    message: `This device has no camera that the app can use. Close this screen to go on without a photo. ${KEPT}`,
+    message: `This device has no camera that the app can use. Choose a photo or a file instead. ${KEPT}`,
   },
   failed: {
     title: 'The camera did not start',
@@ -22,7 +22,10 @@ const FAULTS: Record<CameraFault, { title: string; message: string }> = {
   },
 };
 
-export function AccessRefused({ permission }: { permission: CameraPermission }): ReactElement {
+export function AccessRefused({
+  permission,
+  children,
+}: PropsWithChildren<{ permission: CameraPermission }>): ReactElement {
   const canAskAgain = permission.access === 'denied';
   const message = canAskAgain
     ? `${WHY} Access was denied, so no photo can be taken. ${KEPT}`
@@ -32,14 +35,18 @@ export function AccessRefused({ permission }: { permission: CameraPermission }):
       <Button label="Open settings" look="filled" onPress={permission.openSettings} />
       {canAskAgain && <Button label="Ask again" look="tinted" onPress={permission.askAgain} />}
       <Notice tone="info" message={permission.instructions} />
+      {children}
     </Trouble>
   );
 }
 
-export function CameraFailed(props: { fault: CameraFault; onRetry: () => void }): ReactElement {
+export function CameraFailed(
+  props: PropsWithChildren<{ fault: CameraFault; onRetry: () => void }>,
+): ReactElement {
   return (
     <Trouble {...FAULTS[props.fault]}>
       <Button label="Try again" look="filled" onPress={props.onRetry} />
+      {props.children}
     </Trouble>
   );
 }
