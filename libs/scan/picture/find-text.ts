@@ -1,19 +1,22 @@
-import { area, clamp, longSide, wholeOf, type Patch } from '../geometry';
+import { area, clamp, cornersOf, levelBounds, quantile, wholeOf, type Patch } from '../geometry';
 import type { Models, Pixels } from '../types';
-import { detectText, isLong, lineHeightOf } from './detect';
+import { detectText, isLong } from './detect';
+import { fitted, type TextBox } from './fit';
 
 /** The detector's time goes by area. These are in its own pixels. */
 const GLANCE_AREA = 448 * 336;
 const LARGEST_AREA = 1_024 * 768;
-/** However small the print, the detector's boxes are about this much taller than it. */
-const BOX_SLACK = 8.5;
-const BEST_PRINT_HEIGHT = 12;
-const LEAST_PRINT_HEIGHT = 8.5;
+const BEST_PRINT_HEIGHT = 10;
+const LEAST_PRINT_HEIGHT = 7.5;
+const NARROWEST_TEXT = 256;
+const USUAL_WIDTH = 352;
+
+const LARGEST_SCALE = 2.2;
 const FEWEST_LINES = 3;
 
 export type FoundText = {
-  boxes: Patch[];
-  /** An estimate, in the picture's pixels. */
+  boxes: TextBox[];
+  /** Of the receipt's ordinary print, in the picture's pixels. */
   printHeight: number;
 };
 
@@ -26,16 +29,17 @@ async function findAt(
   region: Patch,
   scale: number,
 ): Promise<FoundText> {
-  const boxes = await detectText(pixels, models, region, scale);
-  return { boxes, printHeight: Math.max(3, lineHeightOf(boxes) * scale - BOX_SLACK) / scale };
+  const boxes = (await detectText(pixels, models, region, scale)).map((box) => fitted(pixels, box));
+  const heights = boxes.filter(isLong).map(({ printHeight }) => printHeight);
+  return { boxes, printHeight: quantile(heights, 0.4) };
 }
 
-/** A quick look at the whole picture: enough to tell where the text is, and which way it runs. */
-export async function glanceAtText(pixels: Pixels, models: Models): Promise<FoundText> {
-  const whole = wholeOf(pixels);
-  const glance = await findAt(pixels, models, whole, Math.sqrt(GLANCE_AREA / area(pixels)));
-  if (hasText(glance)) return glance;
-  return findAt(pixels, models, whole, Math.sqrt(LARGEST_AREA / area(pixels)));
+export type Glance = FoundText & { scale: number };
+
+/** A quick look at the whole picture, which misses small print. */
+export async function glanceAtText(pixels: Pixels, models: Models): Promise<Glance> {
+  const scale = Math.sqrt(GLANCE_AREA / area(pixels));
+  return { ...(await findAt(pixels, models, wholeOf(pixels), scale)), scale };
 }
 
 /** Every line in a region, seen at the smallest scale that keeps the lines apart. */
@@ -43,15 +47,19 @@ export async function findLines(
   pixels: Pixels,
   models: Models,
   region: Patch,
-  expectedPrintHeight: number,
+  seenBefore: FoundText | null,
 ): Promise<FoundText> {
-  const largest = Math.min(2, Math.sqrt(LARGEST_AREA / area(region)));
-  const scaleFor = (printHeight: number): number =>
-    clamp(BEST_PRINT_HEIGHT / printHeight, 320 / longSide(region), largest);
+  const largest = Math.min(LARGEST_SCALE, Math.sqrt(LARGEST_AREA / area(region)));
+  const scaleFor = (text: FoundText | null): number => {
+    if (!text || !hasText(text)) return Math.min(largest, USUAL_WIDTH / region.width);
+    // Lines that a glance ran together look like large print, so the text's width counts too.
+    const { width } = levelBounds(text.boxes.flatMap(cornersOf), region.angle);
+    return clamp(BEST_PRINT_HEIGHT / text.printHeight, NARROWEST_TEXT / width, largest);
+  };
 
-  const scale = scaleFor(expectedPrintHeight);
+  const scale = scaleFor(seenBefore);
   const found = await findAt(pixels, models, region, scale);
-  const better = scaleFor(found.printHeight);
-  const isGoodEnough = found.printHeight * scale >= LEAST_PRINT_HEIGHT || better < 1.25 * scale;
-  return isGoodEnough ? found : findAt(pixels, models, region, better);
+  const isGoodEnough = hasText(found) && found.printHeight * scale >= LEAST_PRINT_HEIGHT;
+  const better = hasText(found) ? scaleFor(found) : largest;
+  return isGoodEnough || better < 1.25 * scale ? found : findAt(pixels, models, region, better);
 }
