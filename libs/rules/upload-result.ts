@@ -28,7 +28,14 @@ export function resultOf(
   report: { serverDocId: string | null; expenses: ExpenseSummary[] },
 ): UploadResult {
   const savedById = new Map(report.expenses.map((expense) => [expense.id, expense]));
-  const remaining = ended.filter((row) => isUploaded(row) || savedById.has(row.expense.id));
+  const endedIds = new Set(ended.map(({ expense }) => expense.id));
+  const remaining = [
+    ...ended.filter((row) => isUploaded(row) || savedById.has(row.expense.id)),
+    // Repeat can add an expense from here, and a retry would send it.
+    ...report.expenses
+      .filter(({ id }) => !endedIds.has(id))
+      .map((expense) => ({ expense, isSending: false, receiptShares: {} })),
+  ];
   const rows = remaining
     .map((row) => ({
       ...row,
