@@ -28,9 +28,10 @@ export class App {
   shown = (testId: string): Locator => this.page.getByTestId(testId).filter({ visible: true });
   suggested = (name: string): Locator => this.shown('class-suggestion').filter({ hasText: name });
   rows = (): Locator => this.shown('expense-row');
+  dialog = (): Locator => this.page.getByRole('dialog');
   tap = (name: string): Promise<void> => this.button(name).click();
   answer = (name: string): Promise<void> =>
-    this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+    this.dialog().getByRole('button', { name, exact: true }).click();
   chooseType = (name: string): Promise<void> => this.page.getByRole('radio', { name }).click();
 
   async submitSignIn(username = 'demo', password = 'demo'): Promise<void> {
@@ -96,6 +97,23 @@ export class App {
     await this.save();
   }
 
+  /** The quickest way to have some: after the first, the class is a suggestion. */
+  async addExpenses(first: string, ...others: string[]): Promise<void> {
+    await this.addExpense({ amount: first });
+    for (const amount of others) {
+      await this.tap('Add expense');
+      await this.field('Amount').fill(amount);
+      await this.suggested('Office supplies').click();
+      await this.save();
+    }
+  }
+
+  async signOut(): Promise<void> {
+    await this.tap('Defaults');
+    await this.tap('Sign out');
+    await this.answer('Sign out');
+  }
+
   async setDefaults(picks: Record<string, string>): Promise<void> {
     await this.tap('Defaults');
     for (const [name, row] of Object.entries(picks)) await this.pick(name, row);
@@ -110,6 +128,32 @@ export class App {
   async uploadAgain(): Promise<void> {
     await this.tap('Upload');
     await this.answer('Upload now');
+  }
+
+  /** A list reuses its rows, so their order in the page is not their order on the screen. */
+  topToBottom = (testId: string): Promise<string[]> =>
+    this.shown(testId).evaluateAll((rows) =>
+      rows
+        .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
+        .map(({ textContent }) => textContent),
+    );
+
+  /** The Upload screen's heading, and every button of it that is not a row. */
+  async expectResult(heading: string, buttons: string[]): Promise<void> {
+    await expect(this.heading(heading)).toBeVisible();
+    const others = this.page.getByRole('button').and(this.page.locator('[aria-label]'));
+    await expect
+      .poll(() => others.evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel)))
+      .toEqual(buttons);
+  }
+
+  /** Taps the button, and returns the text that the system's share sheet is given. */
+  async share(button: string): Promise<string> {
+    const sheet = await this.page.evaluateHandle(() => ({
+      given: new Promise<string>((give) => (navigator.share = async (it) => give(it?.text ?? ''))),
+    }));
+    await this.tap(button);
+    return sheet.evaluate(({ given }) => given);
   }
 
   async expectTotals(total: string, due: string): Promise<void> {
