@@ -11,6 +11,8 @@ import { scannerAddresses, twinsScript } from './support/scanner-twins';
 const { billPdf, opaqueImage, orientedJpeg, scannedPdf, transparentImage, truncated } = samples;
 const { quartersOf, BILL_TOTAL, UPRIGHT, UPRIGHT_INK, USUAL_SIZE } = samples;
 
+test.use({ hasScanner: true });
+
 const addTwins = async (page) => page.addScriptTag({ content: await twinsScript() });
 
 /** Leaves what was chosen in the page, as `chosen`. */

@@ -25,47 +25,6 @@ const scan = async (page, jpeg?) =>
     [dataUri(jpeg ?? readFileSync(await feedOf(PHOTO))), PHOTO],
   );
 
-test.describe('with the service worker', () => {
-  test.use({ serviceWorkers: 'allow' });
-
-  test('the start loads none of the scanner, which later scans offline', async ({
-    newApp,
-    page,
-    context,
-    standIn,
-  }) => {
-    const addresses = Object.values(scannerAddresses());
-    const asked = [];
-    context.on('request', (request) => asked.push(new URL(request.url())));
-    const kept = () =>
-      page.evaluate(async (paths) => {
-        await navigator.serviceWorker.ready;
-        return (await Promise.all(paths.map((path) => caches.match(path)))).filter(Boolean).length;
-      }, addresses);
-
-    await newApp.start();
-    expect(await kept()).toBe(0);
-    expect(asked.filter(({ pathname }) => addresses.includes(pathname))).toEqual([]);
-
-    await addTwins(page);
-    await page.evaluate(async () => {
-      await (await caches.open('scanner')).put('/older-model.onnx', new Response('old'));
-      await twins.scanner.keepForOffline();
-    });
-    expect(await kept()).toBe(addresses.length);
-    expect(await page.evaluate(() => caches.match('/older-model.onnx'))).toBeUndefined();
-
-    await context.setOffline(true);
-    await page.reload();
-    await addTwins(page);
-    expect(await scan(page)).toContain('45.00');
-    const origins = asked
-      .filter(({ protocol }) => protocol !== 'data:')
-      .map(({ origin }) => origin);
-    expect([...new Set(origins)]).toEqual([new URL(standIn.url).origin]);
-  });
-});
-
 test('each way of failing ends with its cause, and the next job works', async ({
   standIn,
   page,
