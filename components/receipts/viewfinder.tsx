@@ -13,7 +13,7 @@ import { useShutter } from '@/hooks/receipts/use-shutter';
 import { CameraPreview } from '@/libs/device/camera-preview';
 
 import { CameraFailed } from './camera-troubles';
-import { ChooseTools, TOOL } from './choose-tools';
+import { ChooseTools } from './choose-tools';
 import { FramingGuide } from './framing-guide';
 
 type Props = { capture: Capture; withoutCamera: ReactNode };
@@ -77,7 +77,6 @@ export function Viewfinder({ capture, withoutCamera }: Props): ReactElement {
                 label="Several"
                 icon="layers"
                 colour="ink"
-                style={TOOL}
                 isOn={isSeveral}
                 onPress={capture.toggleSeveral}
               />
@@ -87,7 +86,6 @@ export function Viewfinder({ capture, withoutCamera }: Props): ReactElement {
                 label="Torch"
                 icon={torch ? 'zap' : 'zap-off'}
                 colour="ink"
-                style={TOOL}
                 isOn={torch}
                 onPress={() => setTorch(!torch)}
               />

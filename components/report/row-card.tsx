@@ -117,7 +117,7 @@ const useStyles = themedStyles((palette) => ({
   },
   body: { flex: 1, gap: 3 },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
-  title: { flexGrow: 1, flexBasis: 110 },
+  title: { flexGrow: 1, flexBasis: 130 },
   amount: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
   details: {
     flexDirection: 'row',

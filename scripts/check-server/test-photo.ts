@@ -38,5 +38,16 @@ export async function drawPhoto(sizeBytes?: number): Promise<TestPhoto> {
   const bytes = Buffer.concat([jpeg.subarray(0, at), ...comments, jpeg.subarray(at)]);
   const file = new File([bytes], `${id}.jpg`, { type: 'image/jpeg' });
   const stored = { fileName: file.name, width: WIDTH, height: HEIGHT, sizeBytes: file.size };
-  return { file, receipt: { id, ...stored, digest: null, sendTried: false, remoteKey: null } };
+  return {
+    file,
+    receipt: {
+      id,
+      ...stored,
+      digest: null,
+      photoId: null,
+      part: null,
+      sendTried: false,
+      remoteKey: null,
+    },
+  };
 }

@@ -8,6 +8,7 @@ import {
   removeUnpublishedBatch,
   type NewVersion,
 } from '@/db/list-versions';
+import type { ListVersion } from '@/db/lists';
 import { readJson } from '@/libs/ap/json';
 import { valueSchemaOf } from '@/libs/ap/list-items';
 import { logEvent } from '@/libs/log';
@@ -53,12 +54,13 @@ export async function storeList(
   origin: Pick<NewVersion, 'digest' | 'etag'>,
 ): Promise<'changed' | 'malformed'> {
   const schema = valueSchemaOf(list);
-  const version = await database.write((tx) => beginVersion(tx, { accountId, list, ...origin }));
   const namedItems: string[] = [];
   let place = 0;
   let skippedCount = 0;
+  let version: ListVersion | undefined;
 
-  async function storeSlice(slice: string): Promise<boolean> {
+  // A commit waits for the disk, so a short list is begun, filled and shown in one.
+  async function storeSlice(slice: string, isLast: boolean): Promise<boolean> {
     const items = readJson(`[${slice}]`, anyArray);
     if (!items) return false;
     const values: ListValue[] = [];
@@ -68,16 +70,26 @@ export async function storeList(
       if (read.success) values.push(read.data);
       else if (skippedCount++ < MOST_NAMED_ITEMS) namedItems.push(nameOf(item, place, read.error));
     }
-    await database.write((tx) => addBatch(tx, version, values));
+    if (isLast && skippedCount > 0) {
+      logEvent(
+        'lists.skipped',
+        `${list}: ${skippedCount} of ${itemCount}: ${namedItems.join(', ')}`,
+      );
+      // With nothing readable this is some other list, and no reason to empty the cached one.
+      if (skippedCount === itemCount) return false;
+    }
+    version = await database.write(async (tx) => {
+      const filling = version ?? (await beginVersion(tx, { accountId, list, ...origin }));
+      await addBatch(tx, filling, values);
+      if (isLast) await publishVersion(tx, { ...filling, skippedCount });
+      return filling;
+    });
     return true;
   }
 
-  for (const slice of slices) if (!(await step(() => storeSlice(slice)))) return 'malformed';
-  if (skippedCount > 0) {
-    logEvent('lists.skipped', `${list}: ${skippedCount} of ${itemCount}: ${namedItems.join(', ')}`);
-    // With nothing readable this is some other list, and no reason to empty the cached one.
-    if (skippedCount === itemCount) return 'malformed';
+  const parts = slices.length > 0 ? slices : [''];
+  for (const [index, slice] of parts.entries()) {
+    if (!(await step(() => storeSlice(slice, index === parts.length - 1)))) return 'malformed';
   }
-  await step(() => database.write((tx) => publishVersion(tx, { ...version, skippedCount })));
   return 'changed';
 }
