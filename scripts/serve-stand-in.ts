@@ -1,3 +1,5 @@
+import { resolve } from 'node:path';
+
 import { habitsFrom } from '@/stand-in/habits';
 import { startStandIn, type StandIn } from '@/stand-in/server';
 
@@ -20,10 +22,11 @@ export async function serveStandIn(
 
   const url = `http://${shownHost}:${standIn.port}`;
   const lines = [
-    options.appFolder && `Open the app:    ${url}`,
-    `Server URL:      ${url}`,
-    ...standIn.company.users.map((user) => `Sign in as:      ${user.username} / ${user.password}`),
-    `What it holds:   http://localhost:${standIn.port}/received`,
+    options.appFolder && `Open the app:     ${url}`,
+    `Server URL:       ${url}`,
+    ...standIn.company.users.map((user) => `Sign in as:       ${user.username} / ${user.password}`),
+    options.appFolder && `A receipt to try: ${resolve('docs/sample-receipt.jpg')}`,
+    `What it holds:    http://localhost:${standIn.port}/received`,
   ];
   console.log(`\n${lines.filter(Boolean).join('\n')}\n`);
   return standIn;

@@ -48,7 +48,7 @@ export class App {
 
   async expectLists(): Promise<void> {
     await this.expectReport();
-    await expect(this.text('Loading lists')).toBeHidden();
+    await this.text('Loading lists').waitFor({ state: 'hidden' });
   }
 
   /** The editor is open, and the scanner is done with its photos. */
