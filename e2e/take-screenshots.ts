@@ -1,10 +1,11 @@
-// Retakes the README's pictures from the real app.
+// Retakes the README's pictures from the real app, and draws its sample receipt.
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 
 import { APP_FOLDER, buildWebApp } from '@/scripts/build-web';
 import { startStandIn } from '@/stand-in/server';
 import { scratchFolder } from '@/test-kit/disk-folder';
+import { drawFrame } from '@/test-kit/draw-frame';
 import makeScratchRoot from '@/test-kit/scratch-root';
 
 import { App } from './support/app';
@@ -29,6 +30,9 @@ async function takeScreenshots(): Promise<void> {
       .toFile(`docs/screenshots/${name}.png`);
   });
   await Promise.all([browser.close(), standIn.close()]);
+  await drawFrame({ width: 900, height: 1200 })
+    .jpeg({ quality: 60 })
+    .toFile('docs/sample-receipt.jpg');
 }
 
 void takeScreenshots();

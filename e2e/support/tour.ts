@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import type { StandIn } from '@/stand-in/server';
+import { billPdf } from '@/test-kit/sample-files';
 
 import type { App } from './app';
 
@@ -105,14 +106,17 @@ async function tourEntry(app: App, visit: Visit): Promise<void> {
   await visit('editor-mileage');
   await app.save();
 
-  const hotel = { 'Expense class': 'Lodging' };
-  await app.addExpense({
-    type: 'Company card',
-    amount: '1659.84',
-    picks: hotel,
-    note: 'Union Station Hotel',
-    photos: 2,
+  await app.tap('Add expense');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('Choose file')]);
+  await chooser.setFiles({
+    name: 'Bill.pdf',
+    mimeType: 'application/pdf',
+    buffer: await billPdf({ pages: 2 }),
   });
+  await app.expectScanned();
+  await app.chooseType('Company card');
+  await app.suggested('Lodging').click();
+  await app.save();
   await app.field('Trip description').fill('Denver site visit');
   await app.field('Trip description').blur();
   await visit('report');
