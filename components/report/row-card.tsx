@@ -80,11 +80,9 @@ export function RowCard({
               {badge}
             </Text>
           )}
-          {receiptCount > 0 && (
-            <Text variant="detail" colour="quietInk">
-              {countOf(receiptCount, 'receipt')}
-            </Text>
-          )}
+          <Text variant="detail" colour="quietInk">
+            {countOf(receiptCount, 'receipt')}
+          </Text>
         </View>
         {children}
       </View>

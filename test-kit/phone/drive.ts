@@ -126,10 +126,19 @@ export async function fillExpense(amount = '45') {
   await pick('Expense class', 'Office supplies');
 }
 
+/** A photo's full-size copy is on disk until the scanner is done with it. */
+export const scansEnded = () =>
+  waitFor(() => {
+    const scanning = 'select id from photos where source_file is not null';
+    expect(device.openDatabases[0].prepare(scanning).all()).toEqual([]);
+    expect(filesIn('documents/receipts').join()).not.toContain('.source');
+  });
+
 export async function takePhoto(number) {
   await tap('Add photo');
   await tap('Take photo');
   await button(`Receipt ${number}`);
+  await scansEnded();
 }
 
 export async function save() {
