@@ -9,7 +9,7 @@ import { useRegion } from '@/hooks/app/use-region';
 import { useFileImage } from '@/hooks/receipts/use-receipt-image';
 import { themedStyles } from '@/hooks/ui/use-palette';
 import { formatDay, isDay } from '@/libs/rules/days';
-import type { ExpenseType } from '@/libs/rules/model';
+import { kindOf, type ExpenseType } from '@/libs/rules/model';
 import { countOf } from '@/libs/rules/text';
 
 const TYPE_ICONS: Record<ExpenseType, IconName> = {
@@ -80,9 +80,12 @@ export function RowCard({
               {badge}
             </Text>
           )}
-          <Text variant="detail" colour="quietInk">
-            {countOf(receiptCount, 'receipt')}
-          </Text>
+          {/* No one expects a receipt for a distance or a day. */}
+          {(receiptCount > 0 || kindOf(type) === 'monetary') && (
+            <Text variant="detail" colour="quietInk">
+              {receiptCount > 0 ? countOf(receiptCount, 'receipt') : 'No receipt'}
+            </Text>
+          )}
         </View>
         {children}
       </View>

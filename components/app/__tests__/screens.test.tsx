@@ -52,7 +52,7 @@ test('the editor takes a decimal comma and the calendar’s day, and Report show
   await user.save();
   await expectTotals('2.55', '2.55');
   expect(screen.getByTestId('expense-row')).toHaveTextContent(
-    /Office supplies.*2\.55.*Aug 1, 2026.*Regular.*0 receipts/,
+    /Office supplies.*2\.55.*Aug 1, 2026.*Regular.*No receipt/,
   );
 
   fireEvent.press(screen.getByTestId('expense-row'));
