@@ -101,4 +101,14 @@ test('an expired token keeps the draft waiting, and another user gets none of it
     await expect(app.field('Trip description')).toHaveValue('Denver');
     expect(standIn.ledger.documents).toEqual([]);
   });
+
+  await test.step('a resume that the gate stops does not blame the sign-in', async () => {
+    standIn.sessions.clear();
+    standIn.company.baseCurrency = 'EUR';
+    await app.uploadAgain();
+    await app.submitSignIn();
+    await expect(app.button('Open expense')).toBeVisible();
+    const buttons = ['Open expense', 'Send the rest', 'Back to report'];
+    await app.expectResult('Ready to try again', buttons);
+  });
 });

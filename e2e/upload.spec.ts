@@ -62,6 +62,7 @@ test('one upload outlasts a wait, Back, Stop, a lost connection and a kill', asy
 
 test('an unclear answer locks the expense, and Already on the server ends it', async ({
   app,
+  context,
   standIn,
 }) => {
   standIn.answersRepeatsWith409 = true;
@@ -80,6 +81,9 @@ test('an unclear answer locks the expense, and Already on the server ends it', a
 
   await app.tap('Retry failed');
   await expect(rowWith(app, 'an expense with this id already exists')).toBeVisible();
+  await context.setOffline(true);
+  await expect(app.button('Already on the server')).toBeDisabled();
+  await context.setOffline(false);
   await app.tap('Already on the server');
   await expect(app.dialog()).toContainText('for exactly 45.00 USD');
   await app.answer('Not sure');

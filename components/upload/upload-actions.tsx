@@ -6,14 +6,14 @@ import { Notice } from '@/components/ui/notice';
 import { footer } from '@/components/ui/screen';
 import { useOnline } from '@/hooks/app/use-online';
 import type { UploadControls } from '@/hooks/upload/use-upload-screen';
-import type { Ending } from '@/libs/rules/upload-progress';
 import type { UploadResult } from '@/libs/rules/upload-result';
 
 import { UploadHoldups } from './upload-holdups';
 
-type Props = { result: UploadResult; ending: Ending | null; controls: UploadControls };
+type Props = { result: UploadResult; controls: UploadControls };
 
-export function UploadActions({ result, ending, controls }: Props): ReactElement {
+export function UploadActions({ result, controls }: Props): ReactElement {
+  const { ending } = controls;
   const isOnline = useOnline();
   const hasMore = result.leftCount > 0;
   return (

@@ -6,6 +6,7 @@ import { ExpenseRow } from '@/components/report/expense-row';
 import { Button } from '@/components/ui/button';
 import { readableWidth, GUTTER, Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
+import { useOnline } from '@/hooks/app/use-online';
 import { useLeaveWhen } from '@/hooks/navigation/use-leave';
 import { useReport, type ReportView } from '@/hooks/report/use-report';
 import { useUploadControls, useUploadRun, type UploadRun } from '@/hooks/upload/use-upload-screen';
@@ -26,6 +27,7 @@ export function UploadScreen(): ReactElement {
 function Upload({ run, report }: { run: UploadRun; report: ReportView }): ReactElement {
   const controls = useUploadControls(run, report);
   const { result } = controls;
+  const isOnline = useOnline();
 
   const renderRow = ({ item }: { item: ExpenseProgress }): ReactElement => (
     <>
@@ -41,6 +43,7 @@ function Upload({ run, report }: { run: UploadRun; report: ReportView }): ReactE
         <Button
           label="Already on the server"
           look="tinted"
+          disabled={!isOnline}
           onPress={() => controls.markOnServer(item.expense)}
           style={styles.rowAction}
         />
@@ -64,7 +67,7 @@ function Upload({ run, report }: { run: UploadRun; report: ReportView }): ReactE
           maintainVisibleContentPosition={{ disabled: true }}
           tabIndex={0}
         />
-        {result && <UploadActions result={result} ending={run.ending} controls={controls} />}
+        {result && <UploadActions result={result} controls={controls} />}
       </View>
     </Screen>
   );

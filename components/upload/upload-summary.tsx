@@ -23,10 +23,10 @@ type Props = { run: UploadRun; report: ReportView; controls: UploadControls };
 export function UploadSummary({ run, report, controls }: Props): ReactElement {
   const styles = useStyles();
   const region = useRegion();
-  const { result } = controls;
+  const { result, ending } = controls;
   const { icon, colour, title, advice } =
-    run.ending && result
-      ? endedHeadline(run.ending, result, controls.isSignInFutile, region)
+    ending && result
+      ? endedHeadline(ending, result, controls.isSignInFutile, region)
       : runningHeadline(run.waitingUntil);
   useAnnouncement(title);
   const rows = result?.rows ?? run.rows;

@@ -18,6 +18,7 @@ import { formatDay } from '@/libs/rules/days';
 import type { ExpenseSummary } from '@/libs/rules/model';
 import { formatAmount } from '@/libs/rules/money';
 import type { Blocker } from '@/libs/rules/upload-gate';
+import type { Ending } from '@/libs/rules/upload-progress';
 import { notesOn, resultOf, summaryText, type UploadResult } from '@/libs/rules/upload-result';
 import type { ReportView } from '@/services/report-view';
 import type { UploadRun } from '@/services/upload/monitor';
@@ -37,6 +38,8 @@ export function useUploadRun(): UploadRun | null {
 export type UploadControls = {
   /** Null while it runs. */
   result: UploadResult | null;
+  /** As it stands now: after a sign-in, none is needed any more. */
+  ending: Ending | null;
   /** A 401 came straight after a sign-in, so signing in again will not help. */
   isSignInFutile: boolean;
   blocker: Blocker | null;
@@ -98,13 +101,15 @@ export function useUploadControls(run: UploadRun, report: ReportView): UploadCon
 function useSignInAndResume(
   { ending }: UploadRun,
   resume: () => void,
-): Pick<UploadControls, 'signIn' | 'isSignInFutile'> {
+): Pick<UploadControls, 'ending' | 'signIn' | 'isSignInFutile'> {
   const workspace = useWorkspace();
   const isFocused = useIsFocused();
   const expired = useRef<Workspace | null>(null);
-  const [resumedFor, setResumedFor] = useState<Workspace | null>(null);
-  const isRefused = ending?.kind === 'signInNeeded';
-  const isSignInFutile = isRefused && !ending.wasTokenAccepted && resumedFor === workspace;
+  const [resumed, setResumed] = useState<{ by: Workspace; after: Ending | null } | null>(null);
+  // The old ending stays on show until the next try begins, and for good if the gate stops that.
+  const isAnswered = ending?.kind === 'signInNeeded' && resumed?.after === ending;
+  const isRefused = ending?.kind === 'signInNeeded' && !isAnswered;
+  const isSignInFutile = isRefused && !ending.wasTokenAccepted && resumed?.by === workspace;
 
   function signIn(): void {
     expired.current = workspace;
@@ -116,9 +121,9 @@ function useSignInAndResume(
   const goOn = useEffectEvent(() => {
     if (!isFocused || !expired.current || expired.current === workspace) return;
     expired.current = null;
-    setResumedFor(workspace);
+    setResumed({ by: workspace, after: ending });
     resume();
   });
   useEffect(() => goOn(), [isFocused, workspace]);
-  return { signIn, isSignInFutile };
+  return { ending: isAnswered ? { kind: 'partial' } : ending, signIn, isSignInFutile };
 }
