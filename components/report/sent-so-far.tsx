@@ -11,17 +11,21 @@ import { countOf } from '@/libs/rules/text';
 const placeOf = ({ serverDocId }: Delivery): string =>
   serverDocId === null ? 'on the server' : `in document ${serverDocId}`;
 
+/** Release 1.0.0 kept no count. */
+const subjectOf = ({ count }: Delivery): string =>
+  count === null
+    ? 'Whatever an upload has taken off this list is'
+    : `${countOf(count, 'expense')} ${count === 1 ? 'is' : 'are'}`;
+
 /** Why rows of this report have gone, so that no one enters them again. */
 export function SentSoFar(props: {
   report: ReportView;
   onStartNew: (serverDocId: string) => void;
 }): ReactElement {
   const { id, serverDocId, deliveries } = props.report;
-  const counted = deliveries.flatMap(({ count, ...delivery }) =>
-    delivery.reportId === id && count
-      ? `${countOf(count, 'expense')} ${count === 1 ? 'is' : 'are'} already ${placeOf({ ...delivery, count })}.`
-      : [],
-  );
+  const counted = deliveries
+    .filter(({ reportId, count }) => reportId === id && count !== 0)
+    .map((delivery) => `${subjectOf(delivery)} already ${placeOf(delivery)}.`);
   const sentences = [
     ...counted,
     counted.length > 0 && 'Do not enter what was sent again.',
