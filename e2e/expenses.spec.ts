@@ -149,7 +149,7 @@ test('the browser’s Back, a slow history, a double click and an address act as
     await app.button('Defaults').hover();
     await page.mouse.down({ clickCount: 2 });
     await page.mouse.up({ clickCount: 2 });
-    // Report takes one action at a time, so the editor opens only if Defaults did not.
+    // Had Defaults been pressed, it would now be in the editor’s place, or under it.
     await app.rows().evaluate((row) => row.click());
     await expect(app.heading('Expense')).toBeVisible();
     await app.tap('Cancel');

@@ -16,11 +16,12 @@ test('Help opens from Sign-in and Defaults, and its diagnostics hold nothing pri
   standIn.company.users[0].password = PASSWORD;
 
   await page.goto(standIn.url);
-  await app.field('Username').fill('demo');
+  await app.field('Server URL').fill('ap.example.com/api');
   await app.tap('Help');
+  await fact('https://ap.example.com/api');
   await fact(`${version} (web)`);
   await app.tap('Close');
-  await expect(app.field('Username')).toHaveValue('demo');
+  await expect(app.field('Server URL')).toHaveValue('ap.example.com/api');
 
   await test.step('a trip in which every refusal quotes what it was sent', async () => {
     faults.add({ call: 'login', effect: 'refuse', status: 400, reason: ECHO });

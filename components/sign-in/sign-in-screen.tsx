@@ -10,7 +10,6 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { AS_TYPED, TextField } from '@/components/ui/text-field';
-import { openHelp } from '@/hooks/navigation/screens';
 import { useLeave } from '@/hooks/navigation/use-leave';
 import { useAccountId } from '@/hooks/app/use-workspace';
 import { useLastSignIn, type LastSignIn } from '@/hooks/session/use-session';
@@ -25,7 +24,7 @@ export function SignInScreen(): ReactElement {
 }
 
 function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
-  const { asksForServer, typed, errors, warning, failure, isBusy, change, submit } =
+  const { asksForServer, typed, errors, warning, failure, isBusy, change, submit, help } =
     useSignInForm(remembered);
   const isSigningInAgain = useAccountId() !== null;
   const [showsPassword, setShowsPassword] = useState(false);
@@ -98,7 +97,7 @@ function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
       <Notice tone="danger" message={failure} />
       <Button label="Sign in" look="filled" busy={isBusy} onPress={submit} />
       {isSigningInAgain && <Button label="Cancel" disabled={isBusy} onPress={leave} />}
-      <Button label="Help" onPress={openHelp} />
+      <Button label="Help" onPress={help} />
     </FormScroll>
   );
 }

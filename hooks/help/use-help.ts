@@ -8,6 +8,7 @@ import { useAction } from '@/hooks/app/use-action';
 import { useRegion } from '@/hooks/app/use-region';
 import { RunningContext, useApp } from '@/hooks/app/use-workspace';
 import { refreshStateOf } from '@/hooks/lists/use-list-refresh';
+import { useSubject } from '@/hooks/navigation/use-subject';
 import { appName, appVersion, presetServerUrl } from '@/libs/device/build';
 import { shareText } from '@/libs/device/share';
 import { readLog } from '@/libs/log';
@@ -34,6 +35,7 @@ export function useHelp(): Help {
   const token = use(RunningContext)?.workspace?.token;
   const queries = useQueryClient();
   const region = useRegion();
+  const { triedUrl } = useSubject<{ triedUrl?: string }>();
   const { run, error } = useAction();
   const { data } = useQuery({
     queryKey: keys.diagnostics,
@@ -56,17 +58,19 @@ export function useHelp(): Help {
   }
 
   const { account, lists = [], log = '' } = data ?? {};
+  const serverUrl = account?.serverUrl ?? presetServerUrl;
   const about: Fact[] = [
     [
       'Version',
       `${appVersion} (${[Platform.OS, Platform.OS !== 'web' && Platform.Version].filter(Boolean).join(' ')})`,
     ],
-    ['Server', account?.serverUrl ?? presetServerUrl ?? 'None yet'],
+    ['Server', serverUrl ?? 'None yet'],
     [
       'Account',
       account ? account.username + (token === undefined ? ', signed out' : '') : 'None yet',
     ],
   ];
+  if (triedUrl && triedUrl !== serverUrl) about.push(['Signing in to', triedUrl]);
   const listFacts = lists.map(describe);
   const title = `${appName} diagnostics`;
   const facts = [...about, ...listFacts].map((fact) => fact.join(': '));

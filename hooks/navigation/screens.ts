@@ -9,7 +9,8 @@ function open(pathname: string, params?: Record<string, string | number | undefi
 }
 
 export const openSignIn = (): void => open('/sign-in');
-export const openHelp = (): void => open('/help');
+/** `triedUrl` is the server that Sign-in names, which the help desk needs when it does not work. */
+export const openHelp = (triedUrl?: string): void => open('/help', triedUrl ? { triedUrl } : {});
 export const openFoundPhotos = (): void => open('/found');
 /** Without a draft, each photo starts an expense. */
 export const openCamera = (subject?: CameraSubject): void => open('/camera', subject);

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { keys } from '@/hooks/app/query-keys';
 import { useAction } from '@/hooks/app/use-action';
 import { useAccountId, useApp } from '@/hooks/app/use-workspace';
+import { openHelp } from '@/hooks/navigation/screens';
 import { useLeave } from '@/hooks/navigation/use-leave';
 import { useConfirm } from '@/hooks/ui/use-confirmation';
 import { presetServerUrl } from '@/libs/device/build';
@@ -24,6 +25,7 @@ export type SignInForm = {
   isBusy: boolean;
   change: (changes: Partial<Credentials>) => void;
   submit: () => void;
+  help: () => void;
 };
 
 /** An update can preset another server. What was recorded for the old one must stay in reach. */
@@ -88,6 +90,7 @@ export function useSignInForm(last: LastSignIn): SignInForm {
     failure: error,
     isBusy,
     change: (changes) => setTyped((old) => ({ ...old, ...changes })),
+    help: () => openHelp(serverUrl.value),
     submit() {
       setSubmitted(true);
       if (serverUrl.error !== undefined || errors.username || errors.password) return;
