@@ -23,6 +23,8 @@ test('a report outlasts a sign-out and a failed sign-in, in the currency set in 
 
   await test.step('an unreachable server is tried again, under another spelling', async () => {
     await app.signOut();
+    await expect(app.button('Sign in')).toBeVisible();
+    await page.reload();
     await expect(app.field('Server URL')).toHaveValue(standIn.url);
     standIn.faults.add({ call: 'login', effect: 'loseReply' });
     await app.submitSignIn();
