@@ -15,6 +15,8 @@ export function ReceiptPhoto({
       source={{ uri }}
       accessibilityLabel="Photo of the receipt"
       contentFit={fit}
+      // A receipt's name is at its head, and the middle of a page may be blank.
+      contentPosition={fit === 'cover' ? 'top left' : 'center'}
       allowDownscaling={fit === 'cover'}
       // A cached copy would outlive the wipe.
       cachePolicy="none"

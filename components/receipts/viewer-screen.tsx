@@ -96,16 +96,25 @@ function Viewer({
       </View>
       <View style={[readableWidth, styles.footer]}>
         <Notice tone="danger" message={error} />
-        <Text variant="detail" colour="quietInk" centred>
-          {isSent ? 'The server has this receipt.' : 'Pinch or double-tap to check the print'}
-        </Text>
-        <View style={styles.tools}>
+        <View style={styles.pager}>
+          {' '}
           <IconButton
             label="Previous"
             icon="chevron-left"
             disabled={!onPrevious}
             onPress={() => onPrevious?.()}
           />
+          <Text variant="detail" colour="quietInk" centred style={styles.fill}>
+            {isSent ? 'The server has this receipt.' : 'Pinch or double-tap to check the print'}
+          </Text>
+          <IconButton
+            label="Next"
+            icon="chevron-right"
+            disabled={!onNext}
+            onPress={() => onNext?.()}
+          />
+        </View>{' '}
+        <View style={styles.tools}>
           {canRotate(receipt) && !isLost && (
             <ToolButton
               label="Rotate"
@@ -130,12 +139,6 @@ function Viewer({
               onPress={() => actions.remove(receipt)}
             />
           )}
-          <IconButton
-            label="Next"
-            icon="chevron-right"
-            disabled={!onNext}
-            onPress={() => onNext?.()}
-          />
         </View>
       </View>
     </>
@@ -144,11 +147,12 @@ function Viewer({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  footer: { gap: 4, paddingHorizontal: GUTTER, paddingBottom: 8 },
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'space-evenly',
   },
 });

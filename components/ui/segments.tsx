@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { themedStyles } from '@/hooks/ui/use-palette';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const NARROWEST_SINGLE_LINE = 340;
 
 type Props<Choice extends string> = {
   label: string;
@@ -18,6 +20,7 @@ type Props<Choice extends string> = {
 export function Segments<Choice extends string>(props: Props<Choice>): ReactElement {
   const { label, choices, value, readOnly, onChange } = props;
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROWEST_SINGLE_LINE;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {(Object.keys(choices) as Choice[]).map((choice) => (
@@ -27,7 +30,7 @@ export function Segments<Choice extends string>(props: Props<Choice>): ReactElem
           aria-checked={choice === value}
           disabled={readOnly}
           onPress={() => onChange(choice)}
-          style={[styles.segment, choice === value && styles.chosen]}
+          style={[styles.segment, isNarrow && styles.third, choice === value && styles.chosen]}
         >
           <Text
             variant="caption"
@@ -57,5 +60,6 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: 2,
     borderRadius: 12,
   },
+  third: { minWidth: '30%' },
   chosen: { backgroundColor: palette.accent },
 }));

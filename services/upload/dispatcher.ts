@@ -45,7 +45,7 @@ export class Dispatcher {
     this.stopWatching = presence.watch(() => {
       const isInFront = presence.isInFront();
       if (!isInFront) this.timesHidden += 1;
-      // Android calls a hidden app offline, and may say otherwise only after it has returned.
+      // What the system said while the app was hidden may be out of date, so a call has to tell.
       else if (wasInFront && !presence.isOnline()) controller.abort();
       wasInFront = isInFront;
       this.wake();
