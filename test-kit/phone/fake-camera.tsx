@@ -8,6 +8,7 @@ import { Platform, View } from 'react-native';
 
 import { jpegOfSize } from '../disk-folder';
 import { device } from './device';
+import { decodedSize } from './fake-decoder';
 import { pathOf } from './fake-storage';
 
 function held(fields) {
@@ -50,6 +51,13 @@ export const camera = {
 };
 
 const savedSizes = new Map();
+const sizeOfFile = (path) => savedSizes.get(identityOf(path)) ?? decodedSize(path);
+
+/** It lasts through a move. A removed file's inode alone would pass to the next file. */
+function identityOf(path) {
+  const { ino, mtimeMs } = statSync(path);
+  return `${ino} ${mtimeMs}`;
+}
 
 /** iOS rounds the box of a turned picture down, and Android to the nearest pixel. */
 function turnedSize({ width, height }, degrees) {
@@ -94,7 +102,7 @@ function manipulate(source) {
     async renderAsync() {
       await new Promise(setImmediate);
       if (!device.heldBitmaps.has(context)) throw new Error('The context was released');
-      const loaded = isFile ? savedSizes.get(statSync(pathOf(source)).ino) : source;
+      const loaded = isFile ? sizeOfFile(pathOf(source)) : source;
       if (!loaded) throw new Error('Could not load the image');
       const { width, height } = steps.reduce((size, step) => step(size), loaded);
       const image = held({
@@ -104,7 +112,7 @@ function manipulate(source) {
           if (!device.heldBitmaps.has(image)) throw new Error('The image was released');
           const path = join(device.container, 'cache', `${randomUUID()}.jpg`);
           writeFileSync(path, device.nextJpeg ?? jpegOfSize(3000));
-          savedSizes.set(statSync(path).ino, { width, height });
+          savedSizes.set(identityOf(path), { width, height });
           device.encodings.push({ ...options, width, height, resizes });
           return { uri: `file://${path}`, width, height };
         },

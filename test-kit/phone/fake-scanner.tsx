@@ -22,6 +22,8 @@ const newWebViews = () => ({
   /** These play the worker. They may throw, or never settle. */
   start: async () => undefined,
   perform: async (_task, _jpegs) => NOTHING_FOUND,
+  /** Plays the canvas. Its answers are those of `DrawAnswer`, with a JPEG as base64. */
+  draw: async (_task, _bytes) => ({ flaw: 'damaged', causeName: 'Error' }),
 });
 
 export const webViews = newWebViews();
@@ -83,7 +85,12 @@ class WebView extends Component {
 
   pull = async (file) => Buffer.from(await pullFile((...at) => this.call('readPart', ...at), file));
 
+  get isDrawing() {
+    return this.props.injectedJavaScriptObject.initialProps.props.role === 'drawing';
+  }
+
   async load() {
+    if (this.isDrawing) return;
     await webViews.start();
     for (const file of FILES) this.pulled[file] = (await this.pull(file)).length;
   }
@@ -95,7 +102,12 @@ class WebView extends Component {
     try {
       await this.ready;
       const jpegs = Array.from({ length: job?.jpegCount ?? 0 }, (_, nth) => this.pull(nth));
-      const answer = job && (await webViews.perform(job.task, await Promise.all(jpegs)));
+      const files = await Promise.all(jpegs);
+      const answer =
+        job &&
+        (await (this.isDrawing
+          ? webViews.draw(job.task, files[0])
+          : webViews.perform(job.task, files)));
       void this.call('onReply', jobId, { answer });
     } catch ({ kind = 'failed', message }) {
       void this.call('onReply', jobId, { failure: { kind, message } });

@@ -30,6 +30,7 @@ class File extends Entry {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
+  write = (text, { encoding } = {}) => fs.writeFileSync(this.path, text, encoding);
   delete = () => fs.unlinkSync(this.path);
   async move(destination) {
     await new Promise(setImmediate);
@@ -51,6 +52,9 @@ export const fileSystem = {
   File,
   Directory,
   Paths: {
+    get cache() {
+      return new Directory(device.container, 'cache');
+    },
     get document() {
       return new Directory(device.container, 'documents');
     },

@@ -4,6 +4,7 @@ import { Alert, AppState } from 'react-native';
 
 import { device, resetDevice } from './device';
 import { PhoneXhr } from './fake-network';
+import './fake-pickers';
 import './fake-scanner';
 
 jest.mock('expo-file-system', () => require('./fake-storage').fileSystem);
