@@ -25,7 +25,8 @@ export function SignInScreen(): ReactElement {
 }
 
 function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
-  const { typed, errors, warning, failure, isBusy, change, submit } = useSignInForm(remembered);
+  const { asksForServer, typed, errors, warning, failure, isBusy, change, submit } =
+    useSignInForm(remembered);
   const isSigningInAgain = useAccountId() !== null;
   const [showsPassword, setShowsPassword] = useState(false);
   const leave = useLeave();
@@ -46,17 +47,19 @@ function SignInForm({ remembered }: { remembered: LastSignIn }): ReactElement {
         </Text>
       </View>
       {!isSigningInAgain && <FoundPhotosNotice />}
-      <TextField
-        label="Server URL"
-        {...AS_TYPED}
-        inputMode="url"
-        placeholder="https://ap.example.com"
-        enterKeyHint="next"
-        value={typed.serverUrl}
-        error={errors.serverUrl}
-        onChangeText={(serverUrl) => change({ serverUrl })}
-        onSubmitEditing={() => usernameInput.current?.focus()}
-      />
+      {asksForServer && (
+        <TextField
+          label="Server URL"
+          {...AS_TYPED}
+          inputMode="url"
+          placeholder="https://ap.example.com"
+          enterKeyHint="next"
+          value={typed.serverUrl}
+          error={errors.serverUrl}
+          onChangeText={(serverUrl) => change({ serverUrl })}
+          onSubmitEditing={() => usernameInput.current?.focus()}
+        />
+      )}
       <Columns>
         <TextField
           ref={usernameInput}

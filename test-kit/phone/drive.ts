@@ -2,18 +2,20 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { createStore, Provider } from 'jotai';
 import { createElement } from 'react';
-import { Alert } from 'react-native';
+import { Alert, Platform, Share } from 'react-native';
 
 import { Ledger } from '@/stand-in/ledger';
 
 import { scratchFolder } from '../disk-folder';
 import { device } from './device';
+import { cutOffCalls, netInfo } from './fake-network';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -63,6 +65,7 @@ export function kill() {
   for (const database of device.openDatabases.splice(0)) database.close();
   unmount?.();
   unmount = null;
+  cutOffCalls();
 }
 
 export function relaunch() {
@@ -72,6 +75,8 @@ export function relaunch() {
 
 export const button = (name) => screen.findByRole('button', { name });
 export const see = (text) => screen.findByText(text);
+// Counted, since Jest takes seconds to print an element at each failed try.
+export const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 export const type = async (name, text) =>
   fireEvent.changeText(await screen.findByLabelText(name), text);
 
@@ -103,10 +108,16 @@ export async function signIn(password = 'demo') {
   await tap('Sign in');
 }
 
+/** Sign-in does not wait for the lists, and Report says so until all are there. */
+export async function listsLoaded() {
+  await button('Add expense');
+  await gone(/Loading lists/);
+}
+
 export async function start() {
   launch();
   await signIn();
-  await button('Add expense');
+  await listsLoaded();
 }
 
 export async function fillExpense(amount = '45') {
@@ -126,15 +137,64 @@ export async function save() {
   await button('Add expense');
 }
 
+export async function addExpense(amount) {
+  await fillExpense(amount);
+  await save();
+}
+
+export const expectTotals = (total, due) =>
+  waitFor(() => {
+    expect(screen.getByTestId('total-expenses')).toHaveTextContent(total);
+    expect(screen.getByTestId('amount-due-you')).toHaveTextContent(due);
+  });
+
+export const expectDescription = (text) =>
+  waitFor(() => expect(screen.getByLabelText('Trip description')).toHaveDisplayValue(text));
+
+export const openExpense = async () => fireEvent.press(await screen.findByTestId('expense-row'));
+
+/** Returns the question that Upload asked first. */
+export async function upload() {
+  await tap('Upload');
+  return answer('Upload now');
+}
+
 export function filesIn(folder) {
   const path = join(device.container, folder);
   return existsSync(path) ? readdirSync(path) : [];
 }
 
-export const comeToFront = () =>
-  act(async () => device.appStateListeners.forEach((listener) => listener('active')));
+/** The clock runs on from this instant. */
+export const setClock = (instant) => void (device.clockShiftMs += Date.parse(instant) - Date.now());
 
+const setAppState = (state) =>
+  act(async () => {
+    device.appState = state;
+    device.appStateListeners.forEach((listener) => listener(state));
+  });
+
+export const comeToFront = () => setAppState('active');
+
+/** Both systems soon end a hidden app's calls, and NetInfo says nothing of that. */
+export async function switchAway() {
+  if (Platform.OS === 'ios') await setAppState('inactive');
+  await setAppState('background');
+  await act(async () => cutOffCalls());
+}
+
+/** NetInfo misses a change that is made while the app is hidden. */
 export function setConnected(isConnected) {
   device.isConnected = isConnected;
-  act(() => device.connectionListeners.forEach((listener) => listener({ isConnected })));
+  if (!isConnected) act(cutOffCalls);
+  if (device.appState === 'background') return;
+  device.isReportedConnected = isConnected;
+  act(() => void netInfo.tell());
+}
+
+/** Gives the app time to do what it should not. */
+export const idle = () => act(() => sleep(400));
+
+/** React Native on iOS never answers when the user picks an app and then cancels there. */
+export function backOutOfNextShare() {
+  if (Platform.OS === 'ios') Share.share.mockReturnValueOnce(new Promise(() => undefined));
 }

@@ -31,6 +31,7 @@ class File extends Entry {
   }
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
   write = (text, { encoding } = {}) => fs.writeFileSync(this.path, text, encoding);
+  text = async () => fs.readFileSync(this.path, 'utf8');
   delete = () => fs.unlinkSync(this.path);
   async move(destination) {
     await new Promise(setImmediate);
@@ -64,6 +65,8 @@ export const fileSystem = {
 export const sqlite = {
   async openDatabaseAsync(name) {
     const database = new BetterSqlite(join(device.container, 'documents', name));
+    // Like expo-sqlite, which leaves SQLite's defensive mode off.
+    database.unsafeMode(true);
     device.openDatabases.push(database);
     // A killed app runs no further.
     const whileAlive = async (work) => (database.open ? work() : new Promise(() => undefined));

@@ -1,21 +1,14 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
 
-import { device } from '@/test-kit/phone/device';
+import { openCalendar } from '@/test-kit/phone/calendar';
+import { databasePath, device } from '@/test-kit/phone/device';
 import * as user from '@/test-kit/phone/drive';
 import { netInfo } from '@/test-kit/phone/fake-network';
 
-const { tap, see, button } = user;
-const databasePath = () => join(device.container, 'documents/expenses.db');
-const expectTotals = (total, due) =>
-  waitFor(() => {
-    expect(screen.getByTestId('total-expenses')).toHaveTextContent(total);
-    expect(screen.getByTestId('amount-due-you')).toHaveTextContent(due);
-  });
+const { tap, see, button, expectTotals } = user;
 
 test('Sign-in refuses inline, keeps the token in the keychain alone, and remembers the URL', async () => {
   user.launch();
@@ -51,11 +44,11 @@ test('a keychain that cannot be read, or that outlived its install, means signed
 });
 
 test('the editor takes a decimal comma and the calendar’s day, and Report shows them', async () => {
+  user.setClock('2026-08-20T23:30Z');
   await user.start();
   await see('No expenses yet – tap Add expense');
   await user.fillExpense('2,55');
-  if (Platform.OS === 'android') await tap(/^Date,/);
-  fireEvent(screen.getByTestId('calendar'), 'valueChange', {}, new Date(2026, 7, 1, 23, 30));
+  (await openCalendar()).choose('2026-08-01');
   await user.save();
   await expectTotals('2.55', '2.55');
   expect(screen.getByTestId('expense-row')).toHaveTextContent(
@@ -82,7 +75,7 @@ test('Defaults and the picker fill a new expense, from a cold start offline', as
   await user.save();
 
   user.kill();
-  device.isConnected = false;
+  user.setConnected(false);
   user.launch();
   expect(await button('Upload')).toBeDisabled();
   await tap('Add expense');
@@ -90,7 +83,7 @@ test('Defaults and the picker fill a new expense, from a cold start offline', as
   await tap(/^Expense class,/);
   await see(/Offline\. Last refreshed/);
   await user.type('Search', 'no such class');
-  await see('No values available');
+  await see(/Nothing matches/);
   await user.type('Search', 'MEALS');
   expect(await screen.findAllByTestId('picker-row')).toHaveLength(1);
 });
@@ -102,16 +95,16 @@ test('Upload result pauses for a sign-in, shows a failure, and retries it', asyn
   await user.type('Trip description', 'Denver');
   await user.server.change({ fault: { call: 'expense', effect: 'refuse', status: 401 } });
   await user.server.change({ fault: { call: 'expense', effect: 'refuse', reason: 'over budget' } });
-  await tap('Upload');
+  await user.upload();
   await user.signIn();
   await see('over budget');
-  await see('Document ER-1001');
 
   user.setConnected(false);
   expect(await button('Retry failed')).toBeDisabled();
   user.setConnected(true);
   await tap('Retry failed');
   await see('All sent');
+  await see('Document ER-1001');
   await tap('Back to report');
   expect(await screen.findByLabelText('Trip description')).toHaveDisplayValue('');
   expect(user.server.ledger().expenses).toMatchObject([{ amount: '45.00' }]);
@@ -123,8 +116,8 @@ test('a connection lost before the system reports it leaves the expenses pending
   await user.save();
   await user.type('Trip description', 'Denver');
   device.isConnected = false;
-  await tap('Upload');
-  await see('Interrupted');
+  await user.upload();
+  await see('Not sent');
   expect(screen.getByTestId('upload-row')).toHaveTextContent(/Pending/);
 });
 
@@ -168,14 +161,13 @@ test('after a full disk, the description on screen is the one sent, and nothing 
   await user.fillExpense('45');
   await user.save();
   await user.type('Trip description', 'Den');
-  await user.server.change({ fault: { call: 'expense', effect: 'refuse' } });
   device.failingSql = /^update "reports"/;
   await user.type('Trip description', 'Denver');
   await see(/The description was not saved.*storage is full/);
 
-  // The upload can now begin, but not record its end.
-  device.failingSql = /^delete from "receipts"/;
-  await tap('Upload');
+  // The upload can now begin, but not wipe what it has sent.
+  device.failingSql = /^delete from "expenses"/;
+  await user.upload();
   await see(/could not save its progress.*storage is full/);
   expect(user.server.ledger().documents).toMatchObject([{ tripDescription: 'Denver' }]);
 
