@@ -16,6 +16,8 @@ export type FileFacts = ImageFacts | { format: 'pdf' };
 /** Readers accept this much ahead of a PDF's header. */
 const PDF_LEAD_BYTES = 1024;
 const JPEG_START_OF_SCAN = 0xda;
+/** Baseline, extended and progressive. */
+const JPEG_FRAMES = [0xc0, 0xc1, 0xc2];
 const JPEG_END = '\xff\xd9';
 const PNG_COLOUR_TYPE_AT = 25;
 const PNG_ALPHA_BIT = 4;
@@ -34,16 +36,30 @@ function lastPlaceOf(text: string, bytes: Uint8Array): number {
   return -1;
 }
 
-/** A thumbnail has an end of its own, ahead of the scan. A motion photo goes on after the end. */
-function isWholeJpeg(bytes: Uint8Array): boolean {
+/** Where each segment starts, up to the first scan. */
+function jpegSegments(bytes: Uint8Array): number[] {
   const view = viewOf(bytes);
-  let at = 2;
-  while (view.getUint8(at + 1) !== JPEG_START_OF_SCAN) {
-    const isFill = bytes[at + 1] === 0xff;
+  const starts: number[] = [];
+  for (let at = 2; at >= 0;) {
+    const marker = view.getUint8(at + 1);
+    const isFill = marker === 0xff;
+    if (!isFill) starts.push(at);
+    if (marker === JPEG_START_OF_SCAN) return starts;
     at = bytes.indexOf(0xff, at + (isFill ? 1 : 2 + view.getUint16(at + 2)));
-    if (at < 0) return false;
   }
-  return lastPlaceOf(JPEG_END, bytes) > at;
+  throw new Error('The jpeg has no scan');
+}
+
+/** A thumbnail has an end of its own, ahead of the scan. A motion photo goes on after the end. */
+const isWholeJpeg = (bytes: Uint8Array): boolean =>
+  lastPlaceOf(JPEG_END, bytes) > (jpegSegments(bytes).at(-1) ?? 0);
+
+/** The library's reader also parses EXIF, and throws on some that is valid. */
+function jpegSize(bytes: Uint8Array): Size {
+  const view = viewOf(bytes);
+  const frame = jpegSegments(bytes).find((at) => JPEG_FRAMES.includes(view.getUint8(at + 1)));
+  if (!frame) throw new Error('The jpeg has no frame');
+  return { height: view.getUint16(frame + 5), width: view.getUint16(frame + 7) };
 }
 
 function pngChunks(bytes: Uint8Array): string[] {
@@ -75,7 +91,11 @@ type Reader = {
 };
 
 const READERS: Record<ImageFormat, Reader> = {
-  jpeg: { header: JPG, isWhole: isWholeJpeg, mayBeTransparent: () => false },
+  jpeg: {
+    header: { ...JPG, calculate: jpegSize },
+    isWhole: isWholeJpeg,
+    mayBeTransparent: () => false,
+  },
   png: {
     header: PNG,
     isWhole: (bytes) => pngChunks(bytes).includes('IEND'),
@@ -105,7 +125,6 @@ export function inspectFile(bytes: Uint8Array): FileFacts | null {
     const { width, height } = (first.images ?? [first]).reduce((largest, each) =>
       each.width * each.height > largest.width * largest.height ? each : largest,
     );
-    if (!(width > 0 && height > 0)) throw new Error(`The ${format} has no pixels`);
     return { format, width, height, mayBeTransparent: mayBeTransparent(bytes) };
   }
   if (!textAt(bytes, 0, PDF_LEAD_BYTES).includes('%PDF-')) return null;

@@ -166,7 +166,8 @@ test('a PDF does not wait for a busy scanner', async () => {
 });
 
 test('a page survives one kill, and is rejected at a second or when it hangs', async () => {
-  const file = await (drawPages(), open(bill));
+  drawPages();
+  const file = await open(bill);
   drawPages(async (nth) => nth === 1 && webViews.all.at(-1).kill());
   expect(await sizeOfPage(file)).toEqual(DRAWN);
 

@@ -16,6 +16,13 @@ async function jpegWithThumbnail() {
   return Buffer.concat([photo.subarray(0, 2), segment, thumbnail, photo.subarray(2)]);
 }
 
+/** Its EXIF directory is not where cameras put it, as after some editors. */
+async function editedJpeg() {
+  const photo = await opaqueImage('jpeg', SMALL);
+  const exif = Buffer.from('\xff\xe1\0\x1fExif\0\0MM\0*\0\0\0\x11Some text\0\0\0\0\0\0', 'latin1');
+  return Buffer.concat([photo.subarray(0, 2), exif, photo.subarray(2)]);
+}
+
 const progressiveJpeg = async () =>
   sharp(await opaqueImage('png', SMALL))
     .jpeg({ progressive: true })
@@ -23,6 +30,7 @@ const progressiveJpeg = async () =>
 
 const IMAGES = [
   ['jpeg', false, jpegWithThumbnail],
+  ['jpeg', false, editedJpeg],
   ['jpeg', false, progressiveJpeg],
   ['png', false, () => opaqueImage('png', SMALL)],
   ['png', true, () => transparentImage('png', SMALL)],
@@ -47,7 +55,7 @@ test.each(IMAGES)(
   async (format, mayBeTransparent, make) => {
     const file = await make();
     const facts = { format, mayBeTransparent, ...SMALL };
-    expect(inspectFile(file)).toEqual(facts);
+    expect(inspectFile(new Uint8Array(file))).toEqual(facts);
     expect(inspectFile(Buffer.concat([file, Buffer.alloc(99, 'more')]))).toEqual(facts);
     expect(acceptedLengths(file)).toEqual([]);
   },
