@@ -30,8 +30,8 @@ class File extends Entry {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
+  write = (text, { encoding } = {}) => fs.writeFileSync(this.path, text, encoding);
   text = async () => fs.readFileSync(this.path, 'utf8');
-  write = (text) => fs.writeFileSync(this.path, text);
   delete = () => fs.unlinkSync(this.path);
   async move(destination) {
     await new Promise(setImmediate);
@@ -53,6 +53,9 @@ export const fileSystem = {
   File,
   Directory,
   Paths: {
+    get cache() {
+      return new Directory(device.container, 'cache');
+    },
     get document() {
       return new Directory(device.container, 'documents');
     },
