@@ -4,11 +4,13 @@ import * as listItems from '@/libs/ap/list-items';
 import * as schemas from '@/libs/ap/schemas';
 import { MAX_LIST_VALUES, MAX_RECEIPT_BYTES } from '@/libs/rules/limits';
 
+import { examplesOf } from './openapi-examples';
+
 export const OPENAPI_FILE = 'docs/openapi.json';
 
 function json(schema: z.ZodType): object {
   const { $schema, ...jsonSchema } = z.toJSONSchema(schema, { io: 'input' });
-  return { 'application/json': { schema: jsonSchema } };
+  return { 'application/json': { schema: jsonSchema, examples: examplesOf(schema) } };
 }
 
 const body = (content: object): object => ({ required: true, content });
