@@ -1,4 +1,4 @@
-import { readServerWords } from '@/libs/ap/server-words';
+import { isMarkup, readServerWords } from '@/libs/ap/server-words';
 
 import type { Connection, Exchange } from './connection';
 import type { Advice } from './findings';
@@ -62,7 +62,7 @@ export function describe({ quote }: Connection, exchange: Exchange): string {
   // A query often carries a ticket.
   if (isRedirect(exchange))
     return `a redirect (${status}) to ${quote(location.replace(/[?#].*/s, ''))}`;
-  if (/^\s*</.test(text)) return `status ${status}, with a web page`;
+  if (isMarkup(text)) return `status ${status}, with a web page`;
   // A success is never quoted: a login's may hold a token in a place that is not known.
   const words = status >= 400 ? readServerWords(text, 'text/plain') : undefined;
   return words ? `status ${status}, “${quote(words)}”` : `status ${status}`;

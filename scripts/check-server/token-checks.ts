@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { isMarkup } from '@/libs/ap/server-words';
 import type { ListName } from '@/libs/rules/lists';
 
 import type { Connection, Exchange } from './connection';
@@ -21,7 +22,7 @@ function judgeBadToken(connection: Connection, check: string, exchange: Exchange
       'When a session ends in mid-upload, expenses fail before they are offered a sign-in.';
     return warning(check, seen, { harm, fix: FIX });
   }
-  const isTaken = status >= 200 && status < 300 && !/^\s*</.test(text);
+  const isTaken = status >= 200 && status < 300 && !isMarkup(text);
   const harm = isTaken
     ? 'Anyone can do this without signing in.'
     : 'When their session ends, lists stop refreshing and uploads fail, and they are not sent to Sign-in.';
