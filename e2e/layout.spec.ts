@@ -46,6 +46,7 @@ function findLayoutFaults() {
   ];
 }
 
+<<<<<<< HEAD
 const LOOKS = [
   { colorScheme: 'dark', width: 820, height: 1180, rules: ['color-contrast'] },
   { colorScheme: 'light', width: 280, height: 653, rules: null },
@@ -63,6 +64,23 @@ test.describe(() => {
         const name = `${screen}, ${colorScheme}, ${viewport.width} wide`;
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize(viewport);
+=======
+for (const [colorScheme, width, height] of [
+  ['light', 280, 653],
+  ['dark', 1024, 1366],
+]) {
+  test.describe(`${colorScheme}, ${width} wide`, () => {
+    test.use({ hasScanner: true, colorScheme, viewport: { width, height } });
+    test('every screen passes axe, and nothing is small or clipped at 100% or 200% text', async ({
+      newApp: app,
+      page,
+      standIn,
+    }) => {
+      await tourScreens(app, standIn, async (screen) => {
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+        expect.soft(found, screen).toEqual([]);
+>>>>>>> a93ddea
         for (const factor of [2, 1]) {
           // Twice, since the first can make a screen draw new text.
           await page.evaluate(scaleText, factor);
