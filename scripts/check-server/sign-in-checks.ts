@@ -18,7 +18,8 @@ function fixForLogin(status = 0): string {
 }
 
 function checkTransport({ serverUrl }: Connection): Finding {
-  const { NODE_EXTRA_CA_CERTS, NODE_TLS_REJECT_UNAUTHORIZED } = process.env;
+  const isTrustWidened =
+    process.env.NODE_EXTRA_CA_CERTS || process.env.NODE_TLS_REJECT_UNAUTHORIZED === '0';
   const advice = {
     harm: 'A phone may refuse to connect. Android trusts no authority that a company installs.',
     fix: 'Check the address that employees will use, with a certificate from a public authority.',
@@ -26,7 +27,7 @@ function checkTransport({ serverUrl }: Connection): Finding {
   if (serverUrl.startsWith('http:')) {
     return warning('HTTPS', 'plain HTTP, which the app allows only on the same device', advice);
   }
-  return NODE_EXTRA_CA_CERTS || NODE_TLS_REJECT_UNAUTHORIZED === '0'
+  return isTrustWidened
     ? warning(
         'HTTPS',
         'not proved: a NODE_ variable changes which certificates are trusted',

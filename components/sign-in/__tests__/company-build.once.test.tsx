@@ -2,8 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import * as build from '@/libs/device/build';
 import { device } from '@/test-kit/phone/device';
-import { answer, button, fillExpense, launch, relaunch, save } from '@/test-kit/phone/drive';
-import { see, server, start, tap, type } from '@/test-kit/phone/drive';
+import {
+  answer,
+  button,
+  fillExpense,
+  launch,
+  relaunch,
+  save,
+  see,
+  server,
+  start,
+  tap,
+  type,
+} from '@/test-kit/phone/drive';
 
 jest.mock('@/libs/device/build', () => ({
   __esModule: true,
