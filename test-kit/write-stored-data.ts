@@ -31,7 +31,7 @@ async function write() {
   await app.signIn(app, 'colleague');
   const { expenseId, form } = await app.openDraft();
   await storeForm(app, expenseId, { ...form, amount: '1,6', note: 'Zürich 🧾' });
-  await app.keeper.attach(expenseId, pictureSavingAs(await photo()));
+  await app.attach(expenseId, pictureSavingAs(await photo()));
 
   // This one is killed in mid-upload, with an expense in each state.
   await app.signIn(app, 'demo');

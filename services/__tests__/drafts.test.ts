@@ -196,7 +196,7 @@ test.each([
   ['is no JSON', '{"amount":"12.', ''],
 ])('a draft whose form %s opens, and is saved with its photo', async (_how, json, amount) => {
   const { expenseId } = await open();
-  await app.keeper.attach(expenseId, pictureSavingAs(jpegOfSize(10)));
+  await app.attach(expenseId, pictureSavingAs(jpegOfSize(10)));
   app.sqlite.prepare('update drafts set form = ?, opened_form = ?').run(json, json);
   await app.start();
   const { form } = await findOpenDraft(app);

@@ -11,7 +11,7 @@ import { receiptSizeFor } from '../shrink';
 
 const open = (savedId) => app.openDraft(savedId);
 const attach = (draft, bytes = jpegOfSize(1000)) =>
-  app.keeper.attach(draft.expenseId, pictureSavingAs(bytes));
+  app.attach(draft.expenseId, pictureSavingAs(bytes));
 const draftReceipts = async () => (await findOpenDraft(app)).receipts;
 const files = () => app.files();
 
@@ -50,7 +50,10 @@ test.each(['receipts', 'draft_receipts'])(
     await open(expenseId);
     const insert = (position, size) => () =>
       app.sqlite
-        .prepare(`insert into ${table} values ('x', ?, ?, 'x.jpg', 1, 1, ?, 0, null, null)`)
+        .prepare(
+          `insert into ${table} (id, expense_id, position, file_name, width, height, size_bytes, send_tried)
+          values ('x', ?, ?, 'x.jpg', 1, 1, ?, 0)`,
+        )
         .run(expenseId, position, size);
     expect(insert(11, 10)).toThrow(/_count/);
     expect(insert(1, 10)).toThrow(/UNIQUE/);
@@ -87,7 +90,9 @@ test('a start sweeps spare files, and keeps those of drafts and of other account
   const dropped = await open();
   await attach(dropped);
   // As a kill leaves it between the row's removal and the file's.
-  app.sqlite.prepare('delete from drafts where expense_id = ?').run(dropped.expenseId);
+  for (const table of ['drafts', 'photos']) {
+    app.sqlite.prepare(`delete from ${table} where expense_id = ?`).run(dropped.expenseId);
+  }
   expect(await files()).toHaveLength(3);
   await app.start();
   expect(await files()).toEqual(kept);
@@ -116,7 +121,8 @@ describe('on a saved expense', () => {
   });
 
   test('Rotate makes a new receipt, and the old file goes at Save', async () => {
-    const [turned] = await app.keeper.rotate(draft.expenseId, receipt.id);
+    await app.keeper.rotate(draft.expenseId, receipt.id);
+    const [turned] = await draftReceipts();
     expect(readFileSync(join(app.root, 'receipts', receipt.fileName))).toEqual(original);
     await saveDraft(app, draft.expenseId, draft.form);
     expect(await files()).toEqual([turned.fileName]);
@@ -174,11 +180,9 @@ describe('on a saved expense', () => {
       [receipt, second].map(({ id }) => app.keeper.rotate(draft.expenseId, id)),
     );
     expect(turns[0].reason.message).toMatch(/damaged/);
-    expect(turns[1].value.map(({ id }) => id)).toEqual([
-      receipt.id,
-      app.keeper.latestIdOf(second.id),
-    ]);
-    expect(turns[1].value[1].id).not.toBe(second.id);
+    const ids = (await draftReceipts()).map(({ id }) => id);
+    expect(ids).toEqual([receipt.id, app.keeper.latestIdOf(second.id)]);
+    expect(ids[1]).not.toBe(second.id);
   });
 });
 

@@ -94,7 +94,7 @@ export class Employee {
     const room = 10 - (existing?.receipts.length ?? 0);
     const photos = Array.from({ length: Math.min(photoCount, room) }, () => jpegOfSize(40));
     const { expenseId, form } = await app.openDraft(existing?.id);
-    for (const photo of photos) await app.keeper.attach(expenseId, pictureSavingAs(photo));
+    for (const photo of photos) await app.attach(expenseId, pictureSavingAs(photo));
     const changes = { type, classId: 'meals', glValues: GL_VALUES, paidWithCard: false, note };
     await saveDraft(app, expenseId, { ...form, ...changes, ...typed });
 
@@ -155,7 +155,8 @@ export class Employee {
   private async changePhoto({ id: expenseId, note, receipts }, index, rotates) {
     const { app } = this;
     const { form } = await app.openDraft(expenseId);
-    const changed = await app.keeper[rotates ? 'rotate' : 'detach'](expenseId, receipts[index].id);
+    await app.keeper[rotates ? 'rotate' : 'detach'](expenseId, receipts[index].id);
+    const changed = await app.draftReceipts(expenseId);
     this.entered.get(note).pages.splice(index, 1, ...(rotates ? [hexOf(app, changed[index])] : []));
     await saveDraft(app, expenseId, form);
   }

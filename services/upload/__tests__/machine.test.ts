@@ -105,6 +105,7 @@ test('a wipe leaves no trace in the database file or the folder', async () => {
   const file = readFileSync(join(app.root, 'expenses.db'), 'latin1');
   expect(file).not.toMatch(/a private note|Denver|4321\.87/);
   expect(await app.files()).toEqual([]);
+  expect(app.sqlite.prepare('select id from photos').all()).toEqual([]);
   expect(await app.report()).toMatchObject({
     tripDescription: '',
     serverDocId: null,
@@ -264,7 +265,8 @@ describe('pages', () => {
     await app.upload();
     expect(await whatIsLeft()).toEqual(['stored, failed, Receipt 1: it is sideways']);
     const { form, receipts } = await open(id);
-    const [turned] = await app.keeper.rotate(id, receipts[0].id);
+    await app.keeper.rotate(id, receipts[0].id);
+    const [turned] = await app.draftReceipts(id);
     await saveDraft(app, id, form);
     expect(await whatIsLeft()).toEqual(['stored, pending']);
     await app.upload();
