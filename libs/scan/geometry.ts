@@ -18,10 +18,10 @@ export const clamp = (value: number, least: number, most: number): number =>
   Math.min(most, Math.max(least, value));
 
 /** The value that `share` of the others lie below, or 0 when there are none. */
-export const quantile = (values: number[], share: number): number =>
-  [...values].sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
+export const quantile = (values: ArrayLike<number>, share: number): number =>
+  new Float64Array(values).sort()[Math.floor(values.length * share)] ?? 0;
 
-export const median = (values: number[]): number => quantile(values, 0.5);
+export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 
 export const between = (left: number, top: number, right: number, bottom: number): Rect => ({
   x: left,

@@ -42,7 +42,9 @@ export async function findReceipt(pixels: Pixels, models: Models): Promise<Found
   }
   if (!hasText(text)) return null;
   const angle = textAxisOf(text.boxes, region.angle);
-  return { ...text, angle, outlines: outlinesAround([...glance.boxes, ...text.boxes]) };
+  // A glance that saw the print has already found its paper.
+  const ink = [...outlines.ink, ...text.boxes.flatMap(cornersOf)];
+  return { ...text, angle, outlines: isClear ? { ...outlines, ink } : outlinesAround(text.boxes) };
 }
 
 const isSeenWell = (pixels: Pixels, glance: Glance): boolean =>

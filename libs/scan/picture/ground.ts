@@ -59,11 +59,11 @@ function spread(grid: Float32Array, size: Size, reach: number, sign: 1 | -1): Fl
   const along = (values: Float32Array, step: number, length: number): Float32Array => {
     const result = new Float32Array(values.length);
     for (let cell = 0; cell < values.length; cell++) {
-      const place = Math.floor(cell / step) % length;
-      const last = Math.min(reach, length - 1 - place);
+      const place = step === 1 ? cell % length : (cell / step) | 0;
+      const last = cell + Math.min(reach, length - 1 - place) * step;
       let best = sign * values[cell]!;
-      for (let offset = -Math.min(reach, place); offset <= last; offset++) {
-        best = Math.max(best, sign * values[cell + offset * step]!);
+      for (let at = cell - Math.min(reach, place) * step; at <= last; at += step) {
+        if (sign * values[at]! > best) best = sign * values[at]!;
       }
       result[cell] = sign * best;
     }

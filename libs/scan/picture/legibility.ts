@@ -7,6 +7,7 @@ const LEAST_CLARITY = 0.8;
 
 /** `printHeight` is in pixels of the uploaded JPEG, and `clarity` is the reader's confidence. */
 export const isLegible = (print: Print, printHeight: number, clarity: number): boolean =>
+  ((globalThis as any).LG = [print.brightness, print.sharpness, printHeight, clarity].map(v=>v.toFixed(2)).join(' ')) &&
   print.brightness >= LEAST_BRIGHTNESS &&
   print.sharpness >= LEAST_SHARPNESS &&
   printHeight >= LEAST_PRINT_HEIGHT &&

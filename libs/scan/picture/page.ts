@@ -1,6 +1,6 @@
 import { centre, median, right, union } from '../geometry';
 import { entriesFor, type Entry } from '../text/entries';
-import { rowsOf, textOf, type Row } from '../text/rows';
+import { paperSlopesOf, rowsOf, textOf, type Row } from '../text/rows';
 import type { Line } from '../types';
 import type { Text } from './recognise';
 import type { Spot } from './spots';
@@ -9,6 +9,8 @@ import type { Spot } from './spots';
 const LONGEST_PRICE = 7;
 /** A tax code or a speck. */
 const STRAY_LENGTH = 1.2;
+/** Of the usual line's height: a row of dashes. */
+const RULE_HEIGHT = 0.45;
 const CLEAR = 0.8;
 const DIGITS_THAT_MATTER = /\d[.,]\d\d?(?!\d)|\d\/\d|\d:\d\d|[x*]{3}\d|\d-[a-z\d]{2,3}-\d|20[12]\d/i;
 
@@ -22,8 +24,12 @@ export class Page {
   constructor(spots: Spot[]) {
     const usualHeight = median(spots.map(({ box }) => box.height));
     const isStray = ({ length, box }: Spot): boolean =>
+      box.height < RULE_HEIGHT * usualHeight ||
       length * Math.max(1, box.height / usualHeight) < STRAY_LENGTH;
-    this.layout = rowsOf(spots.filter((spot) => !isStray(spot)));
+    const kept = spots.filter((spot) => !isStray(spot));
+    // The few lines that get read must fall into the same rows without the others.
+    const slopes = paperSlopesOf(kept);
+    this.layout = rowsOf(kept.map((spot, index) => ({ ...spot, slope: slopes[index] })));
     this.middle = centre(union(spots.map(({ box }) => box))).x;
   }
 
@@ -42,6 +48,10 @@ export class Page {
 
   get clarity(): number {
     return median([...this.texts.values()].map(({ meanConfidence }) => meanConfidence));
+  }
+
+  confidenceOf(spots: Spot[]): number {
+    return Math.min(...this.linesOf(spots).map(({ confidence }) => confidence));
   }
 
   /** The short line that ends a row on the right, where a price would be. */
@@ -77,8 +87,7 @@ export class Page {
   private linesOf(spots: Spot[]): Line[] {
     return spots.flatMap((spot) => {
       const { text = '', confidence = 0 } = this.texts.get(spot) ?? {};
-      const { box, slope } = spot;
-      return text ? [{ text, confidence, box, ...(slope !== undefined && { slope }) }] : [];
+      return text ? [{ text, confidence, box: spot.box, slope: spot.slope || 0 }] : [];
     });
   }
 }

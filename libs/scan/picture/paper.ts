@@ -7,10 +7,14 @@ const EDGE = 0.1;
 /** The share of its brightness that paper keeps in a deep shadow. */
 const SHADOW = 0.3;
 const FAINT_INK = 0.17;
-const STRONG_INK = 0.38;
+const STRONG_INK = 0.35;
 /** Ink differs from its ground by more than a sensor's noise. */
 const NOISE = 22;
-const SAME_WARMTH = 0.1;
+const SAME_WARMTH = 0.12;
+const NEARLY_AS_BRIGHT = 0.8;
+/** In cells. */
+const SMALLEST_SLIP = 400;
+const WIDEST_FOLD = 8;
 
 /** Points, in the picture's pixels, whose bounds in any direction hold the paper or the ink. */
 export type Outlines = { paper: Point[]; ink: Point[] };
@@ -25,17 +29,32 @@ export function outlinesOf(ground: Ground, text: Patch[]): Outlines {
   const paperLight = median(seeds.map((cell) => light[cell]!));
   const paperWarmth = median(seeds.map((cell) => warmth[cell]!));
 
-  const isLit = (cell: number): boolean => dimmest[cell]! > SHADOW * paperLight;
-  const isEven = (cell: number): boolean => dimmest[cell]! > (1 - EDGE) * brightest[cell]!;
+  const isSmooth = (cell: number): boolean =>
+    dimmest[cell]! > SHADOW * paperLight && dimmest[cell]! > (1 - EDGE) * brightest[cell]!;
+  const hasItsColour = (cell: number): boolean =>
+    Math.abs(warmth[cell]! - paperWarmth) < SAME_WARMTH;
+  const isAsBright = (cell: number): boolean => light[cell]! > NEARLY_AS_BRIGHT * paperLight;
   const onPaper = new Uint8Array(light.length);
-  const paper = flood(ground, seeds, onPaper, (cell) => isLit(cell) && isEven(cell));
+  const paper = flood(ground, seeds, onPaper, isSmooth);
 
-  const mayBePaper = (cell: number): boolean =>
-    isLit(cell) && Math.abs(warmth[cell]! - paperWarmth) < SAME_WARMTH;
-  const isInk = (cell: number): boolean =>
-    onPaper[cell] ? isDarkerBy(ground, cell, FAINT_INK) : mayBePaper(cell) && isDarkerBy(ground, cell, STRONG_INK);
+  // A second slip is as bright as the first. A part behind a fold or a hard shadow is next to it.
+  const mayBePaper = new Uint8Array(light.length);
+  for (const cells of patchesOf(ground, (cell) => !onPaper[cell] && isSmooth(cell))) {
+    const isMostly = (test: (cell: number) => boolean): boolean =>
+      cells.filter(test).length > cells.length / 2;
+    const adjoins = (): boolean =>
+      cells.length < paper.length && cells.some((cell) => isNear(ground, onPaper, cell));
+    if (cells.length < SMALLEST_SLIP || !isMostly(hasItsColour)) continue;
+    if (isMostly(isAsBright) || adjoins()) cells.forEach((cell) => (mayBePaper[cell] = 1));
+  }
+
+  const isInk = (cell: number): boolean => {
+    if (!onPaper[cell]) return mayBePaper[cell] === 1 && isDarkerBy(ground, cell, STRONG_INK);
+    // Where an edge is too soft to see, the paper runs on into the table and its grain.
+    return isDarkerBy(ground, cell, isAsBright(cell) ? FAINT_INK : STRONG_INK);
+  };
   const strokes = patchesOf(ground, isInk).filter(
-    (cells) => cells.length >= (cells.some((cell) => onPaper[cell]) ? 4 : 12),
+    (cells) => cells.length >= (cells.some((cell) => onPaper[cell] && isAsBright(cell)) ? 4 : 10),
   );
   // A solid logo or a QR code is too broad for a stroke, and shows as a hole in the paper.
   const holes = patchesOf(ground, (cell) => !onPaper[cell]).filter(
@@ -79,6 +98,9 @@ function patchesOf(ground: Ground, belongs: (cell: number) => boolean): number[]
   }
   return patches;
 }
+
+const isNear = ({ width }: Ground, region: Uint8Array, cell: number): boolean =>
+  [1, -1, width, -width].some((step) => region[cell + step * WIDEST_FOLD] === 1);
 
 const isAtBorder = ({ width, height }: Ground, cell: number): boolean =>
   cell < width || cell >= width * (height - 1) || (cell + 1) % width <= 1;

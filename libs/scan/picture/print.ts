@@ -4,7 +4,7 @@ import { isLong } from './detect';
 import { samplePlanes } from './sample';
 
 const ROWS = 24;
-const LINES_LOOKED_AT = 15;
+const LINES_LOOKED_AT = 9;
 
 /** How the print looks, whatever it says. Brightness runs from 0 to 1. */
 export type Print = {
@@ -26,10 +26,10 @@ export function printOf(pixels: Pixels, boxes: Patch[]): Print {
 }
 
 function look(pixels: Pixels, box: Patch): Print {
-  const width = Math.min(8 * ROWS, Math.round((box.width / box.height) * ROWS));
+  const width = Math.min(5 * ROWS, Math.round((box.width / box.height) * ROWS));
   const patch = { ...box, width: (width / ROWS) * box.height };
   const planes = samplePlanes(pixels, patch, { width, height: ROWS });
-  const green = Array.from(planes.subarray(width * ROWS, 2 * width * ROWS), (at) => (at + 1) / 2);
+  const green = planes.subarray(width * ROWS, 2 * width * ROWS).map((value) => (value + 1) / 2);
   const [dark, usual, bright] = [quantile(green, 0.02), median(green), quantile(green, 0.98)];
   const steepest = (apart: number): number =>
     quantile(

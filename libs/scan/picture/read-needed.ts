@@ -5,7 +5,7 @@ import { datesIn, hasTime } from '../text/dates';
 import { isJourney, mentionsIn, type Mention } from '../text/day';
 import { isFigure } from '../text/entries';
 import { isTotal, lettersOf, namesCard } from '../text/labels';
-import { merchantOf, ROWS_IN_THE_HEAD } from '../text/merchant';
+import { merchantOf, ROWS_IN_THE_HEAD, startsAddress } from '../text/merchant';
 import { placeOf } from '../text/place';
 import { plain } from '../text/rows';
 import { totalOf, type Candidate } from '../text/total';
@@ -41,7 +41,11 @@ async function readName(page: Page): Promise<void> {
   for (const row of page.layout.slice(0, ROWS_IN_THE_HEAD)) {
     const height = Math.max(...row.map(({ box }) => box.height));
     if (height <= 1.4 * nameHeight) continue;
-    await page.read(row);
+    const text = await page.read(row);
+    if (startsAddress(text)) return;
+    // The name is shown as it is read, so it is worth its spaces and every letter.
+    const isRough = page.confidenceOf(row) < 0.9 || /\S{13}/.test(text);
+    if (isRough && /\p{L}{2}/u.test(text)) await page.study(row);
     if (nameHeight === 0 && merchantOf(page.rows)) nameHeight = height;
   }
 }
@@ -107,14 +111,19 @@ async function readDate(page: Page, totalRow: number): Promise<void> {
     index > 2 && row.length > 1 && page.priceIn(row) !== undefined;
   const firstColumns = Math.max(0, layout.findIndex(hasColumns));
   const distanceOf = (index: number): number => {
-    if (index > totalRow) return 2 + Math.min(index - totalRow, layout.length - index) / 2;
-    return Math.abs(index - firstColumns);
+    if (index <= firstColumns) return firstColumns - index;
+    if (index < totalRow) return (index - firstColumns) * (index - firstColumns > 4 ? 3 : 1.2);
+    // Tills that write a decimal comma print the date at the foot.
+    const fromEnds = Math.min(index - totalRow, layout.length - index) / 2;
+    return /\d,\d\d\b/.test(page.text) ? fromEnds - 5 : fromEnds + 3;
   };
 
   for (const index of [...layout.keys()].sort((a, b) => distanceOf(a) - distanceOf(b))) {
     const enough = isJourney(plain(page.text)) ? 4 : 1;
     if (mentionsIn(page.rows).some(({ points }) => points >= enough)) return;
     const row = layout[index]!;
+    const price = enough === 1 && row.length > 1 && page.priceIn(row);
+    if (price && hasAmount(await page.read([price]))) continue;
     const long = row.filter(({ length }) => length > SHORTEST_DATE);
     let text = plain(await page.read(long));
     if (datesIn(text).length === 0 && /\d:\d\d:|\d\/\d+\/|201\d|202\d|dat[eu]/.test(text)) {

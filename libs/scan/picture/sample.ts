@@ -26,11 +26,12 @@ export function samplePlanes(pixels: Pixels, patch: Patch, size: Size): Float32A
       const pastX = x - (x | 0);
       const pastY = y - (y | 0);
       const target = rowStart + ((column / tapsX) | 0);
+      const corner = (y | 0) * stride + (x | 0) * 4;
       for (let colour = 0; colour < 3; colour++) {
-        const at = (y | 0) * stride + (x | 0) * 4 + colour;
-        const upper = data[at]! * (1 - pastX) + data[at + 4]! * pastX;
-        const lower = data[at + stride]! * (1 - pastX) + data[at + stride + 4]! * pastX;
-        planes[(2 - colour) * plane + target]! += (upper * (1 - pastY) + lower * pastY) * weight;
+        const at = corner + colour;
+        const upper = data[at]! + (data[at + 4]! - data[at]!) * pastX;
+        const lower = data[at + stride]! + (data[at + stride + 4]! - data[at + stride]!) * pastX;
+        planes[(2 - colour) * plane + target]! += (upper + (lower - upper) * pastY) * weight;
       }
     }
   }

@@ -5,7 +5,7 @@ import type { ReadOptions } from '../types';
 import { hasAmount } from './amounts';
 import { datesIn, hasTime, type PrintedDate } from './dates';
 import { kindOf, lettersOf } from './labels';
-import { plain, textOf, type Row } from './rows';
+import { isJustAbove, plain, textOf, type Row } from './rows';
 
 const NOT_THE_PURCHASE = new RegExp(
   'return|refund|exchange|expir|^exp$|valid|until|thru|before|due|warrant|birth|since|deliver|offer' +
@@ -42,7 +42,7 @@ export function mentionsIn(rows: Row[]): Mention[] {
       if (line.confidence < READABLE) return [];
       const text = plain(line.text);
       const left = plain(lines[place - 1]?.text ?? '');
-      const over = rows[index - 1]?.lines.find(({ box }) => overlap(box, line.box).width > 0);
+      const over = rows[index - 1]?.lines.find(({ box }) => overlap(box, line.box).width > 0 && isJustAbove(box, line.box));
       const above = over && !/\d\d[/.:-]\d/.test(over.text) ? lettersOf(plain(over.text)) : '';
 
       return datesIn(text).map((date, order, dates) => {

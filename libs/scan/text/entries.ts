@@ -3,7 +3,7 @@ import type { Line, Rect } from '../types';
 import { amountsIn, type Decimals } from './amounts';
 import { signsIn } from './currency';
 import { isPayment, isTotal, kindOf, lettersOf, namesTax, type Kind } from './labels';
-import { plain, textOf, type Row } from './rows';
+import { isJustAbove, plain, textOf, type Row } from './rows';
 
 /** A label and the amount after it. Either may be missing. */
 export type Entry = {
@@ -93,7 +93,8 @@ function withAmountsBelow(entries: Entry[]): Entry[] {
     entry.row.lines.length === 1 &&
     next?.letters === '' &&
     next.columns.length === 1 &&
-    next.row.page === entry.row.page;
+    next.row.page === entry.row.page &&
+    isJustAbove(entry.box, next.box);
 
   return entries.flatMap((entry, index) => {
     const [previous, next] = [entries[index - 1], entries[index + 1]];

@@ -4,7 +4,7 @@ import { datesIn } from './dates';
 import { plain, type Row } from './rows';
 
 export const ROWS_IN_THE_HEAD = 6;
-const READABLE = 0.5;
+const READABLE = 0.6;
 const LONGEST_NAME = 60;
 
 const GREETING =
@@ -14,10 +14,17 @@ const NOT_A_NAME = new RegExp(
     String.raw`|^(?:eur$|station|guest|customer|merchant|order|table|check|server|cashier|date|page|tel|phone|fax)\b` +
     String.raw`|^(?:welcome|thank|dine ?in|take ?out|to ?go|copy|reprint|duplicate|cash ?(?:bill|sale))` +
     String.raw`|^(?:rechnung|quittung|kassenbon|kundenbeleg|factur|fattura|ricevuta|recibo|your ?guest)` +
-    String.raw`|reprint|,\s?[a-z]{2}$|www\.|http|@|\d{4}|^\d{3}|^(?:no|lot)\b|\d.*(?:st|ave|rd|blvd|street|road|hwy)\.?$` +
-    String.raw`|(?:str|stra[sb]+e|weg|platz)\.? ?\d|^jalan`,
+    String.raw`|reprint|www\.|http|@|\d{4}|^\d{3}`,
+);
+const ADDRESS = new RegExp(
+  String.raw`^\d{2,5} ?[a-z].*(?:st|ave|rd|blvd|street|road|hwy|way|dr|drive|place|lane)\b` +
+    String.raw`|(?:str|stra[sb]+e|weg|platz)\.? ?\d|^(?:no|lot)[ .:]*\d|jalan|[a-z], ?[a-z]{2} ?\d{5}` +
+    String.raw`|^\(?\d{3}\W{1,2}\d{3}-\d{4}|^\d{5} [a-z]|^(?:tel|phone)\b`,
 );
 const COMPANY_FORM = /^(?:sdn\.? ?bhd|trading|enterprise|restaurant|gmbh|ltd|llc|inc)\b/i;
+
+/** The name comes before the address, so nothing from there on is taken for it. */
+export const startsAddress = (text: string): boolean => ADDRESS.test(plain(text));
 
 /** The name that heads the first page: the first line that could be one, unless another is larger. */
 export function merchantOf(rows: Row[]): string | null {
@@ -31,10 +38,10 @@ export function merchantOf(rows: Row[]): string | null {
       );
       const isPriced = lines.some(({ text }) => hasAmount(text) || datesIn(plain(text)).length > 0);
       const name = nameIn(kept.map(({ text }) => text).join(' '));
-      return { name, isPriced, height: union(kept.map(({ box }) => box)).height };
+      return { name, isPriced, isAddress: startsAddress(lines[0]?.text ?? ''), height: union(kept.map(({ box }) => box)).height };
     });
 
-  const end = head.findIndex(({ isPriced }, index) => isPriced && index > 0);
+  const end = head.findIndex(({ isPriced, isAddress }, index) => isAddress || (isPriced && index > 0));
   const names = head
     .slice(0, end < 0 ? undefined : end)
     .filter(({ name, isPriced }) => !isPriced && couldBeName(name));

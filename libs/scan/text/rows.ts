@@ -1,18 +1,16 @@
-import { centre, median, overlap } from '../geometry';
-import type { Line } from '../types';
+import { bottom, centre, median, overlap } from '../geometry';
+import type { Line, Rect } from '../types';
 
 type Placed = Pick<Line, 'box' | 'slope'>;
 
 /** Lines that are printed side by side, from top to bottom and then from left to right. */
 export function rowsOf<Item extends Placed>(items: Item[]): Item[][] {
   const middle = median(items.map(({ box }) => centre(box).x));
-  const sloped = items.filter(({ slope }) => slope !== undefined).sort((a, b) => a.slope! - b.slope!);
-  // Paper curls, so each line is followed to the middle at the slope of the long lines near it.
-  const levelOf = (item: Item): number => {
+  const slopes = paperSlopesOf(items);
+  const placed = items.map((item, index) => {
     const { x, y } = centre(item.box);
-    return y + (middle - x) * slopeNear(item, sloped);
-  };
-  const placed = items.map((item) => ({ item, level: levelOf(item) }));
+    return { item, level: y + (middle - x) * slopes[index]! };
+  });
   type Row = typeof placed;
 
   const pairs = placed
@@ -42,6 +40,13 @@ export function rowsOf<Item extends Placed>(items: Item[]): Item[][] {
     .map((row) => row.map(({ item }) => item).sort((a, b) => a.box.x - b.box.x));
 }
 
+/** Paper curls and a camera leans, so the slope is found afresh at each line. */
+export function paperSlopesOf(items: Placed[]): number[] {
+  const bySlope = items.filter(({ slope }) => slope !== undefined);
+  bySlope.sort((a, b) => a.slope! - b.slope!);
+  return items.map((item) => slopeNear(item, bySlope));
+}
+
 /** The median of the slopes, in which a line weighs more the longer and the nearer it is. */
 function slopeNear({ box }: Placed, bySlope: Placed[]): number {
   const weights = bySlope.map((other) => {
@@ -54,6 +59,10 @@ function slopeNear({ box }: Placed, bySlope: Placed[]): number {
 
 const areStacked = ({ box: a }: Placed, { box: b }: Placed): boolean =>
   overlap(a, b).width > 0.5 * Math.min(a.width, b.width);
+
+/** Lines between them may have been left unread, so following in a list does not tell. */
+export const isJustAbove = (upper: Rect, lower: Rect): boolean =>
+  lower.y - bottom(upper) < Math.max(upper.height, lower.height);
 
 export const textOf = (row: Line[]): string => row.map(({ text }) => text).join('  ');
 
