@@ -1,6 +1,6 @@
-import { bottom, centre, fractionOf, longSide, wholeOf } from './geometry';
+import { bottom, centre, fractionOf, longSide, wholeOf, type Patch } from './geometry';
 import { findReceipt } from './picture/find-receipt';
-import { findLines, type FoundText } from './picture/find-text';
+import { findLines, withMissedLines, type FoundText } from './picture/find-text';
 import { isLegible } from './picture/legibility';
 import {
   cropOf,
@@ -11,7 +11,7 @@ import {
   type Plan,
 } from './picture/plan-crop';
 import { printOf } from './picture/print';
-import { readNeededLines } from './picture/read-needed';
+import { readNeededLines, type Needed } from './picture/read-needed';
 import { readerOf, spotOf, type Spot } from './picture/spots';
 import { flipped, wayUpOf } from './picture/upright';
 import { hasAmount } from './text/amounts';
@@ -67,8 +67,13 @@ export async function scanPicture(
   if (isTooSmall && cropOf(plan) && (wayUp || boxes.length >= MANY_LINES)) return lookCloser(plan);
   if (!wayUp) return NO_RECEIPT;
 
-  const spots = boxes.map((box) => spotOf(box, reader, plan.angle, plan.canvas));
-  const { lines, clarity } = await readNeededLines(spots);
+  const read = (all: Patch[]): Promise<Needed> =>
+    readNeededLines(all.map((box) => spotOf(box, reader, plan.angle, plan.canvas)));
+  const first = await read(boxes);
+  const { lines, clarity } =
+    first.isComplete || !showsMoney(first.lines)
+      ? first
+      : await read(await withMissedLines(pixels, models, { ...found, boxes }, angle));
   const legible = isLegible(printOf(pixels, boxes), found.printHeight * enlargement, clarity);
   // A poster or a keyboard has text too.
   if (!showsMoney(lines)) return { ...NO_RECEIPT, isLegible: legible };
@@ -83,7 +88,12 @@ export async function scanParts(parts: Pixels[], models: Models, crop: Crop): Pr
 
   for (const [index, pixels] of parts.entries()) {
     const [before, part, after] = [-1, 0, 1].map((step) => crop.parts[index + step]);
-    const found: FoundText = await findLines(pixels, models, wholeOf(pixels), fullest?.found ?? null);
+    const found: FoundText = await findLines(
+      pixels,
+      models,
+      wholeOf(pixels),
+      fullest?.found ?? null,
+    );
     if (found.boxes.length > (fullest?.found.boxes.length ?? 0)) fullest = { pixels, found };
 
     const reader = readerOf(pixels, models);

@@ -143,7 +143,12 @@ test('the words are lower-cased, and each comes once', () => {
 test.each([[[]], [['']], ['Quiet please; Meeting on 03/14/26; Room 12']])(
   'no receipt fills nothing: %j',
   (pages) => {
-    expect(read(pages)).toMatchObject({ total: null, likelyAmounts: [], day: null, merchant: null });
+    expect(read(pages)).toMatchObject({
+      total: null,
+      likelyAmounts: [],
+      day: null,
+      merchant: null,
+    });
   },
 );
 

@@ -1,4 +1,12 @@
-import { area, cornersOf, levelBounds, patchOf, wholeOf, type Patch, type Point } from '../geometry';
+import {
+  area,
+  cornersOf,
+  levelBounds,
+  patchOf,
+  wholeOf,
+  type Patch,
+  type Point,
+} from '../geometry';
 import type { Models, Pixels } from '../types';
 import { textAxisOf } from './detect';
 import { findLines, glanceAtText, hasText, type FoundText, type Glance } from './find-text';
@@ -36,7 +44,10 @@ export async function findReceipt(pixels: Pixels, models: Models): Promise<Found
   const isClear = hasText(glance) && glance.printHeight * glance.scale >= BARELY_SEEN;
   let region = regionAt(isClear ? textAxisOf(glance.boxes) : acrossOf(outlines.ink));
   let text = await findLines(pixels, models, region, isClear ? glance : null);
-  if (hasText(text) && Math.abs(textAxisOf(text.boxes, region.angle) - region.angle) > ANOTHER_WAY) {
+  if (
+    hasText(text) &&
+    Math.abs(textAxisOf(text.boxes, region.angle) - region.angle) > ANOTHER_WAY
+  ) {
     region = regionAt(textAxisOf(text.boxes));
     text = await findLines(pixels, models, region, text);
   }

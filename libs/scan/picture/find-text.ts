@@ -1,5 +1,18 @@
-import { area, clamp, cornersOf, levelBounds, quantile, wholeOf, type Patch } from '../geometry';
-import type { Models, Pixels } from '../types';
+import {
+  area,
+  centre,
+  clamp,
+  cornersOf,
+  grown,
+  holds,
+  levelBounds,
+  patchOf,
+  quantile,
+  union,
+  wholeOf,
+  type Patch,
+} from '../geometry';
+import type { Models, Pixels, Rect } from '../types';
 import { detectText, isLong } from './detect';
 import { fitted, type TextBox } from './fit';
 
@@ -42,6 +55,26 @@ export async function glanceAtText(pixels: Pixels, models: Models): Promise<Glan
   return { ...(await findAt(pixels, models, wholeOf(pixels), scale)), scale };
 }
 
+/** The boxes, and any that a larger scale finds: print that touches a barcode, or a faint line. */
+export async function withMissedLines(
+  pixels: Pixels,
+  models: Models,
+  { boxes, printHeight }: FoundText,
+  angle: number,
+): Promise<TextBox[]> {
+  const boundsOf = (box: Patch): Rect => levelBounds(cornersOf(box), angle);
+  const region = patchOf(grown(union(boxes.map(boundsOf)), 3 * printHeight), angle);
+  const scale = Math.min((1.5 * BEST_PRINT_HEIGHT) / printHeight, largestScaleFor(region));
+  const covers = (box: Patch, other: Patch): boolean =>
+    holds(boundsOf(box), centre(boundsOf(other))) && box.width > 0.6 * other.width;
+  const { boxes: found } = await findAt(pixels, models, region, scale);
+  const missed = found.filter((other) => !boxes.some((box) => covers(box, other)));
+  return [...boxes.filter((box) => !missed.some((other) => covers(other, box))), ...missed];
+}
+
+const largestScaleFor = (region: Patch): number =>
+  Math.min(LARGEST_SCALE, Math.sqrt(LARGEST_AREA / area(region)));
+
 /** Every line in a region, seen at the smallest scale that keeps the lines apart. */
 export async function findLines(
   pixels: Pixels,
@@ -49,7 +82,7 @@ export async function findLines(
   region: Patch,
   seenBefore: FoundText | null,
 ): Promise<FoundText> {
-  const largest = Math.min(LARGEST_SCALE, Math.sqrt(LARGEST_AREA / area(region)));
+  const largest = largestScaleFor(region);
   const scaleFor = (text: FoundText | null): number => {
     if (!text || !hasText(text)) return Math.min(largest, USUAL_WIDTH / region.width);
     // Lines that a glance ran together look like large print, so the text's width counts too.

@@ -19,21 +19,24 @@ const SHORTEST_DATE = 2.8;
 const ROWS_OF_A_CARD_SLIP = 10;
 const MOST_ROWS_OF_TOTALS = 12;
 
+export type Needed = {
+  lines: Line[];
+  /** The reader's usual confidence. */
+  clarity: number;
+  /** Both a total and a date were there. */
+  isComplete: boolean;
+};
+
 /** Reads the total's block, the name, the date and the card, and leaves out items and small talk. */
-export async function readNeededLines(spots: Spot[]): Promise<{ lines: Line[]; clarity: number }> {
+export async function readNeededLines(spots: Spot[]): Promise<Needed> {
   const page = new Page(spots);
-  (globalThis as any).ph?.('up');
   await readName(page);
-  (globalThis as any).ph?.('name');
   const totalRow = await readTotal(page);
-  (globalThis as any).ph?.('rest');
   await readDate(page, totalRow);
-  (globalThis as any).ph?.('date');
   await readCard(page, totalRow);
-  (globalThis as any).ph?.('card');
   await readPlace(page);
-  (globalThis as any).ph?.('place');
-  return { lines: page.rows.flatMap(({ lines }) => lines), clarity: page.clarity };
+  const isComplete = totalRow < page.layout.length && mentionsIn(page.rows).length > 0;
+  return { lines: page.rows.flatMap(({ lines }) => lines), clarity: page.clarity, isComplete };
 }
 
 async function readName(page: Page): Promise<void> {
@@ -61,14 +64,12 @@ function totalOn(page: Page): Candidate | null {
 /** Returns the total's row, or the number of rows when there is none. */
 async function readTotal(page: Page): Promise<number> {
   await readPricesUpwards(page);
-  (globalThis as any).ph?.('prices');
   const totalRow = totalOn(page)?.figure.rowIndex ?? Infinity;
   // Anything below the total could overrule it, unless it is prose at the foot of the receipt.
   for (const [index, row] of page.layout.entries()) {
     const mayOverrule = index === totalRow + 1 || row[0]!.length < LONGEST_TIP_LINE;
     if (index > totalRow && mayOverrule) await page.read([row[0]!, ...row.slice(-1)]);
   }
-  (globalThis as any).ph?.('below');
 
   if (!totalOn(page)) await page.read(page.layout.flat());
   if (!isBorneOut(totalOf(page.entries).sure)) {
@@ -140,7 +141,7 @@ async function readCard(page: Page, totalRow: number): Promise<void> {
   const below = page.layout.slice(totalRow + 1, totalRow + 1 + ROWS_OF_A_CARD_SLIP);
   const above = page.layout.slice(Math.max(0, totalRow - 2), totalRow).reverse();
   for (const row of [...below, ...above]) {
-    if (!page.entries.some(({ letters }) => namesCard(letters))) return; 
+    if (!page.entries.some(({ letters }) => namesCard(letters))) return;
     if (cardLastFourOf(page.rows)) return;
     await page.read(row.filter((spot) => spot.length > SHORTEST_DATE));
   }

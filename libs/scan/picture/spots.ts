@@ -21,11 +21,10 @@ export type Spot = Pick<Line, 'box' | 'slope'> & {
 /** Reading takes time by the width, so lines are squeezed as far as this receipt's print allows. */
 export function readerOf(pixels: Pixels, models: Models): Reader {
   const measured: { pitch: number; height: number }[] = [];
-  const skimmed = new Map<Patch, Text>();
 
   /** Tall print is often no wider than the rest, but small print is narrower. */
   function pitchOf({ height }: Patch): number {
-    if (measured.length < 2) return USUAL_PITCH * height;
+    if (measured.length < 3) return USUAL_PITCH * height;
     const narrow = (values: number[]): number => quantile(values, 0.35);
     const usual = narrow(measured.map(({ pitch }) => pitch));
     const inHeights = narrow(measured.map((each) => each.pitch / each.height));
@@ -33,22 +32,29 @@ export function readerOf(pixels: Pixels, models: Models): Reader {
   }
 
   async function read(box: Patch, characterWidth: number): Promise<Text> {
-    const text = await recogniseLine(pixels, models, box, (box.width / pitchOf(box)) * characterWidth);
+    const pitch = pitchOf(box);
+    const text = await recogniseLine(pixels, models, box, (box.width / pitch) * characterWidth);
     const { length } = text.text;
-    if (length >= 5 && text.confidence > 0.7) {
-      measured.push({ pitch: box.width / (length + 1), height: box.height });
+    const { height } = box;
+    if (length >= 5 && text.confidence > 0.7)
+      measured.push({ pitch: box.width / (length + 1), height });
+    // A garbled line may have been squeezed too far, as after a heading in wide letters.
+    else if (length >= 3 && text.meanConfidence < 0.8 && pitch > USUAL_PITCH * height) {
+      measured.push({ pitch: 0.9 * USUAL_PITCH * height, height });
     }
     return text;
   }
 
-  return {
-    async skim(box) {
-      const text = skimmed.get(box) ?? (await read(box, CHARACTER_WIDTH.skim));
-      skimmed.set(box, text);
+  function once(characterWidth: number): Reader['skim'] {
+    const texts = new Map<Patch, Text>();
+    return async (box) => {
+      const text = texts.get(box) ?? (await read(box, characterWidth));
+      texts.set(box, text);
       return text;
-    },
-    study: (box) => read(box, CHARACTER_WIDTH.study),
-  };
+    };
+  }
+
+  return { skim: once(CHARACTER_WIDTH.skim), study: once(CHARACTER_WIDTH.study) };
 }
 
 /** `canvas` is where the crop's canvas lies, once the picture is turned to level `angle`. */

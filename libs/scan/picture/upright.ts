@@ -7,7 +7,10 @@ const MOST_PROBES = 6;
 const CLEAR_LEAD = 9;
 const FEWEST_CHARACTERS = 6;
 
-export const flipped = <Box extends Patch>(box: Box): Box => ({ ...box, angle: box.angle + Math.PI });
+export const flipped = <Box extends Patch>(box: Box): Box => ({
+  ...box,
+  angle: box.angle + Math.PI,
+});
 
 const clearCount = ({ text, meanConfidence }: Text, characters: RegExp): number =>
   meanConfidence > 0.85 ? (text.match(characters)?.length ?? 0) : 0;

@@ -35,7 +35,11 @@ const SIGN_TABLE: [string, string, string][] = [
   ]),
   ['EUR', 'EUR', `€|${beside('EURO|Euro')}`],
   // On a hotel's bill, the RM of DELUXE RM or KING RM is a room.
-  ['MYR', 'MYR', String.raw`(?<![A-Z]|(?:DELUXE|STANDARD|GUEST|KING|QUEEN|DOUBLE|SINGLE) ?)RM {0,2}-?[\dO]*\.\d\d|\(RM\)`],
+  [
+    'MYR',
+    'MYR',
+    String.raw`(?<![A-Z]|(?:DELUXE|STANDARD|GUEST|KING|QUEEN|DOUBLE|SINGLE) ?)RM {0,2}-?[\dO]*\.\d\d|\(RM\)`,
+  ],
   ['GBP', 'GBP EGP', '£'],
   ['INR', 'INR', '₹'],
   ['Rs', 'INR PKR LKR NPR MUR', before('Rs')],

@@ -42,7 +42,9 @@ export function mentionsIn(rows: Row[]): Mention[] {
       if (line.confidence < READABLE) return [];
       const text = plain(line.text);
       const left = plain(lines[place - 1]?.text ?? '');
-      const over = rows[index - 1]?.lines.find(({ box }) => overlap(box, line.box).width > 0 && isJustAbove(box, line.box));
+      const over = rows[index - 1]?.lines.find(
+        ({ box }) => overlap(box, line.box).width > 0 && isJustAbove(box, line.box),
+      );
       const above = over && !/\d\d[/.:-]\d/.test(over.text) ? lettersOf(plain(over.text)) : '';
 
       return datesIn(text).map((date, order, dates) => {

@@ -25,7 +25,15 @@ export function isInDoubt(best: Candidate, standing: Figure[], entries: Entry[])
     after: entries.filter((entry) => entry.rowIndex > rowIndex),
     figures: entries.filter(isFigure),
   };
-  const doubts = [isRefund, hasAnotherTotal, mayHaveTip, mayGoOn, hasLargerNote, wasPaidOtherwise, isShaky];
+  const doubts = [
+    isRefund,
+    hasAnotherTotal,
+    mayHaveTip,
+    mayGoOn,
+    hasLargerNote,
+    wasPaidOtherwise,
+    isShaky,
+  ];
   return doubts.some((doubt) => doubt(facts));
 }
 
@@ -84,7 +92,7 @@ function hasLargerNote({ figure, after, figures }: Case): boolean {
     if (cents !== null) return isLarger(cents);
     // Handwriting often loses its point and its last digits, but it starts right.
     const isUnderIt = row.lines.some(({ box }) => right(box) > centre(figure.box).x);
-    const [, digits = ''] = /^\D*(\d{2,6})\D*$/.exec(text.replace(/[\s.,:'-]/g, '')) ?? [];
+    const [digits = ''] = /\d+/.exec(text.replace(/[\s.,:'-]/g, '')) ?? [];
     const length = String(figure.cents).length;
     const fits = digits.length >= length - 2 && digits.length <= length;
     return isUnderIt && fits && isLarger(Number(digits.padEnd(length, '0')));

@@ -139,4 +139,6 @@ function withoutLookalikes(entries: Entry[]): Entry[] {
 }
 
 const ratedTipsIn = (entries: Entry[]): number =>
-  entries.filter(({ kind, row }) => kind === 'tip' && textOf(row.lines).includes('%')).length;
+  entries.filter(
+    ({ kind, letters, row }) => (kind === 'tip' || !letters) && textOf(row.lines).includes('%'),
+  ).length;

@@ -38,10 +38,17 @@ export function merchantOf(rows: Row[]): string | null {
       );
       const isPriced = lines.some(({ text }) => hasAmount(text) || datesIn(plain(text)).length > 0);
       const name = nameIn(kept.map(({ text }) => text).join(' '));
-      return { name, isPriced, isAddress: startsAddress(lines[0]?.text ?? ''), height: union(kept.map(({ box }) => box)).height };
+      return {
+        name,
+        isPriced,
+        isAddress: startsAddress(lines[0]?.text ?? ''),
+        height: union(kept.map(({ box }) => box)).height,
+      };
     });
 
-  const end = head.findIndex(({ isPriced, isAddress }, index) => isAddress || (isPriced && index > 0));
+  const end = head.findIndex(
+    ({ isPriced, isAddress }, index) => isAddress || (isPriced && index > 0),
+  );
   const names = head
     .slice(0, end < 0 ? undefined : end)
     .filter(({ name, isPriced }) => !isPriced && couldBeName(name));

@@ -29,7 +29,10 @@ const PLACES: [RegExp, Place][] = [
   [/\bCNPJ\b/, dayFirst('BRL')],
   [/\bR\.?F\.?C\b/, dayFirst('MXN')],
   [/mwst|ust-?id|steuer-?n|r[uü]ckgeld|bargeld|kassenbon|vielen ?dank/i, dayFirst('EUR CHF')],
-  [/p\.? ?iva|partita ?iva|scontrino|documento ?(?:fisc|comm)|\bcopert[io]|\bcassa\b/i, dayFirst('EUR CHF')],
+  [
+    /p\.? ?iva|partita ?iva|scontrino|documento ?(?:fisc|comm)|\bcopert[io]|\bcassa\b/i,
+    dayFirst('EUR CHF'),
+  ],
   [/\bbtw\b|\bkvk\b|\bsiret\b|\b[cn]\.?i\.?f\b|contribuinte/i, dayFirst('EUR')],
   [/\btva\b/i, dayFirst('EUR CHF MAD XOF XAF TND RON')],
   [/\bsales ?tax|\(\d{3}\) ?\d{3}-\d{4}/i, { currencies: ['USD', 'CAD'], monthFirst: true }],

@@ -47,9 +47,6 @@ const NEVER_THE_TOTAL = new Set<Kind>(['aside', 'tax', 'tip', 'discount', 'round
 
 const pointsOf = ({ label, support }: Candidate): number => label + support;
 
-/** A total's label is often the one thing in large or reversed print, and goes unread. */
-const isBare = ({ letters }: Figure): boolean => letters === '';
-
 const isOfSubtotal = (figure: Figure, figures: Figure[]): boolean =>
   figures.some((each) => each.kind === 'subtotal' && leadsTo(figures, each, figure));
 
@@ -89,7 +86,7 @@ function weigh(same: Figure[], figures: Figure[], entries: Entry[]): Candidate {
     figures.some((each) => each.kind === 'due' && each.cents === 0);
 
   const addsUp = (each: Figure): boolean =>
-    each.kind === 'other' ? isBare(each) && isOfSubtotal(each, figures) : isSum(figures, each);
+    each.kind === 'other' ? isOfSubtotal(each, figures) : isSum(figures, each);
   const supports: [boolean, number][] = [
     [same.some(addsUp), POINTS.sum],
     [isPaid, hasChange ? POINTS.paidWithChange : POINTS.paid],
@@ -111,7 +108,8 @@ function labelPointsOf(figure: Figure, figures: Figure[], entries: Entry[]): num
 
   // With no total in sight, a weaker label will do.
   if (figure.kind === 'table') return grossesIn([figure]).includes(figure.cents) ? 1 : 0;
-  if (isBare(figure)) return isLast && isOfSubtotal(figure, figures) ? 1 : 0;
+  // A total's label is often the one thing in large or reversed print, and goes unread.
+  if (figure.kind === 'other') return isLast && isOfSubtotal(figure, figures) ? 1 : 0;
   if (figure.kind === 'amount') return isLast ? 2 : 0;
   const above = entries.find(({ rowIndex }) => rowIndex === figure.rowIndex - 1);
   const isCalledPaid = /paid|bezahlt|betaald|paye|pagado|pagato/.test(figure.letters);
