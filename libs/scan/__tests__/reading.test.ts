@@ -89,6 +89,8 @@ describe('the day, when today is 10 April 2026,', () => {
     'Passenger; Departure|02 Apr 2026; Date of purchase|14 Mar 2026',
     'Hotel; Arrival 03/11/26|Departure 03/14/26; 03/11/26 Room|9.00',
     'Check-in|Check-out; 03/11/26|03/14/26',
+    'Drive Thru 03/14/26',
+    '03/14/26 19:02; Beer flight|9.00',
     'Invoice date 03/14/26; Due date 04/01/26',
     'Opened 03/13/26 23:10; Closed 03/14/26 00:20',
   ])('is the day of purchase in "%s"', (rows) => {

@@ -41,6 +41,13 @@ describe('the total is filled', () => {
       'Food total|20.00; Bar total|6.50; Total tax|2.20; Total|28.70',
       2870,
     ],
+    [
+      'below a bottle',
+      'Bottle of water|40.00; Summer roll|9.00; Hot latte|4.00; Total|53.00',
+      5300,
+    ],
+    ['above a total with a rated tip', 'Total|28.70; Total with 18% tip|33.87', 2870],
+    ['when the change is called a balance', 'Total|22.65; Cash|50.00; Balance|27.35', 2265],
     ['under its label', `${BILL}; Total; |$28.70`, 2870],
     ['when its label is misread', `${BILL}; T0TA1|28.70`, 2870],
     ['when its label is unread', `${BILL}; |28.70`, 2870],
@@ -188,6 +195,7 @@ describe('the total is left empty, and offered', () => {
     ['a faint total alone', 'Total|28.70~'],
     ['a total that the change contradicts', 'Total|28.70; Cash|40.00; Change|13.30'],
     ['a total below its own items', 'Steak|44.00; Total|28.70'],
+    ['a balance after a deposit', 'Room|128.70; Deposit|-100.00; Balance due|28.70'],
     ['a refund', 'Return|-28.70; Total|-28.70'],
     ['a cut after a service charge', `${BILL}; Total|28.70; Service charge|2.87`],
   ])('with %s', (_name, page) => {
@@ -201,14 +209,21 @@ describe('the total is left empty, and offered', () => {
   });
 });
 
-test.each([BILL, `${BILL}; Total`, 'Soup|9.50; Trout|17.00', 'Amount|26.50; Tax|2.20'])(
-  'a receipt cut off after "%s" gets no total, and no sum is offered',
-  (page) => {
-    const { total, likelyAmounts } = read(page);
-    expect(total).toBeNull();
-    expect(likelyAmounts.every(({ cents }) => page.includes((cents / 100).toFixed(2)))).toBe(true);
-  },
-);
+test('a total that was rounded afterwards is not sure', () => {
+  expect(centsOf('Total|22.63; Rounding|0.02; Cash|50.00; Change|27.35', MALAYSIA)).toBeNull();
+});
+
+test.each([
+  BILL,
+  'Bottle of wine|26.50',
+  `${BILL}; Total`,
+  'Soup|9.50; Trout|17.00',
+  'Amount|26.50; Tax|2.20',
+])('a receipt cut off after "%s" gets no total, and no sum is offered', (page) => {
+  const { total, likelyAmounts } = read(page);
+  expect(total).toBeNull();
+  expect(likelyAmounts.every(({ cents }) => page.includes((cents / 100).toFixed(2)))).toBe(true);
+});
 
 test('the total’s box holds its label and its amount', () => {
   const { box } = read(`${BILL}; Total|28.70`).total;

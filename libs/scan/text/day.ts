@@ -8,10 +8,10 @@ import { kindOf, lettersOf } from './labels';
 import { isJustAbove, plain, textOf, type Row } from './rows';
 
 const NOT_THE_PURCHASE = new RegExp(
-  'return|refund|exchange|expir|^exp$|valid|until|thru|before|due|warrant|birth|since|deliver|offer' +
-    '|redeem|ends|^by$|umtausch|ruckgabe|gultig|bis(?:zum)?$|fallig|jusqu|echeance|valable|hasta' +
+  'return|refund|exchange|expir|^exp$|valid|until|(?<!drive)thru|before|due|warrant|birth|since|deliver|offer' +
+    '|redeem|(?<!fri)ends|^by$|umtausch|ruckgabe|gultig|(?<!i)bis(?:zum)?$|fallig|jusqu|echeance|valable|hasta' +
     '|vencim|devoluc|entro|scadenza|geldig|ruilen|verval|validade|arriv|checkin|anreise|ankunft' +
-    '|llegada|aankomst|chegada|entry|enter|einfahrt|^in$|^from$|travel|flight|board',
+    '|llegada|aankomst|chegada|entry|^enter|einfahrt|^in$|^from$|travel|flight|^board',
 );
 const THE_PURCHASE = new RegExp(
   'issue|purchase|paid|payment|invoice|receipt|transaction|book|order|sale|bill|rechnung|beleg|kauf' +
@@ -20,7 +20,9 @@ const THE_PURCHASE = new RegExp(
 /** A stay or a hire is paid for when it ends. */
 const THE_END = /depart|checkout|abreise|salida|partenza|vertrek|saida|exit|ausfahrt|^out$|dropoff/;
 const ANY_DATE = /date|datum|fecha|data|tarikh/;
-const FLIGHT = /flight|airline|airways|passenger|itinerary|boarding|\bflug|\bvuelo|\bvlucht/;
+// A bar sells flights too, and a taxi has passengers.
+const FLIGHT =
+  /airline|airways|itinerary|boarding|e-?ticket|(?:flight|flug|vuelo|vlucht)\W{0,3}(?:[a-z]{2} ?)?\d{2,4}(?![\d.,])|passenger[^]*flight/;
 const STAY = /hotel|folio|\barrival|check-?in\b|nights?\b|anreise/;
 
 const READABLE = 0.45;

@@ -30,6 +30,8 @@ export function isInDoubt(best: Candidate, standing: Figure[], entries: Entry[])
     hasAnotherTotal,
     mayHaveTip,
     mayGoOn,
+    isRoundedLater,
+    isWhatADepositLeft,
     hasLargerNote,
     wasPaidOtherwise,
     isShaky,
@@ -75,6 +77,17 @@ const mayGoOn = ({ figure, after, figures }: Case): boolean =>
   Boolean(after[0].cents) &&
   !isIncluded(after[0]) &&
   !paidIn(figures).includes(figure.cents);
+
+const isRoundedLater = ({ figure, after }: Case): boolean =>
+  figure.cents % CASH_ROUNDING !== 0 &&
+  after.some(({ kind, cents }) => kind === 'rounding' && cents);
+
+const isWhatADepositLeft = ({ figure, before }: Case): boolean =>
+  figure.kind === 'due' &&
+  before.some(
+    (each) => isPayment(each) && (each.isNegative || /deposit|prepa/.test(each.letters)),
+  ) &&
+  !before.some((each) => isTotal(each) && each.cents === figure.cents);
 
 const isIncluded = ({ letters }: Entry): boolean => /incl|inkl|compris/.test(letters);
 

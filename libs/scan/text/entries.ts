@@ -109,16 +109,18 @@ function withAmountsBelow(entries: Entry[]): Entry[] {
 function withoutLookalikes(entries: Entry[]): Entry[] {
   const largestTotal = Math.max(0, ...entries.filter(isTotal).map(({ cents }) => cents ?? 0));
   let [suggestionsEnd, summaryEnd] = [-1, -1];
-  let hasHadTotal = false;
+  let [lastTotal, tendered] = [0, 0];
 
   return entries.map((entry) => {
     const { kind, letters, cents, rowIndex } = entry;
     const text = plain(textOf(entry.row.lines));
+    const hasHadTotal = lastTotal > 0;
     const hasRate = /\d ?%/.test(text);
     const isTable = new Set(entry.columns).size > 1;
     if (SUGGESTIONS.test(letters)) suggestionsEnd = rowIndex + ROWS_IN_A_TABLE;
     if (hasHadTotal && TAX_SUMMARY.test(letters)) summaryEnd = rowIndex + ROWS_IN_A_TABLE;
     if (isPayment(entry)) summaryEnd = -1;
+    if (kind === 'cash' && hasHadTotal) tendered = cents ?? 0;
 
     const isTipHeading = cents === null && /tip.*total/.test(letters);
     const isSuggested =
@@ -126,14 +128,19 @@ function withoutLookalikes(entries: Entry[]): Entry[] {
       (rowIndex <= suggestionsEnd ||
         /=|\[/.test(text) ||
         /tip.*total/.test(text) ||
+        (hasHadTotal && /total.*(?:tip|grat)/.test(text)) ||
         (kind === 'tip' && hasHadTotal && ratedTipsIn(entries) > 1));
     if (isTipHeading || (isSuggested && kind !== 'tax')) return { ...entry, kind: 'aside' };
     if (!isTotal(entry) || cents === null) return entry;
 
+    // Some tills call the change a balance.
+    if (kind === 'due' && hasHadTotal && tendered > cents && tendered > lastTotal) {
+      return { ...entry, kind: 'change' };
+    }
     // "Total includes 6% GST" can stand before the total, or before the tax.
     if (namesTax(letters) && cents < 0.3 * largestTotal) return { ...entry, kind: 'tax' };
     if (isTable || (rowIndex <= summaryEnd && kind === 'total')) return { ...entry, kind: 'table' };
-    hasHadTotal = true;
+    lastTotal = cents;
     return entry;
   });
 }

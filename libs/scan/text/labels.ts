@@ -22,10 +22,13 @@ export type Kind =
   | 'table'
   | 'other';
 
-const TOTAL = '(?:t[o0a]?[tl]a[l1it]|tota|tot[l1i]|otal|ttl|summe|gesamt|jumlah|合计|合計)';
-const TAX = '(?:tax|[gh]st|[psq]st|vat|m[wu]?st|ust|steuer|tva|iva|btw|impuesto|imposto|税)';
+// Loose enough for a misread letter, and tight enough to leave out a bottle or a summer roll.
+const TOTAL =
+  '(?:t[oa]ta[li]|tolal|totl|totaal|^.?otal|^tota|^ttl|ttl$|summe(?!r)|gesamt|jumlah|合计|合計)';
+const TAX =
+  '(?:tax(?!i(?!n))|[gh]st|[psq]st|vat|m[wu]?st|ust|steuer|tva|iva|btw|impuesto|imposto|税)';
 const CARD =
-  'visa|master|amex|americanexp|discover|maestro|giro|debit|credit|kredit|card|karte|carte|carta' +
+  'visa|master|amex|americanexp|discover|maestro|giro|debit|credit|kredit|card(?!i|am)|karte|carte|carta' +
   '|tarjeta|bancomat|multibanco|contactless|eftpos|paypal|applepay|googlepay|wallet' +
   '|^(?:mc|cb|ec|pin|pinnen|atm|eccash)$';
 
@@ -43,7 +46,7 @@ const RULES: [Kind, string][] = [
   ['change', '^terug|^retour|^baki|vuelto|devol|釣'],
   [
     'subtotal',
-    `(?:s[uo0][bho]|^s|sous|soto)-?${TOTAL}|subt|^sub$|zwischens|zwsumme|parziale|小[计計]`,
+    `(?:s[uo0][bho]|^s|sous|soto)-?${TOTAL}|subt[otla]|^sub$|zwischens|zwsumme|parziale|小[计計]`,
   ],
   ['subtotal', `${TOTAL}.*(?:excl|exc${TAX}|ex${TAX}|before|pretax|ohne|sin${TAX}|sem${TAX}|hors)`],
   ['subtotal', `${TOTAL}(?:ht$|hteur|netto)|^netto(?!a)|imponib|montantht|pretax|^excl|beforetax`],
@@ -53,7 +56,7 @@ const RULES: [Kind, string][] = [
     `${TOTAL}(?:items?|food|beverage|room)|^(?:base|air|meter|trip)?fare$|^net(?:amount)?$`,
   ],
   ['final', `${TOTAL}.*(?:round|afteradj)|round(?:ed|d)?${TOTAL}|(?:grand|nett?|final)${TOTAL}`],
-  ['rounding', 'round|rnd|rundung|arrond|redond|arrotond|afrond|arredond|^adj'],
+  ['rounding', '(?<!g)round|rnd|rundung|arrond|redond|arrotond|afrond|arredond|^adj'],
   [
     'final',
     `${TOTAL}.*(?:inc|ink|ttc|with|after|con${TAX}|com${TAX}|compl|geral|general|charge[sd]$)`,
@@ -69,16 +72,16 @@ const RULES: [Kind, string][] = [
   ['tip', 'mancia|fooi|gorjeta'],
   [
     'due',
-    'zuzah|zahlbetrag|apayer|aregler|apagar|dapagare|tebetalen|tevoldoen|payable|topay|payth',
+    'zuzah|zahlbetrag|apayer|aregler|apagar|dapagare|tebetalen|tevoldoen|payable|topay|tobepaid|payth',
   ],
   ['due', `balance|(?:${TOTAL}|amount|amt|bal|payment)(?:due|owing|owed)|^due$|saldo|solde`],
   ['final', 'endbetrag|endsumme|rechnungsbetrag|gesamtbetrag|montantttc|amountcharged|amountincl'],
   ['tax', `${TOTAL}(?:sales|of|de|du)?${TAX}|${TAX}(?:es)?(?:amt|amount)?${TOTAL}$`],
   ['total', `^(?:${TOTAL}|parking)fee$`],
-  ['fee', 'servic|serviz|svc|srv|surcharge|fees?$|bedienung|delivery|tolls?$|coperto'],
+  ['fee', 'servic|serviz|svc|srv|surcharge|(?<!cof)fees?$|bedienung|delivery|tolls?$|coperto'],
   [
     'cash',
-    'cash(?!less|ier)|^bar(?:geld|zahlung|eur|euro)?$|gegeben|espece|efectivo|contant|dinheiro',
+    'cash(?!less|ier|ew)|^bar(?:geld|zahlung|eur|euro)?$|gegeben|espece|efectivo|contant|dinheiro',
   ],
   ['cash', 'numerario|tunai|entreg|tender|received|預'],
   ['payment', `${TOTAL}(?:paid|payments?|credits?)|^(?!${TOTAL}).*(?:${CARD})`],

@@ -35,7 +35,10 @@ const PLACES: [RegExp, Place][] = [
   ],
   [/\bbtw\b|\bkvk\b|\bsiret\b|\b[cn]\.?i\.?f\b|contribuinte/i, dayFirst('EUR')],
   [/\btva\b/i, dayFirst('EUR CHF MAD XOF XAF TND RON')],
-  [/\bsales ?tax|\(\d{3}\) ?\d{3}-\d{4}/i, { currencies: ['USD', 'CAD'], monthFirst: true }],
+  [
+    /\bsales ?tax|(?:\([2-9]\d\d\) ?|\b[2-9]\d\d-)\d{3}-\d{4}\b/i,
+    { currencies: ['USD', 'CAD'], monthFirst: true },
+  ],
   [/\biva\b|\bvat\b|\b(?:datum|fecha)\b/i, { currencies: [], monthFirst: false }],
 ];
 

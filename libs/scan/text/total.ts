@@ -64,7 +64,6 @@ function isReplaced(figures: Figure[], figure: Figure): boolean {
       (isTotal(later) && (isRoundedTo(later) || leadsTo(figures, figure, later))) ||
       (isPayment(later) && changeIn(figures) === 0 && leadsTo(figures, figure, later)),
   );
-  // The same amount can be an item's price, a subtotal and the total, so a later mention stands.
   if (isBuiltOn) return true;
 
   const isLeftOver = (total: Figure): boolean =>
