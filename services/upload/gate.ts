@@ -65,9 +65,14 @@ function waitForCrops({ scanning }: Workspace): Promise<void> {
 }
 
 export async function previewUpload(workspace: Workspace): Promise<UploadPreview | Blocker> {
-  const passed = await workspace.database.read((tx) => passGate(tx, workspace));
-  if ('cause' in passed) return passed;
+  const look = (): Promise<Passed | Blocker> =>
+    workspace.database.read((tx) => passGate(tx, workspace));
+  const atOnce = await look();
+  if ('cause' in atOnce) return atOnce;
   await waitForCrops(workspace);
+  // An expense may have been scanned during the wait.
+  const passed = await look();
+  if ('cause' in passed) return passed;
   const { report, expenses, currency } = passed;
   const tripDescription = report.tripDescription.trim();
   return { ...sumTotals(expenses, currency), tripDescription, count: expenses.length, currency };
