@@ -38,7 +38,7 @@ import { formatDecimal, type Region } from '@/libs/rules/region';
 
 import { readFormContext } from './defaults';
 import type { Destination } from './receipts/attach';
-import { editReport, type Workspace } from './workspace';
+import { editReport, refuseDuringUpload, type Workspace } from './workspace';
 
 export const viewDraft = (
   { database, accountId }: Workspace,
@@ -88,6 +88,7 @@ export const draftNewExpense = (workspace: Workspace): Promise<Draft> =>
 
 /** For an expense that starts with its photo, and does not exist without it. */
 export function beginExpense(workspace: Workspace, isUnfinished: boolean): Destination {
+  refuseDuringUpload(workspace);
   const expenseId = workspace.device.newId();
   return {
     expenseId,

@@ -29,14 +29,18 @@ export type Session = {
 /** What every use case of a signed-in user starts from. */
 export type Workspace = App & Session;
 
+export function refuseDuringUpload({ uploads }: Workspace): void {
+  if (uploads.isRunning) throw new Refusal('Nothing can be changed until the upload has ended.');
+}
+
 /**
  * For a write that could change what an upload sends. The database works in the order asked, so
  * one that is let through here is done before a later upload reads its plan.
  */
 export async function editReport<Result>(
-  { database, uploads }: Workspace,
+  workspace: Workspace,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  if (uploads.isRunning) throw new Refusal('Nothing can be changed until the upload has ended.');
-  return database.write(work);
+  refuseDuringUpload(workspace);
+  return workspace.database.write(work);
 }
