@@ -36,10 +36,12 @@ export async function refreshReading(tx: Tx, device: Device, expenseId: string):
     photoId: pages[page]?.id ?? '',
   });
   const cards = cardLastFour ? await findCardsEndingIn(tx, draft.accountId, cardLastFour) : [];
+  // A page that could not be read may be the one with the real total.
+  const isComplete = pages.every(({ scan }, page) => page === total?.page || scan?.isLegible);
   const reading = {
     ...rest,
-    total: total && onPhoto(total),
-    likelyAmounts: likelyAmounts.map(onPhoto),
+    total: total && isComplete ? onPhoto(total) : null,
+    likelyAmounts: (total && !isComplete ? [total] : likelyAmounts).map(onPhoto),
     cardId: (cards.length === 1 && cards[0]) || null,
   };
   await updateDraft(tx, expenseId, { reading });
