@@ -45,7 +45,10 @@ export function showDraft(
     ledBack,
   }: { how?: 'navigate' | 'replace' | 'setParams'; ledBack?: string } = {},
 ): void {
-  queries.setQueryData(keys.draft(accountId, draft.expenseId), draft);
+  const queryKey = keys.draft(accountId, draft.expenseId);
+  queries.setQueryData(queryKey, draft);
+  // The scanner may have finished since this draft was read, and it does not say so twice.
+  if (draft.photos.some((photo) => photo.isScanning)) void queries.invalidateQueries({ queryKey });
   const params = { id: draft.expenseId, ledBack };
   if (how === 'setParams') router.setParams(params);
   else router[how]({ pathname: '/expense', params });
