@@ -44,7 +44,10 @@ export function ReceiptStrip({ editor }: { editor: Editor }): ReactElement {
           <Notice
             tone="caution"
             message={`Receipt ${receipts.indexOf(worst) + 1} may be too blurred or dark for your AP team.`}
-            action={{ label: 'Retake', onPress: () => openCamera({ id, replacing: worst.id }) }}
+            action={{
+              label: 'Retake',
+              onPress: () => openCamera({ id, replacing: worst.photoId ?? undefined }),
+            }}
           />
         )
       }

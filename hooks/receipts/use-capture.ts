@@ -70,8 +70,7 @@ export function useCapture(): Capture {
 
   async function takeFiles(files: ChosenFile[]): Promise<void> {
     if (id) {
-      await importAsPages(workspace, { expenseId: id, replacing }, files);
-      return afterPages(id, files.length);
+      return afterPages(id, await importAsPages(workspace, { expenseId: id, replacing }, files));
     }
     const isPile = isSeveral || files.length > 1;
     const { expenseIds, problems } = await importAsExpenses(workspace, files, isPile);

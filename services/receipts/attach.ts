@@ -1,18 +1,17 @@
 import type { Tx } from '@/db/database';
 import { insertPhoto } from '@/db/photos';
+import { noteFiles } from '@/db/receipts';
 import type { Picture, Size } from '@/libs/device/contracts';
 import { loggedAs } from '@/libs/log';
 import type { Receipt } from '@/libs/rules/model';
-import { withPhotoReplaced } from '@/libs/rules/photo';
-import { Refusal } from '@/libs/rules/refusal';
 
 import type { Workspace } from '../workspace';
-import type { NewReceipt } from './files';
+import { fileNameOf, type NewReceipt } from './files';
 import { changeReceipts } from './keeper';
 
 export type Destination = {
   expenseId: string;
-  /** The receipt that is being retaken. */
+  /** The photo that is being retaken. Its receipts may be cropped while the camera is open. */
   replacing?: string;
   /** Runs in the same transaction, so that a new expense and its photo appear together. */
   begin?: (tx: Tx) => Promise<unknown>;
@@ -22,11 +21,16 @@ type Taken = { whole: NewReceipt; fullSize: Size };
 
 const sourceFileOf = (photoId: string): string => `${photoId}.source.jpg`;
 
+/** A part that the server may have stays. */
+export const isRetaken = (receipt: Receipt, replacing?: string): boolean =>
+  receipt.photoId === replacing && !receipt.sendTried;
+
 function place(current: Receipt[], added: Receipt[], replacing?: string): Receipt[] {
-  const old = current.find(({ id }) => id === replacing);
-  if (!old) return [...current, ...added];
-  if (old.sendTried) throw new Refusal('The server may already have this photo.');
-  return withPhotoReplaced(current, old.photoId ?? '', added);
+  const first = current.findIndex((receipt) => isRetaken(receipt, replacing));
+  const kept = current.filter((receipt) => !isRetaken(receipt, replacing));
+  return first < 0
+    ? [...kept, ...added]
+    : [...kept.slice(0, first), ...added, ...kept.slice(first)];
 }
 
 /**
@@ -40,7 +44,8 @@ export function attachPictures(
 ): Promise<void> {
   const { database, device, keeper, scanning, accountId } = workspace;
   const taken: Taken[] = [];
-  const written: string[] = [];
+  const pages = loaders.map((load) => ({ load, id: device.newId() }));
+  const fileNames = pages.flatMap(({ id }) => [fileNameOf(id), sourceFileOf(id)]);
 
   // Without the copy, the crop is made from the uncropped receipt.
   const keepSource = (picture: Picture, photoId: string): Promise<void> =>
@@ -69,19 +74,20 @@ export function attachPictures(
   return keeper.inTurn(async () => {
     let held: { picture: Picture; id: string } | undefined;
     try {
-      for (const load of loaders) {
+      // After a kill, the sweep takes half an import. A lone photo may be the only copy, and stays.
+      if (pages.length > 1) await database.write((tx) => noteFiles(tx, fileNames));
+      for (const { load, id } of pages) {
         if (held) await keepSource(held.picture, held.id);
         held = undefined;
-        held = { picture: await load(), id: device.newId() };
-        const { picture, id } = held;
+        const picture = await load();
+        held = { picture, id };
         const whole = await keeper.files.write(picture, id, id);
         taken.push({ whole, fullSize: { width: picture.width, height: picture.height } });
-        written.push(whole.fileName, sourceFileOf(id));
       }
       await keeper.release(await database.write(record));
     } catch (error) {
       held?.picture.release();
-      await Promise.all(written.map(keeper.files.undo));
+      await Promise.all(fileNames.map(keeper.files.undo));
       throw error;
     }
     if (!held) return;

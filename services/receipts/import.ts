@@ -1,14 +1,13 @@
+import { readDraftReceipts } from '@/db/drafts';
 import type { ChosenFile, OpenedFile, Picture } from '@/libs/device/contracts';
 import { logFault } from '@/libs/log';
 import { MAX_RECEIPTS } from '@/libs/rules/limits';
 import { explainFailure, Refusal } from '@/libs/rules/refusal';
 import { countOf } from '@/libs/rules/text';
 
-import { readDraftReceipts } from '@/db/drafts';
-
 import { beginExpense } from '../drafts';
 import type { Workspace } from '../workspace';
-import { attachPictures, type Destination } from './attach';
+import { attachPictures, isRetaken, type Destination } from './attach';
 
 /** `problems` has a sentence for each file that could not be taken. */
 export type Imported = { expenseIds: string[]; problems: string[] };
@@ -27,11 +26,12 @@ async function attachFiles(
   workspace: Workspace,
   destination: Destination,
   files: ChosenFile[],
-): Promise<void> {
+): Promise<number> {
   const current = await workspace.database.read((tx) =>
     readDraftReceipts(tx, destination.expenseId),
   );
-  const room = MAX_RECEIPTS - current.length + (destination.replacing ? 1 : 0);
+  const kept = current.filter((receipt) => !isRetaken(receipt, destination.replacing));
+  const room = MAX_RECEIPTS - kept.length;
   const opened: OpenedFile[] = [];
   const loaders: (() => Promise<Picture>)[] = [];
   try {
@@ -51,18 +51,19 @@ async function attachFiles(
       );
     }
     await attachPictures(workspace, destination, loaders);
+    return pageCount;
   } finally {
     for (const pages of opened) pages.close();
   }
 }
 
-/** As more pages of one expense: all of them, or none. */
-export async function importAsPages(
+/** As more pages of one expense: all of them, or none. Returns the number of pages. */
+export function importAsPages(
   workspace: Workspace,
   destination: Destination,
   files: ChosenFile[],
-): Promise<void> {
-  await attachFiles(workspace, destination, files).finally(() =>
+): Promise<number> {
+  return attachFiles(workspace, destination, files).finally(() =>
     files.forEach((file) => file.release()),
   );
 }

@@ -15,6 +15,9 @@ import { refreshReading } from './reading';
 
 type ReceiptChange = (expenseId: string, receiptId: string) => Promise<void>;
 
+/** The receipt that the user named, or the parts that have since taken its place. */
+type Meant = [Receipt, ...Receipt[]];
+
 /**
  * The one owner of receipt files. A file is in place before its row is written and goes after its
  * last row, so a kill never leaves a row without its file. Changes run in the order asked for, so
@@ -70,17 +73,20 @@ export function createReceiptKeeper(database: Database, device: Device): Receipt
     drop((tx) => changeReceipts(tx, device, expenseId, change));
 
   const onReceipt =
-    (work: (expenseId: string, receipt: Receipt) => Promise<void>): ReceiptChange =>
+    (work: (expenseId: string, meant: Meant) => Promise<void>): ReceiptChange =>
     (expenseId, receiptId) =>
       mutex.runExclusive(async () => {
         const current = await database.read((tx) => readDraftReceipts(tx, expenseId));
-        const receipt = current.find(({ id }) => id === receiptId || id === latestIdOf(receiptId));
-        if (!receipt)
-          throw new Refusal('This receipt has just changed. Look at it, and try again.');
-        return work(expenseId, receipt);
+        const exact = current.find(({ id }) => id === receiptId || id === latestIdOf(receiptId));
+        // The scanner may have cropped it since the tap. An uncropped receipt has its photo's id.
+        const [first, ...others] = exact
+          ? [exact]
+          : current.filter(({ photoId }) => photoId === receiptId);
+        if (!first) throw new Refusal('This receipt has just changed. Look at it, and try again.');
+        return work(expenseId, [first, ...others]);
       });
 
-  async function rotate(expenseId: string, receipt: Receipt): Promise<void> {
+  async function rotate(expenseId: string, [receipt]: Meant): Promise<void> {
     if (!canRotate(receipt)) throw new Refusal('The server may already have this photo.');
     const state = await files.inspect(receipt);
     if (state !== 'intact') throw new Refusal(`This photo is ${state}, and cannot be rotated.`);
@@ -95,12 +101,13 @@ export function createReceiptKeeper(database: Database, device: Device): Receipt
     successors.set(receipt.id, id);
   }
 
-  async function detach(expenseId: string, receipt: Receipt): Promise<void> {
-    if (!canRemove(receipt)) throw new Refusal('The server already has this photo.');
-    await replace(expenseId, (current) => current.filter(({ id }) => id !== receipt.id));
+  async function detach(expenseId: string, meant: Meant): Promise<void> {
+    if (!meant.every(canRemove)) throw new Refusal('The server already has this photo.');
+    const ids = meant.map(({ id }) => id);
+    await replace(expenseId, (current) => current.filter(({ id }) => !ids.includes(id)));
   }
 
-  async function restoreWhole(expenseId: string, { photoId }: Receipt): Promise<void> {
+  async function restoreWhole(expenseId: string, [{ photoId }]: Meant): Promise<void> {
     const photo = await database.read((tx) => findPhoto(tx, photoId ?? ''));
     const whole = photo && wholeReceiptOf(photo);
     if (!whole) throw new Refusal('The whole photo is no longer on this device.');

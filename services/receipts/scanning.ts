@@ -33,12 +33,13 @@ export class Scanning {
 
   /** For a new photo. Resolves at once, unless photos come faster than their copies are written. */
   async follow(writeSource: () => Promise<void>): Promise<void> {
-    const [, free] = await this.memory.acquire();
-    const written = writeSource().finally(() => {
-      free();
-      this.writing.delete(written);
-    });
+    const turn = this.memory.acquire();
+    // It counts as being written from now, or its crop could be cut from the small copy.
+    const written = turn
+      .then(([, free]) => writeSource().finally(free))
+      .finally(() => this.writing.delete(written));
     this.writing.add(written);
+    await turn;
     void this.catchUp();
   }
 
