@@ -56,6 +56,8 @@ export class ScanJob {
   finish(): Promise<void> {
     const { id, expenseId, sourceFile } = this.photo;
     return this.app.keeper.drop(async (tx) => {
+      // Pages that were added meanwhile have taken the room, so it is scanned again for fewer parts.
+      if (this.parts.length > (await this.roomForParts(tx))) return this.written;
       const replaced = this.parts.length > 0 ? await this.swapInParts(tx) : [];
       await updatePhoto(tx, id, { sourceFile: null });
       await refreshReading(tx, this.app.device, expenseId);
@@ -91,7 +93,7 @@ export class ScanJob {
         saved.receipts.some(({ photoId }) => photoId === id)) ||
       saved?.receipts.some(({ photoId, sendTried }) => photoId === id && sendTried);
     const isGone = !(await findPhoto(tx, id));
-    if (isInUse || isGone || this.parts.length > (await this.roomForParts(tx))) return [];
+    if (isInUse || isGone) return [];
 
     const dropped: DroppedFiles = [];
     for (const table of TABLES) {
