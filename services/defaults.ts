@@ -76,7 +76,9 @@ async function findFollowers(tx: Tx, account: Account, defaults: Defaults): Prom
     if (fields) followers.push(() => updateExpense(tx, expense.id, { ...fields, ...mended }));
   }
   for (const { expenseId, form, isUnfinished } of await listDraftRows(tx, account.id)) {
-    const fields = isUnfinished && follow(form);
+    // Until the user says who paid, the card is the receipt's and not the default.
+    const cardId = form.touched.includes('payer') ? form.cardId : null;
+    const fields = isUnfinished && follow({ ...form, cardId });
     const followed = { ...form, ...fields };
     if (fields)
       followers.push(() => updateDraft(tx, expenseId, { form: followed, openedForm: followed }));
