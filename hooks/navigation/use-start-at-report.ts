@@ -13,9 +13,10 @@ export function useStartAtReport(): void {
   const workspace = useWorkspace();
   const queries = useQueryClient();
   const start = useEffectEvent(async () => {
+    // Another account's screens may still be there. One that opens during the read is the user's.
+    const hadScreens = router.canDismiss();
     const draft = await findOpenDraft(workspace);
-    // Another account's screens may still be there.
-    if (router.canDismiss()) router.dismissAll();
+    if (hadScreens && router.canDismiss()) router.dismissAll();
     // Android can rebuild the screens in mid-upload.
     if (workspace.uploads.isRunning) router.navigate('/upload');
     else if (draft) showDraft(queries, workspace, draft);
