@@ -4,9 +4,11 @@ import { cpSync, existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { linesOf } from '@/libs/scan/__tests__/pages';
 import { version } from '@/package.json';
 import { saveDefaults } from '@/services/defaults';
-import { storeForm } from '@/services/drafts';
+import { beginExpense, storeForm } from '@/services/drafts';
+import { attachPictures } from '@/services/receipts/attach';
 import { startStandIn } from '@/stand-in/server';
 
 import { pictureSavingAs, scratchFolder } from './disk-folder';
@@ -33,6 +35,22 @@ async function write() {
   await storeForm(app, expenseId, { ...form, amount: '1,6', note: 'Zürich 🧾' });
   await app.attach(expenseId, pictureSavingAs(await photo()));
 
+  // It also has an unfinished expense that has been read, and one that waits for the scanner.
+  const scan = {
+    crop: null,
+    isLegible: true,
+    needsCloserLook: false,
+    lines: linesOf('Harbor Cab; Fare|28.70; Total|28.70'),
+  };
+  const takeUnfinished = async (scanning) => {
+    app.device.scanner = { ...app.device.scanner, scan: () => scanning };
+    const picture = pictureSavingAs(await photo());
+    await attachPictures(app, beginExpense(app, true), [async () => picture]);
+  };
+  await takeUnfinished(Promise.resolve(scan));
+  await app.scanning.catchUp();
+  app.device.scanner = app.ownDevice.scanner;
+
   // This one is killed in mid-upload, with an expense in each state.
   await app.signIn(app, 'demo');
   await app.describe('Denver site visit');
@@ -58,6 +76,9 @@ async function write() {
   await add({ type: 'rebilled', customerId: 'cust-2', amount: '1659.84', note: 'unsent' }, [
     await photo(),
   ]);
+  await app.signIn(app, 'colleague');
+  await takeUnfinished(new Promise(() => undefined));
+  await app.signIn(app, 'demo');
   standIn.faults.add({ call: 'receipt', id: halfSent, skip: 1, effect: 'timeOut' });
   standIn.faults.add({ id: refused, effect: 'refuse', reason: 'period is closed' });
   standIn.faults.add({ id: unanswered, effect: 'timeOut' });

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 import { describeFailure } from '@/libs/rules/failure';
 import { nameOf } from '@/libs/rules/picks';
-import { findOpenDraft, saveDraft } from '@/services/drafts';
+import { deleteExpense, findOpenDraft, saveDraft } from '@/services/drafts';
 import { viewPick } from '@/services/lists/lists';
 import { startStandIn } from '@/stand-in/server';
 import { scratchFolder } from '@/test-kit/disk-folder';
@@ -24,23 +24,31 @@ function copyOf(release) {
   return { device: join(copy, 'device'), server: join(copy, 'server') };
 }
 
-describe('what 1.0.0 stored', () => {
-  let app, copy, standIn;
+let app, copy, standIn;
+
+function onCopyOf(release) {
   beforeEach(async () => {
-    copy = copyOf('1.0.0');
+    copy = copyOf(release);
     app = new NodeApp(copy.device);
     app.sqlite.pragma('synchronous = off');
     standIn = await startStandIn({ folder: copy.server });
   });
   afterEach(() => Promise.all([app.sqlite.close(), standIn.close()]));
+}
 
-  // The stored accounts name a port that is long gone, so no sign-in could lead to them.
-  async function startAs(accountId) {
-    const userId = accountId === DEMO ? 'u-100' : 'u-200';
-    standIn.sessions.set('token', { userId, expiresAt: Infinity });
-    await app.start();
-    Object.assign(app, { accountId, serverUrl: standIn.url, token: 'token' });
-  }
+// The stored accounts name a port that is long gone, so no sign-in could lead to them.
+async function startAs(accountId) {
+  const userId = accountId === DEMO ? 'u-100' : 'u-200';
+  standIn.sessions.set('token', { userId, expiresAt: Infinity });
+  await app.start();
+  Object.assign(app, { accountId, serverUrl: standIn.url, token: 'token' });
+}
+
+describe.each([
+  { release: '1.0.0', sentCount: null, unfinishedCount: 0 },
+  { release: '2.0.0', sentCount: 1, unfinishedCount: 2 },
+])('what $release stored', ({ release, sentCount, unfinishedCount }) => {
+  onCopyOf(release);
 
   test('opens whole', async () => {
     await startAs(DEMO);
@@ -48,7 +56,7 @@ describe('what 1.0.0 stored', () => {
       tripDescription: 'Denver site visit',
       serverDocId: 'ER-1001',
       deliveries: expect.arrayContaining([
-        expect.objectContaining({ serverDocId: 'ER-1001', count: null }),
+        expect.objectContaining({ serverDocId: 'ER-1001', count: sentCount }),
       ]),
     });
     const expenses = await app.expenses();
@@ -92,7 +100,7 @@ describe('what 1.0.0 stored', () => {
     ]);
     expect([documents.length, receipts.length]).toEqual([1, 3]);
     // What is left is the other account's.
-    expect([await app.expenses(), (await app.files()).length]).toEqual([[], 1]);
+    expect([await app.expenses(), (await app.files()).length]).toEqual([[], 1 + unfinishedCount]);
   });
 
   test('has a draft that is saved and uploaded, with its photo', async () => {
@@ -100,6 +108,7 @@ describe('what 1.0.0 stored', () => {
     const { expenseId, form, receipts } = await findOpenDraft(app);
     const photo = await app.device.folder.read(receipts[0].fileName);
     await saveDraft(app, expenseId, { ...form, classId: 'supplies' });
+    for (const { id } of (await app.report()).unfinished) await deleteExpense(app, id);
     await app.describe('Zürich');
     expect(await app.upload()).toEqual({ kind: 'complete' });
     const { ledger } = standIn;
@@ -109,6 +118,26 @@ describe('what 1.0.0 stored', () => {
     });
     expect(ledger.readPhoto(ledger.receipts.at(-1))).toEqual(photo);
   });
+});
+
+describe('what only 2.0.0 stored', () => {
+  onCopyOf('2.0.0');
+
+  test('has an unfinished expense with its reading, and one whose scan is taken up again', async () => {
+    const scan = jest.fn(async () => ({ crop: null, isLegible: false, lines: [] }));
+    app.ownDevice.scanner = { scan };
+    await startAs(COLLEAGUE);
+    expect(scan).toHaveBeenCalledTimes(1);
+    expect((await app.report()).unfinished).toMatchObject([
+      { note: 'Harbor Cab', amountCents: 2870, receiptCount: 1 },
+      { note: '', amountCents: null, receiptCount: 1, isScanning: false },
+    ]);
+    expect(await app.keeper.listStrays()).toEqual([]);
+  });
+});
+
+describe('what only 1.0.0 stored', () => {
+  onCopyOf('1.0.0');
 
   test('has photos without a digest, and one that is zeroed is still not sent', async () => {
     await startAs(DEMO);

@@ -47,6 +47,11 @@ export const toExpenseRequest = (expense: Expense): ExpenseRequest => ({
   glValues: expense.glValues,
 });
 
+/** A phone's `URL` leaves a host such as bücher.de as it is, while its replies name it in Punycode. */
+const isSameAddress = (answering: URL, asked: URL): boolean =>
+  answering.pathname + answering.search === asked.pathname &&
+  (answering.origin === asked.origin || /[^!-~]|%/.test(asked.host));
+
 /** Phones and browsers follow redirects unasked, and only the reply's address tells. */
 function replyOf({ status, data, headers, request }: AxiosResponse<string>, asked: string): Reply {
   const header = (name: string): string => String(headers[name] ?? '');
@@ -56,7 +61,7 @@ function replyOf({ status, data, headers, request }: AxiosResponse<string>, aske
     text: data,
     contentType: header('content-type'),
     waitMs: readRetryAfter(header('retry-after'), header('date')),
-    wasRedirected: new URL(answering).href !== new URL(asked).href,
+    wasRedirected: !isSameAddress(new URL(answering), new URL(asked)),
   };
 }
 
