@@ -3,6 +3,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { Alert, AppState, Share } from 'react-native';
 
 import { device, resetDevice } from './device';
+import './fake-pickers';
 import './fake-scanner';
 import { netInfo } from './fake-network';
 import './hermes';

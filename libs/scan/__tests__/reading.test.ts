@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { EUROPE, MALAYSIA, read, US } from './pages';
 
@@ -89,6 +89,8 @@ describe('the day, when today is 10 April 2026,', () => {
     'Passenger; Departure|02 Apr 2026; Date of purchase|14 Mar 2026',
     'Hotel; Arrival 03/11/26|Departure 03/14/26; 03/11/26 Room|9.00',
     'Check-in|Check-out; 03/11/26|03/14/26',
+    'Drive Thru 03/14/26',
+    '03/14/26 19:02; Beer flight|9.00',
     'Invoice date 03/14/26; Due date 04/01/26',
     'Opened 03/13/26 23:10; Closed 03/14/26 00:20',
   ])('is the day of purchase in "%s"', (rows) => {
@@ -143,7 +145,12 @@ test('the words are lower-cased, and each comes once', () => {
 test.each([[[]], [['']], ['Quiet please; Meeting on 03/14/26; Room 12']])(
   'no receipt fills nothing: %j',
   (pages) => {
-    expect(read(pages)).toMatchObject({ total: null, likelyAmounts: [], day: null, merchant: null });
+    expect(read(pages)).toMatchObject({
+      total: null,
+      likelyAmounts: [],
+      day: null,
+      merchant: null,
+    });
   },
 );
 

@@ -25,7 +25,17 @@ export function isInDoubt(best: Candidate, standing: Figure[], entries: Entry[])
     after: entries.filter((entry) => entry.rowIndex > rowIndex),
     figures: entries.filter(isFigure),
   };
-  const doubts = [isRefund, hasAnotherTotal, mayHaveTip, mayGoOn, hasLargerNote, wasPaidOtherwise, isShaky];
+  const doubts = [
+    isRefund,
+    hasAnotherTotal,
+    mayHaveTip,
+    mayGoOn,
+    isRoundedLater,
+    isWhatADepositLeft,
+    hasLargerNote,
+    wasPaidOtherwise,
+    isShaky,
+  ];
   return doubts.some((doubt) => doubt(facts));
 }
 
@@ -68,6 +78,17 @@ const mayGoOn = ({ figure, after, figures }: Case): boolean =>
   !isIncluded(after[0]) &&
   !paidIn(figures).includes(figure.cents);
 
+const isRoundedLater = ({ figure, after }: Case): boolean =>
+  figure.cents % CASH_ROUNDING !== 0 &&
+  after.some(({ kind, cents }) => kind === 'rounding' && cents);
+
+const isWhatADepositLeft = ({ figure, before }: Case): boolean =>
+  figure.kind === 'due' &&
+  before.some(
+    (each) => isPayment(each) && (each.isNegative || /deposit|prepa/.test(each.letters)),
+  ) &&
+  !before.some((each) => isTotal(each) && each.cents === figure.cents);
+
 const isIncluded = ({ letters }: Entry): boolean => /incl|inkl|compris/.test(letters);
 
 /** A bare number under the total, and a little larger, is how people note what they paid. */
@@ -84,7 +105,7 @@ function hasLargerNote({ figure, after, figures }: Case): boolean {
     if (cents !== null) return isLarger(cents);
     // Handwriting often loses its point and its last digits, but it starts right.
     const isUnderIt = row.lines.some(({ box }) => right(box) > centre(figure.box).x);
-    const [, digits = ''] = /^\D*(\d{2,6})\D*$/.exec(text.replace(/[\s.,:'-]/g, '')) ?? [];
+    const [digits = ''] = /\d+/.exec(text.replace(/[\s.,:'-]/g, '')) ?? [];
     const length = String(figure.cents).length;
     const fits = digits.length >= length - 2 && digits.length <= length;
     return isUnderIt && fits && isLarger(Number(digits.padEnd(length, '0')));
