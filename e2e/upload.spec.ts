@@ -154,7 +154,11 @@ test('a proxy’s page never counts as stored, and a photo in doubt says so', as
   expect(stored()).toEqual([1, 1, 3]);
 });
 
-test('a 401 pauses for Sign-in without a loop, and a 403 offers it', async ({ app, standIn }) => {
+test('a 401 pauses for Sign-in without a loop, and a 403 offers it', async ({
+  app,
+  page,
+  standIn,
+}) => {
   const refuse = (status, rest?) =>
     standIn.faults.add({ call: 'expense', effect: 'refuse', status, ...rest });
   await app.addExpenses('10', '20');
@@ -183,6 +187,11 @@ test('a 401 pauses for Sign-in without a loop, and a 403 offers it', async ({ ap
   refuse(403);
   await app.tap('Sign in to continue');
   await app.submitSignIn();
+  await test.step('on a small phone, the reason shows before the remedies', async () => {
+    await expect(app.button('Sign in again')).toBeVisible();
+    await page.setViewportSize({ width: 360, height: 640 });
+    await expect(app.text('the server does not allow this').last()).toBeInViewport({ ratio: 1 });
+  });
   await app.tap('Sign in again');
   await app.submitSignIn();
   await expectAllSent(app);

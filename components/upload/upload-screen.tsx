@@ -14,6 +14,7 @@ import { mayBeOnServerAlready } from '@/libs/rules/failure';
 import { isUploaded, type ExpenseProgress } from '@/libs/rules/upload-progress';
 
 import { UploadActions } from './upload-actions';
+import { UploadRemedies } from './upload-remedies';
 import { UploadStatus } from './upload-status';
 import { UploadSummary } from './upload-summary';
 
@@ -29,7 +30,7 @@ function Upload({ run, report }: { run: UploadRun; report: ReportView }): ReactE
   const { result } = controls;
   const isOnline = useOnline();
 
-  const renderRow = ({ item }: { item: ExpenseProgress }): ReactElement => (
+  const renderRow = ({ item, index }: { item: ExpenseProgress; index: number }): ReactElement => (
     <>
       <ExpenseRow
         testID="upload-row"
@@ -47,6 +48,10 @@ function Upload({ run, report }: { run: UploadRun; report: ReportView }): ReactE
           onPress={() => controls.markOnServer(item.expense)}
           style={styles.rowAction}
         />
+      )}
+      {/* Under the first failure, whose reason they would push off a small screen. */}
+      {index === 0 && !!result?.failedCount && (
+        <UploadRemedies {...{ report, controls }} style={styles.remedy} />
       )}
     </>
   );
@@ -76,5 +81,6 @@ function Upload({ run, report }: { run: UploadRun; report: ReportView }): ReactE
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { paddingHorizontal: GUTTER },
+  remedy: { marginBottom: 10 },
   rowAction: { marginTop: -4, marginBottom: 14 },
 });

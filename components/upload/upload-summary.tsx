@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { TotalCards } from '@/components/report/total-cards';
 import { Icon } from '@/components/ui/icon';
-import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useRegion } from '@/hooks/app/use-region';
 import type { ReportView } from '@/hooks/report/use-report';
@@ -17,6 +16,7 @@ import { isUploaded, shareDone } from '@/libs/rules/upload-progress';
 import { documentsOf, notesOn } from '@/libs/rules/upload-result';
 
 import { endedHeadline, runningHeadline } from './upload-headline';
+import { UploadRemedies } from './upload-remedies';
 
 type Props = { run: UploadRun; report: ReportView; controls: UploadControls };
 
@@ -48,24 +48,7 @@ export function UploadSummary({ run, report, controls }: Props): ReactElement {
           notes={notesOn(sent, run.reportId, report.deliveries)}
         />
       )}
-      {result?.mayNeedSignIn && (
-        <Notice
-          tone="info"
-          message="The server may want you to sign in again."
-          action={{ label: 'Sign in again', onPress: controls.signIn }}
-        />
-      )}
-      {result?.mayNeedNewReport && (
-        <Notice
-          tone="info"
-          message={
-            result.leftCount > 0
-              ? `If document ${report.serverDocId} has been closed, the rest can go into a new one.`
-              : `The next expenses also go into document ${report.serverDocId}, unless you start a new report.`
-          }
-          action={{ label: 'Start a new report', onPress: controls.startNewReport }}
-        />
-      )}
+      {result?.failedCount === 0 && <UploadRemedies {...{ report, controls }} />}
       <View style={styles.facts}>
         {rows.length > 0 && (
           <Text variant="tag" colour="quietInk">
