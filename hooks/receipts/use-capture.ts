@@ -44,7 +44,8 @@ export function useCapture(): Capture {
   const [isSeveral, setSeveral] = useState(false);
   const [takenCount, setTakenCount] = useState(0);
   const [end, setEnd] = useState<{ opens: Draft | null } | null>(null);
-  const room = replacing ? 1 : MAX_RECEIPTS - (useDraft(id ?? '')?.receipts.length ?? 0);
+  const receiptCount = useDraft(id ?? '')?.receipts.length ?? 0;
+  const room = replacing ? 1 : MAX_RECEIPTS - receiptCount;
 
   useEffect(() => workspace.scanning.warmUp(), [workspace.scanning]);
   // Leaving now would let the expense be saved without the photo.
