@@ -1,15 +1,17 @@
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 
 import { addDays } from '@/libs/rules/days';
+import { APP_FOLDER } from '@/scripts/build-web';
 import { drawPaper } from '@/test-kit/drawn-receipts/paper';
 
 import { photoOf } from './support/paper-camera';
+import { scannerFilesIn } from './support/scanner-files';
 import { expect, test } from './support/traveller';
 
 // Where it is about noon, so that the day cannot change during the trip.
 const hoursBehind = new Date().getUTCHours() - 12;
 const timezoneId = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
-test.use({ hasScanner: true, timezoneId });
+test.use({ hasScanner: true, serviceWorkers: 'allow', timezoneId });
 
 const friday = new Date().toISOString().slice(0, 10);
 const WEEK = [-4, -3, -2, -1, 0].map((offset) => addDays(friday, offset));
@@ -103,13 +105,28 @@ async function pdfOf(rows) {
   return Buffer.from(await pdf.save());
 }
 
-test('a five-day trip takes at most 118 taps and 60 keys, and arrives to the cent', async ({
+/** Waits until the browser has kept the scanner, and starts the app again without a connection. */
+async function restartOffline({ page, button }) {
+  const isKept = (path) =>
+    page.evaluate(async (url) => !!(await caches.match(url, { ignoreSearch: true })), path);
+  for (const file of Object.values(scannerFilesIn(APP_FOLDER))) {
+    await expect.poll(() => isKept(file.slice(APP_FOLDER.length))).toBe(true);
+  }
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(button('Upload')).toBeDisabled();
+}
+
+test('a five-day trip, entered offline, takes at most 118 taps and 60 keys, and arrives to the cent', async ({
   traveller: app,
   page,
   standIn,
 }) => {
   test.slow();
+  const origins = new Set();
+  page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
   await app.start();
+  await restartOffline(app);
   // The page counts what reaches it. The system's calendar and pickers are added by their rules.
   await page.evaluate(`window.seen = { pointerdown: 0, keydown: 0 };
     for (const type in seen) addEventListener(type, () => seen[type]++, true)`);
@@ -228,6 +245,7 @@ test('a five-day trip takes at most 118 taps and 60 keys, and arrives to the cen
     ...WEEK.map((date) => ({ type: 'mileage', classId: 'van', date, amount: '9.43' })),
     { type: 'perDiem', classId: 'per-diem', date: MON, amount: '340.00' },
   ];
+  await page.context().setOffline(false);
   await app.upload();
   await expect(app.heading('All sent')).toBeVisible();
   const { expenses, receipts } = standIn.ledger;
@@ -240,6 +258,9 @@ test('a five-day trip takes at most 118 taps and 60 keys, and arrives to the cen
     expected.map(({ rows, ...fields }) => ({ ...usual, receiptCount: rows ? 1 : 0, ...fields })),
   );
   expect(await app.storedFileCount()).toBe(0);
+  // A data: address has no origin.
+  origins.delete('null');
+  expect([...origins]).toEqual([new URL(app.serverUrl).origin]);
 
   const { taps, keys } = await effort();
   console.log(`The trip: ${expected.length} expenses in ${taps} taps and ${keys} keystrokes`);
