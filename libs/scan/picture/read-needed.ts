@@ -5,7 +5,7 @@ import { datesIn, hasTime } from '../text/dates';
 import { isJourney, mentionsIn, type Mention } from '../text/day';
 import { isFigure } from '../text/entries';
 import { isTotal, lettersOf, namesCard } from '../text/labels';
-import { merchantOf, ROWS_IN_THE_HEAD } from '../text/merchant';
+import { merchantOf, ROWS_IN_THE_HEAD, startsAddress } from '../text/merchant';
 import { placeOf } from '../text/place';
 import { plain } from '../text/rows';
 import { totalOf, type Candidate } from '../text/total';
@@ -19,21 +19,24 @@ const SHORTEST_DATE = 2.8;
 const ROWS_OF_A_CARD_SLIP = 10;
 const MOST_ROWS_OF_TOTALS = 12;
 
+export type Needed = {
+  lines: Line[];
+  /** The reader's usual confidence. */
+  clarity: number;
+  /** Both a total and a date were there. */
+  isComplete: boolean;
+};
+
 /** Reads the total's block, the name, the date and the card, and leaves out items and small talk. */
-export async function readNeededLines(spots: Spot[]): Promise<{ lines: Line[]; clarity: number }> {
+export async function readNeededLines(spots: Spot[]): Promise<Needed> {
   const page = new Page(spots);
-  (globalThis as any).ph?.('up');
   await readName(page);
-  (globalThis as any).ph?.('name');
   const totalRow = await readTotal(page);
-  (globalThis as any).ph?.('rest');
   await readDate(page, totalRow);
-  (globalThis as any).ph?.('date');
   await readCard(page, totalRow);
-  (globalThis as any).ph?.('card');
   await readPlace(page);
-  (globalThis as any).ph?.('place');
-  return { lines: page.rows.flatMap(({ lines }) => lines), clarity: page.clarity };
+  const isComplete = totalRow < page.layout.length && mentionsIn(page.rows).length > 0;
+  return { lines: page.rows.flatMap(({ lines }) => lines), clarity: page.clarity, isComplete };
 }
 
 async function readName(page: Page): Promise<void> {
@@ -41,7 +44,11 @@ async function readName(page: Page): Promise<void> {
   for (const row of page.layout.slice(0, ROWS_IN_THE_HEAD)) {
     const height = Math.max(...row.map(({ box }) => box.height));
     if (height <= 1.4 * nameHeight) continue;
-    await page.read(row);
+    const text = await page.read(row);
+    if (startsAddress(text)) return;
+    // The name is shown as it is read, so it is worth its spaces and every letter.
+    const isRough = page.confidenceOf(row) < 0.9 || /\S{13}/.test(text);
+    if (isRough && /\p{L}{2}/u.test(text)) await page.study(row);
     if (nameHeight === 0 && merchantOf(page.rows)) nameHeight = height;
   }
 }
@@ -57,14 +64,12 @@ function totalOn(page: Page): Candidate | null {
 /** Returns the total's row, or the number of rows when there is none. */
 async function readTotal(page: Page): Promise<number> {
   await readPricesUpwards(page);
-  (globalThis as any).ph?.('prices');
   const totalRow = totalOn(page)?.figure.rowIndex ?? Infinity;
   // Anything below the total could overrule it, unless it is prose at the foot of the receipt.
   for (const [index, row] of page.layout.entries()) {
     const mayOverrule = index === totalRow + 1 || row[0]!.length < LONGEST_TIP_LINE;
     if (index > totalRow && mayOverrule) await page.read([row[0]!, ...row.slice(-1)]);
   }
-  (globalThis as any).ph?.('below');
 
   if (!totalOn(page)) await page.read(page.layout.flat());
   if (!isBorneOut(totalOf(page.entries).sure)) {
@@ -107,14 +112,19 @@ async function readDate(page: Page, totalRow: number): Promise<void> {
     index > 2 && row.length > 1 && page.priceIn(row) !== undefined;
   const firstColumns = Math.max(0, layout.findIndex(hasColumns));
   const distanceOf = (index: number): number => {
-    if (index > totalRow) return 2 + Math.min(index - totalRow, layout.length - index) / 2;
-    return Math.abs(index - firstColumns);
+    if (index <= firstColumns) return firstColumns - index;
+    if (index < totalRow) return (index - firstColumns) * (index - firstColumns > 4 ? 3 : 1.2);
+    // Tills that write a decimal comma print the date at the foot.
+    const fromEnds = Math.min(index - totalRow, layout.length - index) / 2;
+    return /\d,\d\d\b/.test(page.text) ? fromEnds - 5 : fromEnds + 3;
   };
 
   for (const index of [...layout.keys()].sort((a, b) => distanceOf(a) - distanceOf(b))) {
     const enough = isJourney(plain(page.text)) ? 4 : 1;
     if (mentionsIn(page.rows).some(({ points }) => points >= enough)) return;
     const row = layout[index]!;
+    const price = enough === 1 && row.length > 1 && page.priceIn(row);
+    if (price && hasAmount(await page.read([price]))) continue;
     const long = row.filter(({ length }) => length > SHORTEST_DATE);
     let text = plain(await page.read(long));
     if (datesIn(text).length === 0 && /\d:\d\d:|\d\/\d+\/|201\d|202\d|dat[eu]/.test(text)) {
@@ -131,7 +141,7 @@ async function readCard(page: Page, totalRow: number): Promise<void> {
   const below = page.layout.slice(totalRow + 1, totalRow + 1 + ROWS_OF_A_CARD_SLIP);
   const above = page.layout.slice(Math.max(0, totalRow - 2), totalRow).reverse();
   for (const row of [...below, ...above]) {
-    if (!page.entries.some(({ letters }) => namesCard(letters))) return; 
+    if (!page.entries.some(({ letters }) => namesCard(letters))) return;
     if (cardLastFourOf(page.rows)) return;
     await page.read(row.filter((spot) => spot.length > SHORTEST_DATE));
   }

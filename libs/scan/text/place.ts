@@ -29,10 +29,16 @@ const PLACES: [RegExp, Place][] = [
   [/\bCNPJ\b/, dayFirst('BRL')],
   [/\bR\.?F\.?C\b/, dayFirst('MXN')],
   [/mwst|ust-?id|steuer-?n|r[uü]ckgeld|bargeld|kassenbon|vielen ?dank/i, dayFirst('EUR CHF')],
-  [/p\.? ?iva|partita ?iva|scontrino|documento ?(?:fisc|comm)|\bcopert[io]/i, dayFirst('EUR CHF')],
+  [
+    /p\.? ?iva|partita ?iva|scontrino|documento ?(?:fisc|comm)|\bcopert[io]|\bcassa\b/i,
+    dayFirst('EUR CHF'),
+  ],
   [/\bbtw\b|\bkvk\b|\bsiret\b|\b[cn]\.?i\.?f\b|contribuinte/i, dayFirst('EUR')],
   [/\btva\b/i, dayFirst('EUR CHF MAD XOF XAF TND RON')],
-  [/\bsales ?tax|\(\d{3}\) ?\d{3}-\d{4}/i, { currencies: ['USD', 'CAD'], monthFirst: true }],
+  [
+    /\bsales ?tax|(?:\([2-9]\d\d\) ?|\b[2-9]\d\d-)\d{3}-\d{4}\b/i,
+    { currencies: ['USD', 'CAD'], monthFirst: true },
+  ],
   [/\biva\b|\bvat\b|\b(?:datum|fecha)\b/i, { currencies: [], monthFirst: false }],
 ];
 
