@@ -137,7 +137,7 @@ test('whatever is done during a scan, and wherever the app is killed, every phot
     expect([await app.files(), column('select id from photos')]).toEqual([[], []]);
   });
   await fc.assert(trip, {
-    seed: Number(process.env.SEED ?? 1),
-    numRuns: Number(process.env.RUNS ?? 30),
+    seed: Number(process.env.CAPTURE_SEED ?? 1),
+    numRuns: Number(process.env.CAPTURE_RUNS ?? 30),
   });
 });
