@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Refusal } from '@/libs/rules/refusal';
 import { deleteExpense, discardDraft } from '@/services/drafts';
@@ -137,7 +137,7 @@ test('whatever is done during a scan, and wherever the app is killed, every phot
     expect([await app.files(), column('select id from photos')]).toEqual([[], []]);
   });
   await fc.assert(trip, {
-    seed: Number(process.env.SEED ?? 1),
-    numRuns: Number(process.env.RUNS ?? 30),
+    seed: Number(process.env.CAPTURE_SEED ?? 1),
+    numRuns: Number(process.env.CAPTURE_RUNS ?? 30),
   });
 });
