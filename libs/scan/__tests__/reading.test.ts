@@ -27,6 +27,7 @@ describe('the currency', () => {
     ['Total|$23.40', 'CAD'],
     ['Total|$23.40', 'MXN'],
     ['Total|23.40', 'GBP'],
+    ['Total|23.40; $AB12', 'EUR'],
     ['Summe|23.40; MwSt|1.75', 'CHF'],
     ['Total|23,40 kr', 'NOK'],
     ['Kedai Sdn Bhd; Total|$23.40', 'MYR'],
@@ -133,6 +134,7 @@ test.each([
   ['Visa ****4242; Visa ****5100', null],
   ['Visa; Terminal ****7781', null],
   ['Visa|1200.00', null],
+  ['Karte; Kto. ######7781', null],
   ['********|1537', null],
 ])('the card of "%s" ends in %s', (rows, lastFour) => {
   expect(read(`Total|9.00; ${rows}`).cardLastFour).toBe(lastFour);

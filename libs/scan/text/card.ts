@@ -6,7 +6,7 @@ const MASKED = /(?:[x*#•●×米+]{2,} ?-? ?|\.{3,} ?(?=\d{4}$))(\d{4})(?![\d*
 const NAMED =
   /(?:ending(?: ?(?:in|with))?|last ?(?:4|four)(?: ?digits)?|visa|mastercard|amex|discover)[ :#*.x(-]{0,6}(\d{4})(?!\d|[.,/]\d)/;
 const ANOTHER_NUMBER =
-  /member|loyal|reward|gift|bonus|payback|frequent|miles|merch|term|^[mt]id|iban|phone|auth|order|ticket/;
+  /member|loyal|reward|gift|bonus|payback|frequent|miles|merch|term|^[mt]id|iban|kto|konto|phone|auth|order|ticket/;
 
 /** Null when the receipt names no card, or more than one. */
 export function cardLastFourOf(rows: Row[]): string | null {

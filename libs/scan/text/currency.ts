@@ -54,7 +54,7 @@ const SIGN_TABLE: [string, string, string][] = [
   ['CNY', 'CNY', '\\d ?元|RMB'],
   ['¥', 'JPY CNY', '¥ ?\\d'],
   ['kr', 'SEK NOK DKK ISK', beside('[Kk]r')],
-  ['$', DOLLARS, '\\$'],
+  ['$', DOLLARS, '\\$(?![A-Za-z])'],
 ];
 
 const SIGNS = SIGN_TABLE.map(([name, currencies, source]) => ({

@@ -12,7 +12,7 @@ const GREETING =
 const NOT_A_NAME = new RegExp(
   String.raw`^(?:tax ?|simplified ?tax ?|sales ?|official ?|your ?|e-?ticket ?)?(?:invoice|receipt)` +
     String.raw`|^(?:eur$|station|guest|customer|merchant|order|table|check|server|cashier|date|page|tel|phone|fax)\b` +
-    String.raw`|^(?:welcome|thank|dine ?in|take ?out|to ?go|copy|reprint|duplicate|cash ?(?:bill|sale))` +
+    String.raw`|^(?:welcome|thank|dine[ -]?in|take ?out|to ?go|copy|reprint|duplicate|cash ?(?:bill|sale))` +
     String.raw`|^(?:rechnung|quittung|kassenbon|kundenbeleg|factur|fattura|ricevuta|recibo|your ?guest)` +
     String.raw`|reprint|www\.|http|@|\d{4}|^\d{3}`,
 );
