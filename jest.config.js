@@ -5,6 +5,21 @@ const shared = {
   sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object', 'Reflect', 'Symbol'],
 };
 
+// Node needs only the types taken out. Expo's preset would also rewrite every class and `await`.
+const underNode = {
+  ...shared,
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
+};
+
 // Packages that ship untranspiled.
 const SOURCE_PACKAGES =
   'react-native|@react-native|expo|@expo|standard-navigation|sonner-native|@shopify/flash-list';
@@ -27,9 +42,9 @@ module.exports = {
   globalSetup: '<rootDir>/test-kit/scratch-root.js',
   // Only `npm run check:proxy` makes a certificate.
   projects: process.env.PROXY_CERTIFICATE_FOLDER
-    ? [{ ...shared, displayName: 'proxy', testMatch: ['**/__tests__/*.proxy.ts'] }]
+    ? [{ ...underNode, displayName: 'proxy', testMatch: ['**/__tests__/*.proxy.ts'] }]
     : [
-        { ...shared, displayName: 'node', testMatch: ['**/__tests__/*.test.ts'] },
+        { ...underNode, displayName: 'node', testMatch: ['**/__tests__/*.test.ts'] },
         phone('ios'),
         phone('android'),
       ],

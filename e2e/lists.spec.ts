@@ -101,3 +101,33 @@ test('a withdrawn value is marked by its name, and as a default fills nothing', 
   await expect(app.picker('ENT')).toHaveAccessibleName('ENT, Choose');
   await expect(app.picker('CC')).toHaveAccessibleName('CC, Choose');
 });
+
+test('a pick becomes the default in one tap, and a changed default offers to follow', async ({
+  app,
+}) => {
+  await app.fillExpense({
+    amount: '45',
+    picks: { 'Expense class': 'Meals', ENT: 'Canada', CC: 'Sales' },
+  });
+  await app.tap('Make default: CC');
+  await expect(app.button('Make default: CC')).toBeHidden();
+  await app.save();
+
+  await app.tap('Defaults');
+  await expect(app.picker('ENT')).toHaveAccessibleName('ENT, None');
+  await app.picker('CC').click();
+  await app.shown('picker-row').filter({ hasText: 'Finance' }).click();
+  await app.tap('Save');
+  await expect(app.heading('Update 1 expense?')).toBeVisible();
+  await app.answer('Update');
+  await app.rows().click();
+  await expect(app.picker('CC')).toContainText('Finance');
+  await app.picker('CC').click();
+  await expect(app.shown('picker-row')).toHaveText([
+    /Finance/,
+    /Sales/,
+    /Marketing/,
+    /Engineering/,
+    /Field/,
+  ]);
+});

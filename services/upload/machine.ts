@@ -122,7 +122,9 @@ export class UploadMachine {
     const earlier = expense.serverCopy === 'maybe' ? expense.serverDocId : null;
     const asksEarlier = earlier !== null && earlier !== this.serverDocId;
     let verdict = asksEarlier ? await sendTo(earlier) : null;
-    if (!asksEarlier || (verdict?.kind !== 'accepted' && isTurnedAway(verdict?.failure ?? null))) {
+    const said = verdict?.kind === 'accepted' ? undefined : verdict?.failure;
+    // Some servers throw at a closed document.
+    if (!asksEarlier || (said && (isTurnedAway(said) || said.status === 500))) {
       verdict = await sendTo(await this.requireDocument());
     }
 

@@ -1,9 +1,10 @@
+import { createApClient } from '@/libs/ap/client';
 import { jpegOfSize, scratchFolder } from '@/test-kit/disk-folder';
 import { app, standIn } from '@/test-kit/with-stand-in';
 
 import { startStandIn } from '../server';
 
-const post = (path, body, token = app.server.token) =>
+const post = (path, body, token = app.token) =>
   fetch(standIn.url + path, {
     method: 'POST',
     body: JSON.stringify(body),
@@ -33,12 +34,12 @@ test('it checks the token, the owner and the schema', async () => {
   expect((await post('/expense-reports', { tripDescription: '' })).status).toBe(422);
   expect((await post('/expense-reports', { tripDescription: 'x' })).status).toBe(201);
   expect((await post('/expense-reports/ER-1001/expenses', { amount: 45 })).status).toBe(422);
-  await app.signIn(app.server, 'colleague');
+  await app.signIn(app, 'colleague');
   expect((await post('/expense-reports/ER-1001/expenses', {})).status).toBe(404);
 });
 
 test('it can ignore the Idempotency-Key header', async () => {
-  const send = async () => (await app.client().sendReport('same key', 'Denver')).value;
+  const send = async () => (await createApClient(app).sendReport('same key', 'Denver')).value;
   expect([await send(), await send()]).toEqual(['ER-1001', 'ER-1001']);
   standIn.ignoresIdempotencyKey = true;
   expect(await send()).toBe('ER-1002');
@@ -49,5 +50,5 @@ test('faults can be set and cleared over HTTP', async () => {
   await post('/faults', { call: 'list', effect: 'refuse', status: 401, times: 5 });
   expect(await app.refresh('cards')).toBe('signInNeeded');
   await fetch(`${standIn.url}/faults`, { method: 'DELETE' });
-  expect(await app.refresh('cards')).toBe('refreshed');
+  expect(await app.refresh('cards')).toBe('changed');
 });

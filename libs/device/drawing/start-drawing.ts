@@ -3,8 +3,14 @@ import type { OnLost } from '@/libs/scan/worker/protocol';
 
 import { usefulSize } from '../picture-size';
 import { freeCanvas, whiteCanvas } from './canvas';
-import { flawed, type DrawAnswer, type DrawEngine, type DrawTask } from './tasks';
-import type { OpenPdf, PdfKit } from './tasks';
+import {
+  flawed,
+  type DrawAnswer,
+  type DrawEngine,
+  type DrawTask,
+  type OpenPdf,
+  type PdfKit,
+} from './tasks';
 
 export type DrawingHost<Drawing> = {
   readPdfKit(): Promise<ArrayBuffer>;

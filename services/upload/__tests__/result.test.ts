@@ -119,8 +119,8 @@ describe('after an unclear try and a new report', () => {
     expect(holdingDocuments()).toEqual(['ER-1002']);
   });
 
-  test('none is named if the answers do not tell', async () => {
-    expect(await uploadTwice({ effect: 'loseReply' }, () => meet({ status: 404 }))).toEqual([]);
+  test.each([404, 500])('none is named if the earlier one answers %i', async (status) => {
+    expect(await uploadTwice({ effect: 'loseReply' }, () => meet({ status }))).toEqual([]);
     expect(await deliveries()).toEqual([[null, 1]]);
     expect(await notes()).toEqual([expect.stringMatching(/did not say which document/)]);
   });
