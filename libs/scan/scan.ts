@@ -71,7 +71,7 @@ export async function scanPicture(
     readNeededLines(all.map((box) => spotOf(box, reader, plan.angle, plan.canvas)));
   const first = await read(boxes);
   const { lines, clarity } =
-    first.isComplete || !showsMoney(first.lines)
+    first.hasTotal || !showsMoney(first.lines)
       ? first
       : await read(await withMissedLines(pixels, models, { ...found, boxes }, angle));
   const legible = isLegible(printOf(pixels, boxes), found.printHeight * enlargement, clarity);

@@ -55,7 +55,7 @@ export async function glanceAtText(pixels: Pixels, models: Models): Promise<Glan
   return { ...(await findAt(pixels, models, wholeOf(pixels), scale)), scale };
 }
 
-/** The boxes, and any that a larger scale finds: print that touches a barcode, or a faint line. */
+/** The boxes, and any that a larger scale finds: a faint total, or one that touches a rule. */
 export async function withMissedLines(
   pixels: Pixels,
   models: Models,

@@ -18,14 +18,18 @@ export type TextBox = Patch & { printHeight: number };
 /** The detector sees a small picture, so its boxes are loose. This finds the letters within one. */
 export function fitted(pixels: Pixels, box: Patch): TextBox {
   const strips = strokesByStrip(pixels, box);
-  const profileAt = (drop: number): number[] =>
-    Array.from({ length: ROWS }, (_, row) =>
-      strips.reduce((sum, strip, index) => {
-        const at = clamp(row + drop * ((index + 0.5) / STRIPS - 0.5), 0, ROWS - 1.001);
-        const [above, past] = [Math.floor(at), at % 1];
-        return sum + strip[above]! * (1 - past) + strip[above + 1]! * past;
-      }, 0),
-    );
+  function profileAt(drop: number): number[] {
+    const profile = Array<number>(ROWS).fill(0);
+    for (let index = 0; index < STRIPS; index++) {
+      const strip = strips[index]!;
+      for (let row = 0; row < ROWS; row++) {
+        const at = Math.min(ROWS - 1.001, Math.max(0, row + drop * ((index + 0.5) / STRIPS - 0.5)));
+        const past = at % 1;
+        profile[row]! += strip[at | 0]! * (1 - past) + strip[(at | 0) + 1]! * past;
+      }
+    }
+    return profile;
+  }
   const crispness = (profile: number[]): number =>
     profile.slice(3).reduce((sum, value, row) => sum + (value - profile[row]!) ** 2, 0);
 

@@ -23,8 +23,7 @@ export type Needed = {
   lines: Line[];
   /** The reader's usual confidence. */
   clarity: number;
-  /** Both a total and a date were there. */
-  isComplete: boolean;
+  hasTotal: boolean;
 };
 
 /** Reads the total's block, the name, the date and the card, and leaves out items and small talk. */
@@ -35,8 +34,8 @@ export async function readNeededLines(spots: Spot[]): Promise<Needed> {
   await readDate(page, totalRow);
   await readCard(page, totalRow);
   await readPlace(page);
-  const isComplete = totalRow < page.layout.length && mentionsIn(page.rows).length > 0;
-  return { lines: page.rows.flatMap(({ lines }) => lines), clarity: page.clarity, isComplete };
+  const hasTotal = totalRow < page.layout.length;
+  return { lines: page.rows.flatMap(({ lines }) => lines), clarity: page.clarity, hasTotal };
 }
 
 async function readName(page: Page): Promise<void> {
@@ -47,7 +46,7 @@ async function readName(page: Page): Promise<void> {
     const text = await page.read(row);
     if (startsAddress(text)) return;
     // The name is shown as it is read, so it is worth its spaces and every letter.
-    const isRough = page.confidenceOf(row) < 0.9 || /\S{13}/.test(text);
+    const isRough = page.confidenceOf(row) < 0.8 || /\S{15}/.test(text);
     if (isRough && /\p{L}{2}/u.test(text)) await page.study(row);
     if (nameHeight === 0 && merchantOf(page.rows)) nameHeight = height;
   }

@@ -1,4 +1,4 @@
-import { clamp, pointIn, turned, type Patch } from '../geometry';
+import { pointIn, turned, type Patch } from '../geometry';
 import type { Pixels, Size } from '../types';
 
 /** A patch of the picture, levelled and scaled to `size`, as the planes that the models take. */
@@ -17,12 +17,13 @@ export function samplePlanes(pixels: Pixels, patch: Patch, size: Size): Float32A
   const planes = new Float32Array(3 * plane).fill(-1);
   const weight = 2 / 255 / (tapsX * tapsY);
   const stride = width * 4;
+  const [lastX, lastY] = [width - 1.001, height - 1.001];
 
   for (let row = 0; row < size.height * tapsY; row++) {
     const rowStart = Math.floor(row / tapsY) * size.width;
     for (let column = 0; column < size.width * tapsX; column++) {
-      const x = clamp(first.x + column * across.x + row * down.x - 0.5, 0, width - 1.001);
-      const y = clamp(first.y + column * across.y + row * down.y - 0.5, 0, height - 1.001);
+      const x = Math.min(lastX, Math.max(0, first.x + column * across.x + row * down.x - 0.5));
+      const y = Math.min(lastY, Math.max(0, first.y + column * across.y + row * down.y - 0.5));
       const pastX = x - (x | 0);
       const pastY = y - (y | 0);
       const target = rowStart + ((column / tapsX) | 0);
