@@ -77,6 +77,7 @@ export function nodeDevice(
     openChosenFile: () => Promise.reject(new Error('This device has no decoder.')),
     loadPicture: async () => pictureSavingAs(jpegOfSize(100)),
     loadTurnedPicture: async () => pictureSavingAs(jpegOfSize(100)),
+    letScreenSettle: async () => undefined,
     keepAwake: () => () => undefined,
   };
 }

@@ -104,6 +104,8 @@ export type Device = {
   openChosenFile(file: ChosenFile): Promise<OpenedFile>;
   loadPicture(uri: string): Promise<Picture>;
   loadTurnedPicture(uri: string): Promise<Picture>;
+  /** Resolves once a new screen has had time to appear. For heavy work that can wait. */
+  letScreenSettle(): Promise<void>;
   /** Returns the function that lets the screen sleep again. */
   keepAwake(): () => void;
 };

@@ -1,3 +1,4 @@
+import { RECEIPT_LONG_SIDE } from '@/libs/rules/limits';
 import type { Rect } from '@/libs/scan/types';
 
 import type { Picture, Size } from './contracts';
@@ -16,8 +17,10 @@ function paint({ width, height }: Size, draw: (context: Context) => void): Offsc
 }
 
 /** Paints a band at a time and lets the screen draw in between, since 12 MP at once would stall it. */
-async function cutBitmap(bitmap: ImageBitmap, degrees: number, part: Rect): Promise<ImageBitmap> {
-  const { size, centre } = planCut(bitmap, degrees, part);
+async function paintInBands(
+  size: Size,
+  draw: (context: Context) => void,
+): Promise<OffscreenCanvas> {
   const canvas = new OffscreenCanvas(size.width, size.height);
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true }) as Context;
   const rows = Math.ceil(BAND_PIXELS / size.width);
@@ -26,14 +29,22 @@ async function cutBitmap(bitmap: ImageBitmap, degrees: number, part: Rect): Prom
     context.beginPath();
     context.rect(0, top, size.width, rows);
     context.clip();
-    context.translate(size.width / 2, size.height / 2);
-    context.rotate((degrees * Math.PI) / 180);
-    context.drawImage(bitmap, -centre.x, -centre.y);
+    draw(context);
     context.restore();
     // A canvas puts off its painting until it is read.
     context.getImageData(0, top, 1, 1);
     await new Promise((resolve) => setTimeout(resolve));
   }
+  return canvas;
+}
+
+async function cutBitmap(bitmap: ImageBitmap, degrees: number, part: Rect): Promise<ImageBitmap> {
+  const { size, centre } = planCut(bitmap, degrees, part);
+  const canvas = await paintInBands(size, (context) => {
+    context.translate(size.width / 2, size.height / 2);
+    context.rotate((degrees * Math.PI) / 180);
+    context.drawImage(bitmap, -centre.x, -centre.y);
+  });
   return canvas.transferToImageBitmap();
 }
 
@@ -42,7 +53,8 @@ export const pictureOf = (bitmap: ImageBitmap): Picture => ({
   width: bitmap.width,
   height: bitmap.height,
   async saveJpeg(size, quality) {
-    const canvas = paint(size, (context) =>
+    const isLarge = Math.max(size.width, size.height) > RECEIPT_LONG_SIDE;
+    const canvas = await (isLarge ? paintInBands : paint)(size, (context) =>
       context.drawImage(bitmap, 0, 0, size.width, size.height),
     );
     return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality }));

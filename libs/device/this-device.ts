@@ -11,6 +11,8 @@ import { scanner } from './scanner';
 import { secrets } from './secrets';
 import { connectToSqlite } from './sqlite';
 
+const SCREEN_CHANGE_MS = 500;
+
 export const thisDevice: Device = {
   connectToSqlite,
   folder: receiptFolder,
@@ -25,4 +27,5 @@ export const thisDevice: Device = {
   loadPicture,
   loadTurnedPicture,
   keepAwake,
+  letScreenSettle: () => new Promise((resolve) => setTimeout(resolve, SCREEN_CHANGE_MS)),
 };

@@ -92,8 +92,10 @@ export function attachPictures(
     }
     if (!held) return;
     const { picture, id } = held;
-    await scanning.follow(() =>
-      keepSource(picture, id).then(() => keeper.release([sourceFileOf(id)])),
-    );
+    await scanning.follow(async () => {
+      await device.letScreenSettle();
+      await keepSource(picture, id);
+      await keeper.release([sourceFileOf(id)]);
+    });
   });
 }
