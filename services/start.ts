@@ -23,7 +23,7 @@ export async function startApp(
   void keeper
     .sweep()
     .catch(loggedAs('start.sweep'))
-    .then(() => scanning.catchUp());
+    .then(() => scanning.resume());
   const refreshList = createListRefresher({ database, digestOf: device.digestOf });
   return { ...parts, scanning, refreshList };
 }

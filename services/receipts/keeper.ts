@@ -50,10 +50,12 @@ export async function changeReceipts(
   change: (current: Receipt[]) => Receipt[],
 ): Promise<DroppedFiles> {
   const before = await readDraftReceipts(tx, expenseId);
-  await replaceReceipts(tx, draftReceipts, expenseId, change(before));
-  const dropped = await prunePhotos(tx, expenseId);
+  const after = change(before);
+  await replaceReceipts(tx, draftReceipts, expenseId, after);
+  const gone = before.filter((receipt) => !after.includes(receipt));
+  const pruned = gone.length > 0 ? await prunePhotos(tx, expenseId) : [];
   await refreshReading(tx, device, expenseId);
-  return [...fileNamesOf(before), ...dropped];
+  return [...fileNamesOf(gone), ...pruned];
 }
 
 export function createReceiptKeeper(database: Database, device: Device): ReceiptKeeper {

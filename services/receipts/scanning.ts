@@ -1,5 +1,6 @@
 import { Semaphore } from 'async-mutex';
 
+import type { Tx } from '@/db/database';
 import { findNextToScan, updatePhoto, type StoredPhoto } from '@/db/photos';
 import { logEvent, loggedAs } from '@/libs/log';
 
@@ -43,6 +44,16 @@ export class Scanning {
     void this.catchUp();
   }
 
+  /** At a start. The photo that is next may be the one that ended the app, so its tries count. */
+  async resume(): Promise<void> {
+    const countTry = async (tx: Tx): Promise<void> => {
+      const photo = await findNextToScan(tx);
+      if (photo) await updatePhoto(tx, photo.id, { tries: photo.tries + 1 });
+    };
+    await this.app.database.write(countTry).catch(loggedAs('scan.store'));
+    return this.catchUp();
+  }
+
   /** Resolves when every photo is done. Never fails. */
   catchUp(): Promise<void> {
     this.mayHaveMore = true;
@@ -70,12 +81,7 @@ export class Scanning {
     const sourcesWritten = async (): Promise<void> => void (await Promise.all(this.writing));
     const notify = (): void => this.watchers.forEach((onChange) => onChange(photo));
     if (photo.tries >= MOST_TRIES) logEvent('scan.photo', 'The app ended during each try.');
-    else {
-      const running = job.run(sourcesWritten, notify).catch(loggedAs('scan.photo'));
-      await this.app.database
-        .write((tx) => updatePhoto(tx, photo.id, { tries: photo.tries + 1 }))
-        .finally(() => running);
-    }
+    else await job.run(sourcesWritten, notify).catch(loggedAs('scan.photo'));
     await sourcesWritten();
     await job.finish();
     notify();
