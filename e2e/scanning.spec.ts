@@ -61,6 +61,7 @@ test('the editor shows what was read and from where, and what it is not sure of'
   await test.step('a tip by hand leaves chips, and a chip can make a duplicate', async () => {
     await app.scan(await photoOf([...LUNCH, 'Tip|~6.00', '@signature']));
     await expect(app.field('Amount')).toHaveValue('');
+    await expect(page.getByRole('img', { name: 'The end of the receipt' })).toBeVisible();
     await app.shown('amount-suggestion').filter({ hasText: '28.70' }).click();
     await expect(app.text('Possible duplicate')).toBeVisible();
     await app.field('Amount').fill('34.70');

@@ -17,17 +17,20 @@ export function AmountEvidence({ editor }: { editor: Editor }): ReactElement {
   const { tint } = usePalette();
   const amounts = reading?.total ? [reading.total] : (reading?.likelyAmounts ?? []);
   const shown = amounts.find(({ cents }) => typedAmountOf(cents, form, region) === form.amount);
-  const place = shown && findOnReceipts(shown, receipts, photos);
+  // A tip and a total by hand stand below the printed amount, and the user can read them.
+  const isUnsure = !reading?.total;
+  const pointedAt = shown ?? (isUnsure ? amounts[0] : undefined);
+  const place = pointedAt && findOnReceipts(pointedAt, receipts, photos);
   const offered = shown && amounts.length === 1 ? [] : amounts;
   const foreign = reading?.foreignCurrency;
 
   return (
     <>
-      {place && <ReceiptExcerpt {...place} />}
+      {place && <ReceiptExcerpt {...place} hasLinesBelow={isUnsure} />}
       {offered.length > 0 && (
         <Chips>
           <Text variant="detail" colour="quietInk">
-            {reading?.total ? 'The receipt says' : 'Not sure. Is it'}
+            {isUnsure ? 'Not sure. Is it' : 'The receipt says'}
           </Text>
           {offered.map((amount) => (
             <Chip

@@ -68,9 +68,11 @@ const weekdayFormat = madeOnce(
 );
 
 /** As the heading of a day's expenses. */
-export function nameDay(day: Day, today: Day, { locale }: Region): string {
+export function nameDay(day: Day, today: Day, region: Region): string {
   if (day === today) return 'Today';
-  return day === addDays(today, -1) ? 'Yesterday' : weekdayFormat(locale).format(utcNoonOf(day));
+  if (day === addDays(today, -1)) return 'Yesterday';
+  if (isLongAgo(day, today)) return formatDay(day, region);
+  return weekdayFormat(region.locale).format(utcNoonOf(day));
 }
 
 /** Whether the region writes 25 December as 12/25. */

@@ -1,6 +1,6 @@
 import { GERMANY, US } from '@/test-kit/node-device';
 
-import { dayOf, formatDay, instantOn, isLongAgo } from '../days';
+import { dayOf, formatDay, instantOn, isLongAgo, nameDay } from '../days';
 
 const ZONES = ['Etc/GMT+12', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiritimati'];
 
@@ -11,6 +11,11 @@ test.each(ZONES)('a day is shown and picked as itself in %s', (timeZone) => {
 
 test('a day is shown as the region writes it', () => {
   expect(formatDay('2026-03-01', GERMANY)).toBe('1. März 2026');
+});
+
+test('a heading has the year when the day is long ago', () => {
+  expect(nameDay('2026-12-30', '2027-01-06', US)).toBe('Wednesday, Dec 30');
+  expect(nameDay('2025-12-30', '2027-01-06', US)).toBe('Dec 30, 2025');
 });
 
 test.each([

@@ -116,6 +116,7 @@ test.each([
   ['Juniper Cafe; 12 Elm Street', 'Juniper Cafe'],
   ['Welcome to Juniper Cafe!', 'Juniper Cafe'],
   ['*** RECEIPT ***; #118; Juniper Cafe', 'Juniper Cafe'],
+  ['American Express; Juniper Cafe', 'Juniper Cafe'],
   ['Lakeview Hotel|Invoice', 'Lakeview Hotel'],
   ['KEDAI MAJU; SDN BHD', 'KEDAI MAJU SDN BHD'],
   ['8030 Lake Parkway; Durham, NC 27713; Soup|9.00; Extra bread', null],

@@ -14,6 +14,8 @@ const NOT_A_NAME = new RegExp(
     String.raw`|^(?:eur$|station|guest|customer|merchant|order|table|check|server|cashier|date|page|tel|phone|fax)\b` +
     String.raw`|^(?:welcome|thank|dine[ -]?in|take ?out|to ?go|copy|reprint|duplicate|cash ?(?:bill|sale))` +
     String.raw`|^(?:rechnung|quittung|kassenbon|kundenbeleg|factur|fattura|ricevuta|recibo|your ?guest)` +
+    // The tray that a bill comes on advertises a card.
+    String.raw`|\b(?:discover|visa|mastercard|american ?express)\b` +
     String.raw`|reprint|www\.|http|@|\d{4}|^\d{3}`,
 );
 const ADDRESS = new RegExp(
