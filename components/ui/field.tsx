@@ -30,7 +30,7 @@ export type Control = {
 type Tone = 'danger' | 'caution' | 'quietInk';
 type Parts = Pick<Control, 'states'> & { tone: Tone; message: ReactNode };
 
-export const READ_FROM_RECEIPT = 'Read from the receipt';
+const READ_FROM_RECEIPT = 'Read from the receipt';
 
 function useParts({ label, error, warning, hint, isRead }: FieldProps): Parts {
   const styles = useStyles();

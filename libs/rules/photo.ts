@@ -11,7 +11,7 @@ export const boxSchema = z.object({
 });
 export type Box = z.infer<typeof boxSchema>;
 
-export const EVERYTHING: Box = { x: 0, y: 0, width: 1, height: 1 };
+const EVERYTHING: Box = { x: 0, y: 0, width: 1, height: 1 };
 
 /** What was taken or chosen. The scanner makes one receipt of it, or several parts. */
 export type Photo = {
