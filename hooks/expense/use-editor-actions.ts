@@ -90,10 +90,12 @@ export function useEditorActions(
           return;
       }
       const next = await save(workspace, expenseId, form);
-      await reread(keys.report, keys.recentClasses);
+      await reread(keys.recentClasses, ...(next ? [] : [keys.report]));
       haptics.success();
-      if (next) showDraft(queries, workspace, next, { how: 'setParams' });
-      else close();
+      if (!next) return close();
+      showDraft(queries, workspace, next, { how: 'setParams' });
+      // The next one of a pile need not wait for a long report.
+      void reread(keys.report);
     });
   }
 
@@ -104,8 +106,8 @@ export function useEditorActions(
     finishLater: () =>
       run({ stage: 'drafts.keep', failure: 'The expense was not kept.' }, async () => {
         await leaveUnfinished(workspace, expenseId, form);
-        await reread(keys.report);
         close();
+        await reread(keys.report);
       }),
     remove: () =>
       run({ stage: 'drafts.delete', failure: 'The expense was not deleted.' }, async () => {
