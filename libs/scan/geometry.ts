@@ -17,9 +17,14 @@ export const centre = (rect: Rect): Point => ({
 export const clamp = (value: number, least: number, most: number): number =>
   Math.min(most, Math.max(least, value));
 
-/** The value that `share` of the others lie below, or 0 when there are none. */
+/** For each share, the value that so many of the others lie below, or 0 when there are none. */
+export function quantiles(values: ArrayLike<number>, shares: number[]): number[] {
+  const sorted = new Float64Array(values).sort();
+  return shares.map((share) => sorted[Math.floor(sorted.length * share)] ?? 0);
+}
+
 export const quantile = (values: ArrayLike<number>, share: number): number =>
-  new Float64Array(values).sort()[Math.floor(values.length * share)] ?? 0;
+  quantiles(values, [share])[0]!;
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 

@@ -1,5 +1,6 @@
 import type * as Onnx from 'onnxruntime-web';
 
+import { takingAnyHeight } from './any-height';
 import type { Models } from './types';
 
 export type Runtime = Pick<typeof Onnx, 'env' | 'InferenceSession' | 'Tensor'>;
@@ -26,7 +27,7 @@ export async function loadModels(runtime: Runtime, files: ModelFiles): Promise<M
 
   return {
     detect: await load(files.detector),
-    recognise: await load(files.recogniser),
+    recognise: await load(takingAnyHeight(files.recogniser)),
     alphabet: ['', ...files.alphabet.replace(/\r?\n$/, '').split(/\r?\n/), ' '],
   };
 }

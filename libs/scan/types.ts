@@ -46,7 +46,7 @@ export type ScanOptions = {
 export type Models = {
   /** For each pixel, the chance that it is text. Both sides are multiples of 32. */
   detect(planes: Float32Array, size: Size): Promise<Float32Array>;
-  /** For each step along a line 48 pixels high, the chance of each entry of the alphabet. */
+  /** For each step along a line up to 48 pixels high, the chance of each entry of the alphabet. */
   recognise(planes: Float32Array, size: Size): Promise<Float32Array>;
   /** Entry 0 is the blank. */
   alphabet: string[];

@@ -1,6 +1,6 @@
 import { clamp, pointIn, type Patch } from '../geometry';
 import type { Pixels } from '../types';
-import { samplePlanes } from './sample';
+import { sampleGreen } from './sample';
 
 const ROWS = 32;
 const STRIPS = 8;
@@ -24,19 +24,19 @@ export function fitted(pixels: Pixels, box: Patch): TextBox {
       const strip = strips[index]!;
       for (let row = 0; row < ROWS; row++) {
         const at = Math.min(ROWS - 1.001, Math.max(0, row + drop * ((index + 0.5) / STRIPS - 0.5)));
-        const past = at % 1;
+        const past = at - (at | 0);
         profile[row]! += strip[at | 0]! * (1 - past) + strip[(at | 0) + 1]! * past;
       }
     }
     return profile;
   }
-  const crispness = (profile: number[]): number =>
-    profile.slice(3).reduce((sum, value, row) => sum + (value - profile[row]!) ** 2, 0);
 
-  let best = { drop: 0, profile: profileAt(0) };
+  const level = profileAt(0);
+  let best = { drop: 0, profile: level, crispness: crispnessOf(level) };
   for (let drop = -MOST_DROP; drop <= MOST_DROP && box.width > 2 * box.height; drop += 0.5) {
     const profile = profileAt(drop);
-    if (crispness(profile) > crispness(best.profile)) best = { drop, profile };
+    const crispness = crispnessOf(profile);
+    if (crispness > best.crispness) best = { drop, profile, crispness };
   }
 
   const [top, bottom] = busyRowsOf(best.profile);
@@ -51,10 +51,13 @@ export function fitted(pixels: Pixels, box: Patch): TextBox {
   };
 }
 
+const crispnessOf = (profile: number[]): number =>
+  profile.slice(3).reduce((sum, value, row) => sum + (value - profile[row]!) ** 2, 0);
+
 /** How much upright stroke each row holds. Rules and underlines hold none, and any colours do. */
 function strokesByStrip(pixels: Pixels, box: Patch): Float32Array[] {
   const width = STRIPS * clamp(Math.round((box.width / box.height) * 2), 2, 40);
-  const green = samplePlanes(pixels, box, { width, height: ROWS }).subarray(width * ROWS);
+  const green = sampleGreen(pixels, box, { width, height: ROWS });
   const strips = Array.from({ length: STRIPS }, () => new Float32Array(ROWS));
   for (let row = 0; row < ROWS; row++) {
     for (let column = 1; column < width; column++) {

@@ -20,6 +20,7 @@ export type Ground = Size & {
 };
 
 export function groundOf(pixels: Pixels): Ground {
+  const { data, width } = pixels;
   const cellSize = Math.max(2, Math.round(longSide(pixels) / CELLS_ALONG));
   const size = {
     width: Math.floor(pixels.width / cellSize),
@@ -29,17 +30,17 @@ export function groundOf(pixels: Pixels): Ground {
   const [mean, darkest, warmth] = [newGrid(), newGrid(), newGrid()];
 
   for (let cell = 0; cell < mean.length; cell++) {
-    const corner = (Math.floor(cell / size.width) * pixels.width + (cell % size.width)) * cellSize;
+    const corner = (Math.floor(cell / size.width) * width + (cell % size.width)) * cellSize;
     let reds = 0;
     let blues = 0;
     let sum = 0;
     let least = 255;
     for (let down = 0; down < cellSize; down++) {
       for (let across = 0; across < cellSize; across++) {
-        const at = (corner + down * pixels.width + across) * 4;
-        const brightness = (pixels.data[at]! + 2 * pixels.data[at + 1]! + pixels.data[at + 2]!) / 4;
-        reds += pixels.data[at]!;
-        blues += pixels.data[at + 2]!;
+        const at = (corner + down * width + across) * 4;
+        const brightness = (data[at]! + 2 * data[at + 1]! + data[at + 2]!) / 4;
+        reds += data[at]!;
+        blues += data[at + 2]!;
         sum += brightness;
         least = Math.min(least, brightness);
       }
@@ -56,18 +57,28 @@ export function groundOf(pixels: Pixels): Ground {
 
 /** Gives each cell the greatest (`sign` 1) or least (-1) value within `reach` of it. */
 function spread(grid: Float32Array, size: Size, reach: number, sign: 1 | -1): Float32Array {
-  const along = (values: Float32Array, step: number, length: number): Float32Array => {
-    const result = new Float32Array(values.length);
-    for (let cell = 0; cell < values.length; cell++) {
-      const place = step === 1 ? cell % length : (cell / step) | 0;
-      const last = cell + Math.min(reach, length - 1 - place) * step;
-      let best = sign * values[cell]!;
-      for (let at = cell - Math.min(reach, place) * step; at <= last; at += step) {
-        if (sign * values[at]! > best) best = sign * values[at]!;
+  const { width, height } = size;
+  return spreadAndTurn(spreadAndTurn(grid, width, reach, sign), height, reach, sign);
+}
+
+/** Spreads along each row, and writes the rows as columns, so that twice does both directions. */
+function spreadAndTurn(grid: Float32Array, width: number, reach: number, sign: 1 | -1): Float32Array {
+  const result = new Float32Array(grid.length);
+  const height = grid.length / width;
+  for (let row = 0; row < height; row++) {
+    const start = row * width;
+    let best = -1;
+    for (let column = 0; column < width; column++) {
+      const first = start + Math.max(0, column - reach);
+      const last = start + Math.min(width - 1, column + reach);
+      // While the best so far is in reach, only the cell that comes into reach can beat it.
+      const isInReach = best >= first;
+      if (!isInReach) best = first;
+      for (let at = isInReach ? last : first; at <= last; at++) {
+        if (sign * grid[at]! >= sign * grid[best]!) best = at;
       }
-      result[cell] = sign * best;
+      result[column * height + row] = grid[best]!;
     }
-    return result;
-  };
-  return along(along(grid, 1, size.width), size.width, size.height);
+  }
+  return result;
 }

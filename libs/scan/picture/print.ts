@@ -1,7 +1,7 @@
-import { median, quantile, type Patch } from '../geometry';
+import { median, quantile, quantiles, type Patch } from '../geometry';
 import type { Pixels } from '../types';
 import { isLong } from './detect';
-import { samplePlanes } from './sample';
+import { sampleGreen } from './sample';
 
 const ROWS = 24;
 const LINES_LOOKED_AT = 9;
@@ -28,9 +28,8 @@ export function printOf(pixels: Pixels, boxes: Patch[]): Print {
 function look(pixels: Pixels, box: Patch): Print {
   const width = Math.min(5 * ROWS, Math.round((box.width / box.height) * ROWS));
   const patch = { ...box, width: (width / ROWS) * box.height };
-  const planes = samplePlanes(pixels, patch, { width, height: ROWS });
-  const green = planes.subarray(width * ROWS, 2 * width * ROWS).map((value) => (value + 1) / 2);
-  const [dark, usual, bright] = [quantile(green, 0.02), median(green), quantile(green, 0.98)];
+  const green = sampleGreen(pixels, patch, { width, height: ROWS }).map((value) => (value + 1) / 2);
+  const [dark = 0, usual = 0, bright = 0] = quantiles(green, [0.02, 0.5, 0.98]);
   const steepest = (apart: number): number =>
     quantile(
       green.slice(apart).map((value, at) => Math.abs(value - green[at]!)),

@@ -88,7 +88,7 @@ async function readPricesUpwards(page: Page): Promise<void> {
     const price = page.priceIn(row);
     if (!price) continue;
     const skimmed = await page.read([price]);
-    const mayBeMisread = !hasAmount(skimmed) && /^\W*\d[\d\W]{1,6}$/.test(skimmed);
+    const mayBeMisread = !hasAmount(skimmed) && /^\W*[\d\W]{1,7}$/.test(skimmed);
     const [amount] = amountsIn(plain(mayBeMisread ? await page.study([price]) : skimmed));
     if (!amount?.cents) continue;
     // The columns of a tax table matter only in its row of totals.

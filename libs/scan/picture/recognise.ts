@@ -14,9 +14,10 @@ export async function recogniseLine(
   models: Models,
   box: Patch,
   wantedWidth: number,
+  height = LINE_HEIGHT,
 ): Promise<Text> {
   const width = clamp(Math.ceil(wantedWidth / STEP) * STEP, 4 * STEP, LONGEST_LINE);
-  const size = { width, height: LINE_HEIGHT };
+  const size = { width, height };
   const chances = await models.recognise(samplePlanes(pixels, box, size), size);
   return decode(chances, models.alphabet);
 }
@@ -27,10 +28,13 @@ function decode(chances: Float32Array, alphabet: string[]): Text {
   let previous = 0;
   for (let start = 0; start < chances.length; start += alphabet.length) {
     let best = 0;
-    for (let entry = 1; entry < alphabet.length; entry++) {
-      if (chances[start + entry]! > chances[start + best]!) best = entry;
+    let chance = chances[start]!;
+    // The chances add up to 1, so nothing can beat a half.
+    for (let entry = 1; entry < alphabet.length && chance <= 0.5; entry++) {
+      if (chances[start + entry]! <= chance) continue;
+      best = entry;
+      chance = chances[start + entry]!;
     }
-    const chance = chances[start + best]!;
     const last = characters.at(-1);
     if (best !== 0 && best !== previous) characters.push({ character: alphabet[best]!, chance });
     else if (best !== 0 && last) last.chance = Math.max(last.chance, chance);

@@ -1,9 +1,10 @@
 import { clamp, fractionOf, quantile, turned, type Patch } from '../geometry';
-import type { Line, Models, Pixels, Rect } from '../types';
-import { recogniseLine, type Text } from './recognise';
+import type { Line, Models, Pixels, Rect, Size } from '../types';
+import { LINE_HEIGHT, recogniseLine, type Text } from './recognise';
 
-/** The width that a character gets in the reader's input. Narrower ones start to go missing. */
-const CHARACTER_WIDTH = { skim: 13, study: 19 };
+/** The room that a character gets in the reader's input. Narrower ones start to go missing. */
+const SKIM: Size = { width: 13, height: 32 };
+const STUDY: Size = { width: 19, height: LINE_HEIGHT };
 /** In line heights, until a receipt's own print has been measured. */
 const USUAL_PITCH = 0.4;
 const NARROWEST_PITCH = 0.24;
@@ -31,9 +32,10 @@ export function readerOf(pixels: Pixels, models: Models): Reader {
     return clamp(usual, NARROWEST_PITCH * height, 1.1 * inHeights * height);
   }
 
-  async function read(box: Patch, characterWidth: number): Promise<Text> {
+  async function read(box: Patch, character: Size): Promise<Text> {
     const pitch = pitchOf(box);
-    const text = await recogniseLine(pixels, models, box, (box.width / pitch) * characterWidth);
+    const width = (box.width / pitch) * character.width;
+    const text = await recogniseLine(pixels, models, box, width, character.height);
     const { length } = text.text;
     const { height } = box;
     if (length >= 5 && text.confidence > 0.7)
@@ -45,16 +47,16 @@ export function readerOf(pixels: Pixels, models: Models): Reader {
     return text;
   }
 
-  function once(characterWidth: number): Reader['skim'] {
+  function once(character: Size): Reader['skim'] {
     const texts = new Map<Patch, Text>();
     return async (box) => {
-      const text = texts.get(box) ?? (await read(box, characterWidth));
+      const text = texts.get(box) ?? (await read(box, character));
       texts.set(box, text);
       return text;
     };
   }
 
-  return { skim: once(CHARACTER_WIDTH.skim), study: once(CHARACTER_WIDTH.study) };
+  return { skim: once(SKIM), study: once(STUDY) };
 }
 
 /** `canvas` is where the crop's canvas lies, once the picture is turned to level `angle`. */

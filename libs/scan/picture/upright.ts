@@ -3,9 +3,13 @@ import { isLong } from './detect';
 import type { Text } from './recognise';
 
 const MOST_PROBES = 6;
+const FIRST_PROBES = 4;
 /** Letters read clearly. Digits do not count, since most read as well upside down. */
 const CLEAR_LEAD = 9;
 const FEWEST_CHARACTERS = 6;
+/** A line that is upside down seldom reads as so many clear letters. */
+const SURELY_WORDS = 6;
+const LETTERS = /\p{L}/gu;
 
 export const flipped = <Box extends Patch>(box: Box): Box => ({
   ...box,
@@ -25,14 +29,22 @@ export async function wayUpOf(
   const lines = boxes.filter(isLong).sort((a, b) => turned(a, -angle).y - turned(b, -angle).y);
   const tallest = lines.reduce((best, box) => (box.height > best.height ? box : best));
   const spread = lines.filter((_box, index) => index % Math.ceil(lines.length / MOST_PROBES) === 0);
-  const probes = new Set([...lines.slice(0, 2), tallest, ...spread]);
+  const probes = new Set([...lines.slice(0, 3), tallest, ...spread]);
+
+  // Most photos are upright, and words read clearly show it without turning any line over.
+  let lettersInWords = 0;
+  for (const box of [...probes].slice(0, FIRST_PROBES)) {
+    const letters = clearCount(await skim(box), LETTERS);
+    if (letters >= SURELY_WORDS) lettersInWords += letters;
+    if (lettersInWords >= CLEAR_LEAD) return 'upright';
+  }
 
   let [lead, characters] = [0, 0];
   for (const box of probes) {
     const upright = await skim(box);
-    const letters = clearCount(upright, /\p{L}/gu);
-    const turnedOver = letters >= 6 ? null : await skim(flipped(box));
-    lead += letters - (turnedOver ? clearCount(turnedOver, /\p{L}/gu) : 0);
+    const letters = clearCount(upright, LETTERS);
+    const turnedOver = letters >= SURELY_WORDS ? null : await skim(flipped(box));
+    lead += letters - (turnedOver ? clearCount(turnedOver, LETTERS) : 0);
     characters += Math.max(...[upright, turnedOver ?? upright].map((at) => clearCount(at, /\w/g)));
     if (Math.abs(lead) >= CLEAR_LEAD) break;
   }
