@@ -3,7 +3,7 @@ import { entriesFor, type Entry } from '../text/entries';
 import { paperSlopesOf, rowsOf, textOf, type Row } from '../text/rows';
 import type { Line } from '../types';
 import type { Text } from './recognise';
-import type { Spot } from './spots';
+import type { Spot, Way } from './spots';
 
 /** Lengths are in line heights. */
 const LONGEST_PRICE = 7;
@@ -62,10 +62,10 @@ export class Page {
   }
 
   /** Skims, and goes on to study a line whose digits matter and were not clear. */
-  async read(spots: Spot[] = []): Promise<string> {
+  async read(spots: Spot[] = [], way: Way = 'skim'): Promise<string> {
     for (const spot of spots) {
       if (this.texts.has(spot)) continue;
-      const skimmed = await spot.skim();
+      const skimmed = await spot.read(way);
       this.texts.set(spot, skimmed);
       if (skimmed.confidence < CLEAR && DIGITS_THAT_MATTER.test(skimmed.text)) {
         await this.study([spot]);
@@ -77,7 +77,7 @@ export class Page {
   async study(spots: Spot[] = []): Promise<string> {
     for (const spot of spots.filter((each) => !this.studied.has(each))) {
       this.studied.add(spot);
-      const [first, second] = [this.texts.get(spot), await spot.study()];
+      const [first, second] = [this.texts.get(spot), await spot.read('study')];
       const keepsFirst =
         first && first.confidence > second.confidence && first.text.length >= second.text.length;
       this.texts.set(spot, keepsFirst ? first : second);

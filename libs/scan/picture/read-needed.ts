@@ -18,6 +18,8 @@ const LONGEST_TIP_LINE = 4.5;
 const SHORTEST_DATE = 2.8;
 const ROWS_OF_A_CARD_SLIP = 10;
 const MOST_ROWS_OF_TOTALS = 12;
+/** In the order of the search, past the head, the foot and the first eight rows of items. */
+const FARTHEST_DATE = 24;
 
 export type Needed = {
   lines: Line[];
@@ -46,7 +48,8 @@ async function readName(page: Page): Promise<void> {
     const text = await page.read(row);
     if (startsAddress(text)) return;
     // The name is shown as it is read, so it is worth its spaces and every letter.
-    const isRough = page.confidenceOf(row) < 0.8 || /\S{15}/.test(text);
+    const isCutShort = row.some(({ length }) => text.length < length);
+    const isRough = isCutShort || page.confidenceOf(row) < 0.8 || /\S{15}|[a-z][A-Z]/.test(text);
     if (isRough && /\p{L}{2}/u.test(text)) await page.study(row);
     if (nameHeight === 0 && merchantOf(page.rows)) nameHeight = height;
   }
@@ -87,8 +90,8 @@ async function readPricesUpwards(page: Page): Promise<void> {
   for (const [index, row] of [...page.layout.entries()].reverse()) {
     const price = page.priceIn(row);
     if (!price) continue;
-    const skimmed = await page.read([price]);
-    const mayBeMisread = !hasAmount(skimmed) && /^\W*[\d\W]{1,7}$/.test(skimmed);
+    const skimmed = await page.read([price], 'skimPrice');
+    const mayBeMisread = !hasAmount(skimmed) && /^\W*\d[\d\W]{1,6}$/.test(skimmed);
     const [amount] = amountsIn(plain(mayBeMisread ? await page.study([price]) : skimmed));
     if (!amount?.cents) continue;
     // The columns of a tax table matter only in its row of totals.
@@ -121,12 +124,13 @@ async function readDate(page: Page, totalRow: number): Promise<void> {
   for (const index of [...layout.keys()].sort((a, b) => distanceOf(a) - distanceOf(b))) {
     const enough = isJourney(plain(page.text)) ? 4 : 1;
     if (mentionsIn(page.rows).some(({ points }) => points >= enough)) return;
+    if (enough === 1 && distanceOf(index) > FARTHEST_DATE) return;
     const row = layout[index]!;
     const price = enough === 1 && row.length > 1 && page.priceIn(row);
     if (price && hasAmount(await page.read([price]))) continue;
     const long = row.filter(({ length }) => length > SHORTEST_DATE);
     let text = plain(await page.read(long));
-    if (datesIn(text).length === 0 && /\d:\d\d:|\d\/\d+\/|201\d|202\d|dat[eu]/.test(text)) {
+    if (datesIn(text).length === 0 && /\d[:.,]\d\d[:.,]\d|\d\/\d+\/|201\d|202\d|dat[eu]/.test(text)) {
       text = plain(await page.study(long));
     }
     if (datesIn(text).length === 0) continue;

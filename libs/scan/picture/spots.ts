@@ -3,20 +3,24 @@ import type { Line, Models, Pixels, Rect, Size } from '../types';
 import { LINE_HEIGHT, recogniseLine, type Text } from './recognise';
 
 /** The room that a character gets in the reader's input. Narrower ones start to go missing. */
-const SKIM: Size = { width: 13, height: 32 };
-const STUDY: Size = { width: 19, height: LINE_HEIGHT };
+const ROOM = {
+  skim: { width: 13, height: 32 },
+  // A low line takes two thirds of the time, but now and then loses a short number's last digit.
+  skimPrice: { width: 13, height: LINE_HEIGHT },
+  study: { width: 19, height: LINE_HEIGHT },
+};
 /** In line heights, until a receipt's own print has been measured. */
 const USUAL_PITCH = 0.4;
 const NARROWEST_PITCH = 0.24;
 
-export type Reader = Record<'skim' | 'study', (box: Patch) => Promise<Text>>;
+export type Way = keyof typeof ROOM;
+export type Reader = Record<Way, (box: Patch) => Promise<Text>>;
 
 /** A line that has been found, and can be read if it is wanted. */
 export type Spot = Pick<Line, 'box' | 'slope'> & {
   /** Its width in heights, which is what reading it costs. */
   length: number;
-  skim(): Promise<Text>;
-  study(): Promise<Text>;
+  read(way: Way): Promise<Text>;
 };
 
 /** Reading takes time by the width, so lines are squeezed as far as this receipt's print allows. */
@@ -56,7 +60,7 @@ export function readerOf(pixels: Pixels, models: Models): Reader {
     };
   }
 
-  return { skim: once(SKIM), study: once(STUDY) };
+  return { skim: once(ROOM.skim), skimPrice: once(ROOM.skimPrice), study: once(ROOM.study) };
 }
 
 /** `canvas` is where the crop's canvas lies, once the picture is turned to level `angle`. */
@@ -68,7 +72,6 @@ export function spotOf(patch: Patch, reader: Reader, angle: number, canvas: Rect
     box: fractionOf(canvas, { x: x - width / 2, y: y - height / 2, width, height }),
     ...(hasDirection && { slope: (Math.tan(patch.angle - angle) * canvas.width) / canvas.height }),
     length: width / height,
-    skim: () => reader.skim(patch),
-    study: () => reader.study(patch),
+    read: (way) => reader[way](patch),
   };
 }

@@ -29,7 +29,7 @@ export async function wayUpOf(
   const lines = boxes.filter(isLong).sort((a, b) => turned(a, -angle).y - turned(b, -angle).y);
   const tallest = lines.reduce((best, box) => (box.height > best.height ? box : best));
   const spread = lines.filter((_box, index) => index % Math.ceil(lines.length / MOST_PROBES) === 0);
-  const probes = new Set([...lines.slice(0, 3), tallest, ...spread]);
+  const probes = new Set([...lines.slice(0, 2), tallest, ...spread]);
 
   // Most photos are upright, and words read clearly show it without turning any line over.
   let lettersInWords = 0;

@@ -101,7 +101,8 @@ function hasLargerNote({ figure, after, figures }: Case): boolean {
 
   return near.some(({ letters, cents, columns, row }) => {
     const text = textOf(row.lines);
-    if (letters.length >= 3 || columns.length > 1 || text.includes('%')) return false;
+    // A flourish or a row of stars beside it may be read as Chinese.
+    if (/[a-z]{3}/.test(letters) || columns.length > 1 || text.includes('%')) return false;
     if (cents !== null) return isLarger(cents);
     // Handwriting often loses its point and its last digits, but it starts right.
     const isUnderIt = row.lines.some(({ box }) => right(box) > centre(figure.box).x);
