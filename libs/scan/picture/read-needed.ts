@@ -15,11 +15,14 @@ import type { Spot } from './spots';
 
 /** Lengths are in line heights. */
 const LONGEST_TIP_LINE = 4.5;
+const LONGEST_AMOUNT = 4.5;
 const SHORTEST_DATE = 2.8;
 const ROWS_OF_A_CARD_SLIP = 10;
 const MOST_ROWS_OF_TOTALS = 12;
 /** In the order of the search, past the head, the foot and the first eight rows of items. */
 const FARTHEST_DATE = 24;
+
+const HINT_OF_A_DATE = /\d[:.,]\d\d[:.,]\d|\d\/\d+\/|201\d|202\d|dat[eu]/;
 
 export type Needed = {
   lines: Line[];
@@ -90,7 +93,7 @@ async function readPricesUpwards(page: Page): Promise<void> {
   for (const [index, row] of [...page.layout.entries()].reverse()) {
     const price = page.priceIn(row);
     if (!price) continue;
-    const skimmed = await page.read([price], 'skimPrice');
+    const skimmed = await page.read([price], price.length < LONGEST_AMOUNT ? 'skimPrice' : 'skim');
     const mayBeMisread = !hasAmount(skimmed) && /^\W*\d[\d\W]{1,6}$/.test(skimmed);
     const [amount] = amountsIn(plain(mayBeMisread ? await page.study([price]) : skimmed));
     if (!amount?.cents) continue;
@@ -130,7 +133,7 @@ async function readDate(page: Page, totalRow: number): Promise<void> {
     if (price && hasAmount(await page.read([price]))) continue;
     const long = row.filter(({ length }) => length > SHORTEST_DATE);
     let text = plain(await page.read(long));
-    if (datesIn(text).length === 0 && /\d[:.,]\d\d[:.,]\d|\d\/\d+\/|201\d|202\d|dat[eu]/.test(text)) {
+    if (datesIn(text).length === 0 && HINT_OF_A_DATE.test(text)) {
       text = plain(await page.study(long));
     }
     if (datesIn(text).length === 0) continue;
