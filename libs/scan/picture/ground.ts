@@ -62,7 +62,12 @@ function spread(grid: Float32Array, size: Size, reach: number, sign: 1 | -1): Fl
 }
 
 /** Spreads along each row, and writes the rows as columns, so that twice does both directions. */
-function spreadAndTurn(grid: Float32Array, width: number, reach: number, sign: 1 | -1): Float32Array {
+function spreadAndTurn(
+  grid: Float32Array,
+  width: number,
+  reach: number,
+  sign: 1 | -1,
+): Float32Array {
   const result = new Float32Array(grid.length);
   const height = grid.length / width;
   for (let row = 0; row < height; row++) {

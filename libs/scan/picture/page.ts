@@ -12,8 +12,7 @@ const STRAY_LENGTH = 1.2;
 /** Of the usual line's height: a row of dashes. */
 const RULE_HEIGHT = 0.45;
 const CLEAR = 0.8;
-const DIGITS_THAT_MATTER =
-  /\d[.,]\d\d?(?!\d)|\d\/\d|[x*]{3}\d|\d-[a-z\d]{2,3}-\d|20[12]\d/i;
+const DIGITS_THAT_MATTER = /\d[.,]\d\d?(?!\d)|\d\/\d|[x*]{3}\d|\d-[a-z\d]{2,3}-\d|20[12]\d/i;
 
 /** The lines that were found, in rows, and what has been read of them so far. */
 export class Page {
