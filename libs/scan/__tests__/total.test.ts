@@ -189,6 +189,7 @@ describe('the total is left empty, and offered', () => {
     ['a tip without a total', `${BILL}; Total|28.70; Tip|6.00`],
     ['a larger amount noted below', `${BILL}; Total|28.70; |34.70~`],
     ['a note without its point', `${BILL}; Total|28.70; |3470~`],
+    ['a note beside stars read as Chinese', `${BILL}; Total|28.70; 水水水水|3470~`],
     ['a larger charge to the card', `${BILL}; Total|28.70; Visa|34.70`],
     ['a split bill', `${BILL}; Total|28.70; Your total|14.35`],
     ['a second receipt', `${BILL}; Total|28.70; Coffee|4.00; Total|4.00`],
