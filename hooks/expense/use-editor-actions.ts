@@ -90,12 +90,12 @@ export function useEditorActions(
           return;
       }
       const next = await save(workspace, expenseId, form);
-      await reread(keys.recentClasses, ...(next ? [] : [keys.report]));
-      haptics.success();
-      if (!next) return close();
-      showDraft(queries, workspace, next, { how: 'setParams' });
       // The next one of a pile need not wait for a long report.
-      void reread(keys.report);
+      await reread(next ? keys.recentClasses : keys.report);
+      haptics.success();
+      if (next) showDraft(queries, workspace, next, { how: 'setParams' });
+      else close();
+      void reread(next ? keys.report : keys.recentClasses);
     });
   }
 

@@ -82,7 +82,9 @@ export function attachPictures(
         const picture = await load();
         held = { picture, id };
         const whole = await keeper.files.write(picture, id, id);
-        taken.push({ whole, fullSize: { width: picture.width, height: picture.height } });
+        const fullSize = { width: picture.width, height: picture.height };
+        taken.push({ whole, fullSize });
+        if (begin && pages.length === 1) scanning.beginEarly(whole, fullSize);
       }
       await keeper.release(await database.write(record));
     } catch (error) {

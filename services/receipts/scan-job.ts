@@ -4,12 +4,12 @@ import { fileNamesOf, noteFiles, readReceipts, replaceReceipts } from '@/db/rece
 import type { DroppedFiles } from '@/db/receipts';
 import { findExpense } from '@/db/expenses';
 import { draftReceipts, receipts } from '@/db/schema';
-import type { Picture } from '@/libs/device/contracts';
+import type { Device, Picture } from '@/libs/device/contracts';
 import { loggedAs } from '@/libs/log';
 import { MAX_RECEIPTS } from '@/libs/rules/limits';
 import type { Receipt } from '@/libs/rules/model';
 import { withPhotoReplaced } from '@/libs/rules/photo';
-import type { Crop, Scan } from '@/libs/scan/types';
+import type { Crop, Scan, ScanOptions } from '@/libs/scan/types';
 
 import type { App } from '../workspace';
 import { isWholeJpeg } from './check-file';
@@ -20,6 +20,18 @@ export type ScanParts = Pick<App, 'database' | 'device' | 'keeper' | 'uploads'>;
 
 const TABLES = [draftReceipts, receipts];
 
+async function withFiles<Result>(
+  { folder }: Device,
+  names: string[],
+  work: (uris: string[]) => Promise<Result>,
+): Promise<Result> {
+  const files = await Promise.all(names.map(folder.display));
+  return work(files.map(({ uri }) => uri)).finally(() => files.forEach((file) => file.release()));
+}
+
+export const scanFile = (device: Device, fileName: string, options: ScanOptions): Promise<Scan> =>
+  withFiles(device, [fileName], ([uri = '']) => device.scanner.scan(uri, options));
+
 /** Reads one photo and crops it, in its draft, its saved expense or both. It can start over. */
 export class ScanJob {
   private parts: Receipt[] = [];
@@ -28,16 +40,13 @@ export class ScanJob {
   constructor(
     private readonly app: ScanParts,
     private readonly photo: StoredPhoto,
+    private readonly begunScan?: Promise<Scan>,
   ) {}
 
   /** `onRead` is called as soon as the amount can be shown, before the crop is there. */
   async run(sourcesWritten: () => Promise<void>, onRead: () => void): Promise<void> {
-    const { database, device } = this.app;
-    const { width, height, wholeFile } = this.photo;
-    const maxParts = await database.read((tx) => this.roomForParts(tx));
-    const scan = await this.withFiles([wholeFile ?? ''], ([uri = '']) =>
-      device.scanner.scan(uri, { fullSize: { width, height }, maxParts }),
-    );
+    const { device } = this.app;
+    const scan = await (this.begunScan ?? this.scanWhole());
     if (!scan.needsCloserLook) await this.record(scan).then(onRead);
     const { crop } = scan;
     if (!crop) return;
@@ -46,7 +55,7 @@ export class ScanJob {
     const parts = await this.cut(crop);
     if (scan.needsCloserLook) {
       await this.record(
-        await this.withFiles(this.written, (uris) => device.scanner.scanParts(uris, crop)),
+        await withFiles(device, this.written, (uris) => device.scanner.scanParts(uris, crop)),
       );
     }
     this.parts = parts;
@@ -64,6 +73,12 @@ export class ScanJob {
       const dropped = [...replaced, ...this.written, ...(await prunePhotos(tx, expenseId))];
       return [sourceFile ?? '', ...dropped];
     });
+  }
+
+  private async scanWhole(): Promise<Scan> {
+    const { width, height, wholeFile } = this.photo;
+    const maxParts = await this.app.database.read((tx) => this.roomForParts(tx));
+    return scanFile(this.app.device, wholeFile ?? '', { fullSize: { width, height }, maxParts });
   }
 
   private record({ crop, isLegible, lines }: Scan): Promise<void> {
@@ -131,14 +146,6 @@ export class ScanJob {
     const sourceFile = this.photo.sourceFile ?? '';
     const bytes = await device.folder.read(sourceFile).catch(loggedAs('scan.source'));
     const best = bytes && isWholeJpeg(bytes) ? sourceFile : wholeReceiptOf(this.photo)?.fileName;
-    return this.withFiles([best ?? ''], ([uri = '']) => device.loadPicture(uri));
-  }
-
-  private async withFiles<Result>(
-    names: string[],
-    work: (uris: string[]) => Promise<Result>,
-  ): Promise<Result> {
-    const files = await Promise.all(names.map(this.app.device.folder.display));
-    return work(files.map(({ uri }) => uri)).finally(() => files.forEach((file) => file.release()));
+    return withFiles(device, [best ?? ''], ([uri = '']) => device.loadPicture(uri));
   }
 }

@@ -3,8 +3,11 @@ import { Semaphore } from 'async-mutex';
 import type { Tx } from '@/db/database';
 import { findNextToScan, updatePhoto, type StoredPhoto } from '@/db/photos';
 import { logEvent, loggedAs } from '@/libs/log';
+import { MAX_RECEIPTS } from '@/libs/rules/limits';
+import type { Scan, Size } from '@/libs/scan/types';
 
-import { ScanJob, type ScanParts } from './scan-job';
+import type { NewReceipt } from './files';
+import { scanFile, ScanJob, type ScanParts } from './scan-job';
 
 const MOST_TRIES = 3;
 const PICTURES_IN_MEMORY = 2;
@@ -16,6 +19,7 @@ const PICTURES_IN_MEMORY = 2;
 export class Scanning {
   private working: Promise<void> | null = null;
   private mayHaveMore = false;
+  private readonly begun = new Map<string, Promise<Scan>>();
   private readonly memory = new Semaphore(PICTURES_IN_MEMORY);
   private readonly writing = new Set<Promise<void>>();
   private readonly watchers = new Set<(photo: StoredPhoto) => void>();
@@ -30,6 +34,16 @@ export class Scanning {
 
   warmUp(): void {
     this.app.device.scanner.warmUp().catch(loggedAs('scan.start'));
+  }
+
+  /** For the only photo of a new expense, so that it is read while its rows are being written. */
+  beginEarly({ id, fileName }: NewReceipt, fullSize: Size): void {
+    if (this.working) return;
+    const scan = scanFile(this.app.device, fileName, { fullSize, maxParts: MAX_RECEIPTS });
+    // The photo's job reports a failure. If its rows are never written, the scan means nothing.
+    scan.catch(() => undefined);
+    this.begun.clear();
+    this.begun.set(id, scan);
   }
 
   /** For a new photo. Resolves at once, unless photos come faster than their copies are written. */
@@ -77,7 +91,8 @@ export class Scanning {
   }
 
   private async scan(photo: StoredPhoto): Promise<void> {
-    const job = new ScanJob(this.app, photo);
+    const job = new ScanJob(this.app, photo, this.begun.get(photo.id));
+    this.begun.delete(photo.id);
     const sourcesWritten = async (): Promise<void> => void (await Promise.all(this.writing));
     const notify = (): void => this.watchers.forEach((onChange) => onChange(photo));
     if (photo.tries >= MOST_TRIES) logEvent('scan.photo', 'The app ended during each try.');
