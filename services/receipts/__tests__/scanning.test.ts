@@ -5,6 +5,7 @@ import { readLog } from '@/libs/log';
 import { canRestoreWhole } from '@/libs/rules/photo';
 import { createScanQueue, TASK_SECONDS } from '@/libs/scan/worker/queue';
 import { deleteExpense, discardDraft } from '@/services/drafts';
+import { attachPictures } from '@/services/receipts/attach';
 import { previewUpload } from '@/services/upload/gate';
 import { holdTheClock } from '@/test-kit/hold-the-clock';
 import { paperIn } from '@/test-kit/scripted-device';
@@ -45,6 +46,18 @@ test('the photo is safe before the scan, and the amount comes before the crop', 
   cutter.release();
   await scanned();
   expect([await draftPhotos(id), life.picturesInMemory]).toEqual([['Lunch 1/1'], 0]);
+});
+
+test('a scan begins before its rows are written, and means nothing if they never are', async () => {
+  const scanner = life.hold('scan');
+  const begin = () => scanner.reached.then(() => Promise.reject(new Error('disk full')));
+  const attaching = attachPictures(app, { expenseId: 'lost', begin }, [
+    async () => life.picture(ROLL),
+  ]);
+  await expect(attaching).rejects.toThrow('disk full');
+  scanner.release();
+  expect((await formOnScreen(await scan(LUNCH))).amount).toBe('28.70');
+  expect(await storedPhotos()).toEqual(['Lunch', 'Lunch 1/1']);
 });
 
 test('small print is read from the parts of its crop', async () => {
