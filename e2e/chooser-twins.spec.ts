@@ -6,7 +6,7 @@ import { MAX_FILE_BYTES } from '@/libs/rules/limits';
 import * as samples from '@/test-kit/sample-files';
 
 import { expect, test } from './support/fixtures';
-import { scannerAddresses, twinsScript } from './support/scanner-twins';
+import { blobWorkers, scannerAddresses, twinsScript } from './support/scanner-twins';
 
 const { billPdf, opaqueImage, orientedJpeg, scannedPdf, transparentImage, truncated } = samples;
 const { quartersOf, BILL_TOTAL, UPRIGHT, UPRIGHT_INK, USUAL_SIZE } = samples;
@@ -66,8 +66,6 @@ const textOf = (page, { jpeg, ...fullSize }) =>
     },
     [`data:image/jpeg;base64,${jpeg.toString('base64')}`, fullSize],
   );
-
-const blobWorkers = (page) => page.workers().filter((it) => it.url().startsWith('blob:'));
 
 test.describe('in the page', () => {
   test.beforeEach(async ({ standIn, page }) => {

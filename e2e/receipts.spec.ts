@@ -11,6 +11,32 @@ async function uploadedPhotos(app, { ledger }) {
   return ledger.receipts.map((receipt) => ledger.readPhoto(receipt));
 }
 
+async function pictureWorkerOf(page) {
+  const isPainter = (worker) => /\/main-\w+\.js$/.test(worker.url());
+  await expect.poll(() => page.workers().some(isPainter)).toBe(true);
+  return page.workers().find(isPainter);
+}
+
+/** Runs in the page and in its picture worker. */
+function trackWhatIsHeld() {
+  const held = (self.held = new Set());
+  const hold = (thing) => held.add(thing) && thing;
+  const { createObjectURL, revokeObjectURL } = URL;
+  URL.createObjectURL = (blob) => hold(createObjectURL(blob));
+  URL.revokeObjectURL = (url) => held.delete(url) && revokeObjectURL(url);
+  const { drawImage } = OffscreenCanvasRenderingContext2D.prototype;
+  OffscreenCanvasRenderingContext2D.prototype.drawImage = function (source, ...place) {
+    drawImage.call(this, hold(source), ...place);
+  };
+  for (const { prototype } of [ImageBitmap, VideoFrame]) {
+    const { close } = prototype;
+    prototype.close = function () {
+      held.delete(this);
+      close.call(this);
+    };
+  }
+}
+
 const SHAPES = [
   ['landscape', 2400, 1800, [1600, 1200]],
   ['square', 2000, 2000, [1600, 1600]],
@@ -53,21 +79,10 @@ test('the camera takes one photo, keeps none that it cannot store, and holds not
   context,
   standIn,
 }) => {
-  await page.evaluate(() => {
-    const held = (window.held = new Set());
-    const { createObjectURL, revokeObjectURL } = URL;
-    const [create, close] = [window.createImageBitmap, ImageBitmap.prototype.close];
-    const hold = (thing) => held.add(thing) && thing;
-    URL.createObjectURL = (blob) => hold(createObjectURL(blob));
-    URL.revokeObjectURL = (url) => held.delete(url) && revokeObjectURL(url);
-    window.createImageBitmap = async (source) => hold(await create(source));
-    ImageBitmap.prototype.close = function () {
-      held.delete(this);
-      close.call(this);
-    };
-  });
-  const expectHeld = (count) =>
-    expect.poll(() => page.evaluate(() => window.held.size)).toBe(count);
+  const painter = await pictureWorkerOf(page);
+  const inBoth = (work) => Promise.all([page, painter].map((each) => each.evaluate(work)));
+  await inBoth(trackWhatIsHeld);
+  const expectHeld = (counts) => expect.poll(() => inBoth(() => self.held.size)).toEqual(counts);
   const picks = { 'Expense class': 'Lodging', ENT: 'Canada', CC: 'Sales' };
   await app.fillExpense({ amount: '99', picks });
   await app.tap('Save');
@@ -90,7 +105,7 @@ test('the camera takes one photo, keeps none that it cannot store, and holds not
 
   await test.step('so does a JPEG of one byte over 2 MB', async () => {
     // No drawn frame comes near the limit, so the encoder is made wasteful.
-    const restore = await page.evaluateHandle(() => {
+    const restore = await painter.evaluateHandle(() => {
       const { convertToBlob } = OffscreenCanvas.prototype;
       OffscreenCanvas.prototype.convertToBlob = async function (options) {
         const jpeg = await convertToBlob.call(this, options);
@@ -117,10 +132,44 @@ test('the camera takes one photo, keeps none that it cannot store, and holds not
   });
 
   await test.step('no bitmap or blob outlives its use', async () => {
-    await expectHeld(1);
+    await expectHeld([1, 0]);
     expect(await uploadedPhotos(app, standIn)).toHaveLength(1);
-    await expectHeld(0);
+    await expectHeld([0, 0]);
   });
+});
+
+test('quick photos leave the camera its frames, and a broken picture worker is replaced', async ({
+  app,
+  page,
+}) => {
+  const painter = await pictureWorkerOf(page);
+  await painter.evaluate(trackWhatIsHeld);
+  await painter.evaluate(() => {
+    const { convertToBlob } = OffscreenCanvas.prototype;
+    self.mostFrames = 0;
+    OffscreenCanvas.prototype.convertToBlob = function (options) {
+      const frames = [...self.held].filter((thing) => thing instanceof VideoFrame);
+      self.mostFrames = Math.max(self.mostFrames, frames.length);
+      return convertToBlob.call(this, options);
+    };
+  });
+  await app.tap('Scan receipt');
+  await app.tap('Several');
+  for (const count of [1, 2, 3]) {
+    await app.tap('Take photo');
+    await expect(app.text(`${count} receipt`)).toBeVisible();
+  }
+  await expect.poll(() => painter.evaluate(() => self.held.size)).toBe(0);
+  expect(await painter.evaluate(() => self.mostFrames)).toBe(1);
+
+  await painter.evaluate(() => {
+    OffscreenCanvas.prototype.convertToBlob = () =>
+      new Promise(() => reportError(new Error('Out of memory')));
+  });
+  await app.tap('Take photo');
+  await expect(app.text('The photo was not saved')).toBeVisible();
+  await app.tap('Take photo');
+  await expect(app.text('4 receipts')).toBeVisible();
 });
 
 test('a draft and its photos come back after a kill, and the viewer zooms and pages', async ({
@@ -176,9 +225,13 @@ test('every Rotate counts, also just before Close, and an error stays with its p
   const failure = 'The receipt was not rotated';
   await app.fillExpense({ amount: '1', photos: 2 });
   await app.tap('Receipt 1');
-  await page.evaluate(() => {
+  await (
+    await pictureWorkerOf(page)
+  ).evaluate(() => {
     const { convertToBlob } = OffscreenCanvas.prototype;
-    OffscreenCanvas.prototype.convertToBlob = async () => {
+    OffscreenCanvas.prototype.convertToBlob = async function (options) {
+      // The last photo's full-size copy may still be on its way.
+      if (options.quality > 0.7) return convertToBlob.call(this, options);
       OffscreenCanvas.prototype.convertToBlob = convertToBlob;
       throw new DOMException('Encoding failed', 'EncodingError');
     };

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 
 import { feedOf } from './support/browser';
 import { expect, test } from './support/fixtures';
-import { scannerAddresses, twinsScript } from './support/scanner-twins';
+import { blobWorkers, scannerAddresses, twinsScript } from './support/scanner-twins';
 
 test.use({ hasScanner: true });
 
@@ -44,9 +44,7 @@ test('each way of failing ends with its cause, and the next job works', async ({
   expect(await scan(page, Buffer.from('not a JPEG'))).toMatch(/^failed: .*decoded/);
 
   expect(await scan(page)).toContain('45.00');
-  await expect
-    .poll(() => page.workers().filter((it) => it.url().startsWith('blob:')))
-    .toHaveLength(1);
+  await expect.poll(() => blobWorkers(page)).toHaveLength(1);
 });
 
 test('a worker that spins is ended at the deadline', async ({ standIn, page }) => {
@@ -56,7 +54,7 @@ test('a worker that spins is ended at the deadline', async ({ standIn, page }) =
   await page.route(`**${scannerAddresses().worker}`, (route) =>
     route.fulfill({ body: 'onmessage = () => { for (;;); }' }),
   );
-  const started = page.waitForEvent('worker', (it) => it.url().startsWith('blob:'));
+  const started = page.waitForEvent('worker', (it) => blobWorkers(page).includes(it));
   const outcome = scan(page);
   const ended = (await started).waitForEvent('close');
   await page.clock.runFor(60_000);

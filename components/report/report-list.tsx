@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { dequal } from 'dequal';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -47,30 +48,13 @@ export function ReportList({ report, header, onEdit }: Props): ReactElement {
       case 'pile':
         return <SectionTitle title="Unfinished" detail={`${unfinished.length}, in no total`} />;
       case 'unfinished':
-        return (
-          <UnfinishedExpenseRow
-            row={item.row}
-            currency={currency}
-            onPress={() => onEdit(item.id)}
-          />
-        );
+        return <UnfinishedItem row={item.row} currency={currency} onEdit={onEdit} />;
       case 'day': {
         const subtotal = formatAmount(sumTotals(item.rows, currency).totalCents, currency, region);
         return <SectionTitle title={nameDay(item.id, todayIn(region), region)} detail={subtotal} />;
       }
       case 'expense':
-        return (
-          <ExpenseRow
-            testID="expense-row"
-            expense={item.row}
-            baseCurrency={currency}
-            onPress={() => onEdit(item.id)}
-          >
-            <SavedStatus expense={item.row} />
-            <StalePicks picks={item.row.stalePicks} className={item.row.className} />
-            {item.row.isDuplicate && <DuplicateLine />}
-          </ExpenseRow>
-        );
+        return <SavedItem row={item.row} currency={currency} onEdit={onEdit} />;
     }
   }
 
@@ -88,6 +72,29 @@ export function ReportList({ report, header, onEdit }: Props): ReactElement {
     />
   );
 }
+
+type ItemProps<Row> = Pick<Props, 'onEdit'> & { row: Row; currency: string };
+
+// Every change reads the whole report again, and only the rows that differ need drawing.
+const SavedItem = memo(function SavedItem({ row, currency, onEdit }: ItemProps<ReportRow>) {
+  return (
+    <ExpenseRow
+      testID="expense-row"
+      expense={row}
+      baseCurrency={currency}
+      onPress={() => onEdit(row.id)}
+    >
+      <SavedStatus expense={row} />
+      <StalePicks picks={row.stalePicks} className={row.className} />
+      {row.isDuplicate && <DuplicateLine />}
+    </ExpenseRow>
+  );
+}, dequal);
+
+const UnfinishedItem = memo(function UnfinishedItem(props: ItemProps<UnfinishedRow>) {
+  const { row, currency, onEdit } = props;
+  return <UnfinishedExpenseRow row={row} currency={currency} onPress={() => onEdit(row.id)} />;
+}, dequal);
 
 function SectionTitle({ title, detail }: { title: string; detail: string }): ReactElement {
   return (

@@ -1,5 +1,7 @@
-import { build } from 'esbuild';
+import { build, buildSync } from 'esbuild';
 import { relative } from 'node:path';
+
+import type { Page, Worker } from '@playwright/test';
 
 import type { ScannerFile } from '@/libs/scan/worker/protocol';
 import { APP_FOLDER } from '@/scripts/build-web';
@@ -14,6 +16,18 @@ export const scannerAddresses = (): Record<ScannerFile, string> =>
       `/${relative(APP_FOLDER, path).replaceAll('\\', '/')}`,
     ]),
   ) as Record<ScannerFile, string>;
+
+/** Metro serves the picture worker apart. Here it comes with the script. */
+function painterModule(): string {
+  const entryPoints = ['libs/device/painter/main.ts'];
+  const script = buildSync({ entryPoints, bundle: true, write: false }).outputFiles[0]?.text;
+  return `export const newPainterWorker = () =>
+    new Worker(URL.createObjectURL(new Blob([${JSON.stringify(script)}])) + '#painter');`;
+}
+
+/** The scanner's and pdf.js's, which start from a Blob. */
+export const blobWorkers = (page: Page): Worker[] =>
+  page.workers().filter((worker) => /^blob:[^#]*$/.test(worker.url()));
 
 /** A script that puts the scanner's, the picture's and the chooser's twins into a page, as `twins`. */
 export async function twinsScript(): Promise<string> {
@@ -39,6 +53,11 @@ export async function twinsScript(): Promise<string> {
         name: 'assets of the built app',
         setup: ({ onLoad }) =>
           onLoad({ filter: /scanner-assets\.ts$/ }, () => ({ contents: assets })),
+      },
+      {
+        name: 'the picture worker',
+        setup: ({ onLoad }) =>
+          onLoad({ filter: /new-worker\.ts$/ }, () => ({ contents: painterModule() })),
       },
     ],
   });

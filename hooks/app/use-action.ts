@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useCallback, useId } from 'react';
 
 import { haptics } from '@/libs/device/haptics';
 import { explainFailure } from '@/libs/rules/refusal';
@@ -18,17 +18,21 @@ export type ActionRunner = {
 /** A screen's actions as one mutation: one runs at a time, and the last failure is kept in words. */
 export function useAction(): ActionRunner {
   const queries = useQueryClient();
-  const mutationKey = [useId()];
+  const id = useId();
   const { mutate, isPending, error, variables } = useMutation({
-    mutationKey,
+    mutationKey: [id],
     mutationFn: ({ action }: Step & { action: () => Promise<unknown> }) => action(),
     onError: haptics.error,
   });
-  return {
-    run(step, action) {
+  const run = useCallback<ActionRunner['run']>(
+    (step, action) => {
       // `isPending` would let a second tap in before the next render.
-      if (queries.isMutating({ mutationKey }) === 0) mutate({ ...step, action });
+      if (queries.isMutating({ mutationKey: [id] }) === 0) mutate({ ...step, action });
     },
+    [queries, id, mutate],
+  );
+  return {
+    run,
     isBusy: isPending,
     stage: isPending ? variables.stage : undefined,
     error: error && explainFailure(error, variables.failure),

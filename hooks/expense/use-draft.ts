@@ -1,6 +1,6 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { keys } from '@/hooks/app/query-keys';
 import type { ActionRunner } from '@/hooks/app/use-action';
@@ -74,9 +74,14 @@ const OPENING = { stage: 'drafts.open', failure: 'The expense could not be opene
 export function useEditExpense(run: ActionRunner['run']): (savedId?: string) => void {
   const workspace = useWorkspace();
   const queries = useQueryClient();
-  return (savedId) =>
-    run(OPENING, async () => {
-      const opening = savedId ? draftSavedExpense(workspace, savedId) : draftNewExpense(workspace);
-      showDraft(queries, workspace, await opening);
-    });
+  return useCallback(
+    (savedId) =>
+      run(OPENING, async () => {
+        const opening = savedId
+          ? draftSavedExpense(workspace, savedId)
+          : draftNewExpense(workspace);
+        showDraft(queries, workspace, await opening);
+      }),
+    [run, workspace, queries],
+  );
 }

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { loggedAs } from '@/libs/log';
 
 import type { CameraPreviewProps } from './contracts';
-import { pictureOf } from './picture.web';
+import { pictureOfFrame } from './picture.web';
 
 // expo-camera's browser build cannot ask for more than 640 × 480, too little to read a receipt.
 const LARGEST_BACK_CAMERA = {
@@ -60,7 +60,7 @@ export function CameraPreview({ torch, onReady, onFault }: CameraPreviewProps): 
       onPlaying={({ currentTarget }) =>
         onReady({
           hasTorch,
-          takePicture: async () => pictureOf(await createImageBitmap(currentTarget)),
+          takePicture: () => pictureOfFrame(currentTarget),
         })
       }
     />

@@ -1,67 +1,45 @@
-import { RECEIPT_LONG_SIDE } from '@/libs/rules/limits';
-import type { Rect } from '@/libs/scan/types';
+// The manipulator's browser build resamples in JavaScript and passes through PNG; a canvas does neither.
+import { transfer } from 'comlink';
+
+import { loggedAs } from '@/libs/log';
 
 import type { Picture, Size } from './contracts';
-import { planCut } from './cut-plan';
+import type { Held } from './painter/main';
+import { startPainter, type Paint } from './painter/start-painter';
 
-type Context = OffscreenCanvasRenderingContext2D;
+let running: Paint | undefined;
+const painterInUse = (): Paint => (running ??= startPainter(() => (running = undefined)));
 
-const BAND_PIXELS = 1_000_000;
+// With the app, since its script may be out of reach by the first photo.
+painterInUse();
 
-function paint({ width, height }: Size, draw: (context: Context) => void): OffscreenCanvas {
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { alpha: false }) as Context;
-  context.imageSmoothingQuality = 'high';
-  draw(context);
-  return canvas;
-}
+/** All that can be sent of a size that is a whole picture. */
+const sidesOf = ({ width, height }: Size): Size => ({ width, height });
 
-/** Paints a band at a time and lets the screen draw in between, since 12 MP at once would stall it. */
-async function paintInBands(
-  size: Size,
-  draw: (context: Context) => void,
-): Promise<OffscreenCanvas> {
-  const canvas = new OffscreenCanvas(size.width, size.height);
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true }) as Context;
-  const rows = Math.ceil(BAND_PIXELS / size.width);
-  for (let top = 0; top < size.height; top += rows) {
-    context.save();
-    context.beginPath();
-    context.rect(0, top, size.width, rows);
-    context.clip();
-    draw(context);
-    context.restore();
-    // A canvas puts off its painting until it is read.
-    context.getImageData(0, top, 1, 1);
-    await new Promise((resolve) => setTimeout(resolve));
-  }
-  return canvas;
-}
-
-async function cutBitmap(bitmap: ImageBitmap, degrees: number, part: Rect): Promise<ImageBitmap> {
-  const { size, centre } = planCut(bitmap, degrees, part);
-  const canvas = await paintInBands(size, (context) => {
-    context.translate(size.width / 2, size.height / 2);
-    context.rotate((degrees * Math.PI) / 180);
-    context.drawImage(bitmap, -centre.x, -centre.y);
-  });
-  return canvas.transferToImageBitmap();
-}
-
-/** The manipulator's browser build resamples in JavaScript and passes through PNG; a canvas does neither. */
-export const pictureOf = (bitmap: ImageBitmap): Picture => ({
-  width: bitmap.width,
-  height: bitmap.height,
-  async saveJpeg(size, quality) {
-    const isLarge = Math.max(size.width, size.height) > RECEIPT_LONG_SIDE;
-    const canvas = await (isLarge ? paintInBands : paint)(size, (context) =>
-      context.drawImage(bitmap, 0, 0, size.width, size.height),
-    );
-    return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality }));
-  },
-  cut: async (degrees, part) => pictureOf(await cutBitmap(bitmap, degrees, part)),
-  release: () => bitmap.close(),
+const pictureIn = (paint: Paint, { id, width, height }: Held): Picture => ({
+  width,
+  height,
+  saveJpeg: async (size, quality) =>
+    URL.createObjectURL(await paint((painter) => painter.encode(id, sidesOf(size), quality))),
+  cut: async (degrees, part) =>
+    pictureIn(paint, await paint((painter) => painter.cut(id, degrees, part))),
+  release: () => void paint((painter) => painter.release(id)).catch(loggedAs('picture.release')),
 });
+
+async function handOver(source: ImageBitmap | VideoFrame, size: Size): Promise<Picture> {
+  const paint = painterInUse();
+  return pictureIn(paint, await paint((painter) => painter.hold(transfer(source, [source]), size)));
+}
+
+/** The bitmap is of no use to the caller afterwards. */
+export const pictureOf = (bitmap: ImageBitmap): Promise<Picture> =>
+  handOver(bitmap, sidesOf(bitmap));
+
+export async function pictureOfFrame(video: HTMLVideoElement): Promise<Picture> {
+  // Firefox on Android has none, and copies the frame in the page.
+  if (typeof VideoFrame === 'undefined') return pictureOf(await createImageBitmap(video));
+  return handOver(new VideoFrame(video), { width: video.videoWidth, height: video.videoHeight });
+}
 
 export const loadPicture = async (uri: string): Promise<Picture> =>
   pictureOf(await createImageBitmap(await (await fetch(uri)).blob()));

@@ -10,6 +10,7 @@ function newDevice() {
     /** The app's folder on disk. iOS moves it with an update. */
     container,
     openDatabases: [],
+    openStatements: new Set(),
     keychain: new Map(),
     isKeychainBroken: false,
     isDiskFull: false,

@@ -72,14 +72,28 @@ export const sqlite = {
     const whileAlive = async (work) => (database.open ? work() : new Promise(() => undefined));
     return {
       execAsync: (script) => whileAlive(() => void database.exec(script)),
-      prepareAsync: async (source) => ({
-        async executeForRawResultAsync(parameters) {
-          if (device.failingSql?.test(source)) throw new Error('database or disk is full');
-          const rows = await whileAlive(() => runStatement(database, source, parameters));
-          return { getAllAsync: async () => rows };
-        },
-        finalizeAsync: async () => undefined,
-      }),
+      async prepareAsync(source) {
+        let [rows, failure] = [[], null];
+        const statement = {
+          async executeForRawResultAsync(parameters) {
+            if (!device.openStatements.has(statement)) throw new Error('Access to closed resource');
+            try {
+              if (device.failingSql?.test(source)) throw new Error('database or disk is full');
+              rows = await whileAlive(() => runStatement(database, source, parameters));
+            } catch (error) {
+              throw (failure = error);
+            }
+            // A statement has one cursor, which is its latest run's.
+            return { getAllAsync: async () => rows };
+          },
+          async finalizeAsync() {
+            device.openStatements.delete(statement);
+            if (failure) throw failure;
+          },
+        };
+        device.openStatements.add(statement);
+        return statement;
+      },
     };
   },
 };

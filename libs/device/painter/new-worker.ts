@@ -1,0 +1,2 @@
+/** Metro sees this form, and bundles the worker apart. */
+export const newPainterWorker = (): Worker => new Worker(new URL('./main', window.location.href));
