@@ -120,6 +120,13 @@ describe('cropping', () => {
     expect(await keptShare(photo, scan.crop, isBarcode)).toBeGreaterThan(0.9);
   });
 
+  test('leaves next to nothing of a dark table', async () => {
+    const { photo, scan } = await shoot(texts.CAFE, { fill: 0.45 });
+    const part = await decode((await cutParts(photo, scan.crop))[0]);
+    const table = countPixels(part, (red, blue) => red < 90 && red > blue + 20);
+    expect(table / (part.width * part.height)).toBeLessThan(0.06);
+  });
+
   test('keeps a second slip that holds only a signature', async () => {
     const slips = await sideBySide(await drawPaper(texts.CAFE), await drawPaper(['@signature']));
     const photo = await photograph(slips, { ...ON_A_DESK, fill: 0.65 });

@@ -33,7 +33,7 @@ export async function findReceipt(pixels: Pixels, models: Models): Promise<Found
   const isKeptWhole = hasText(glance) && printOf(pixels, glance.boxes).isLightOnDark;
   const whole = cornersOf(wholeOf(pixels));
   const outlinesAround = (text: Patch[]): Outlines =>
-    isKeptWhole ? { paper: whole, ink: whole } : outlinesOf(ground, text);
+    isKeptWhole ? { paper: whole, ink: whole, allButDarkTable: whole } : outlinesOf(ground, text);
 
   const outlines = outlinesAround(glance.boxes);
   if (outlines.ink.length === 0) return null;

@@ -6,6 +6,8 @@ import type { Ground } from './ground';
 const EDGE = 0.1;
 /** The share of its brightness that paper keeps in a deep shadow. */
 const SHADOW = 0.3;
+/** Of the paper's brightness, for a table that has another colour too. */
+const DARK_TABLE = 0.5;
 const FAINT_INK = 0.17;
 const STRONG_INK = 0.35;
 /** Ink differs from its ground by more than a sensor's noise. */
@@ -16,8 +18,8 @@ const NEARLY_AS_BRIGHT = 0.8;
 const SMALLEST_SLIP = 400;
 const WIDEST_FOLD = 8;
 
-/** Points, in the picture's pixels, whose bounds in any direction hold the paper or the ink. */
-export type Outlines = { paper: Point[]; ink: Point[] };
+/** Points, in the picture's pixels, whose bounds in any direction hold what each is named for. */
+export type Outlines = { paper: Point[]; ink: Point[]; allButDarkTable: Point[] };
 
 /**
  * The paper is whatever the text lies on, as far as an edge. On a pale table there may be none, so
@@ -63,7 +65,11 @@ export function outlinesOf(ground: Ground, text: Patch[]): Outlines {
       cells.some((cell) => light[cell]! < (1 - STRONG_INK) * paperLight),
   );
 
+  const mayBeLitPaper = (cell: number): boolean =>
+    light[cell]! > (hasItsColour(cell) ? SHADOW : DARK_TABLE) * paperLight;
+
   return {
+    allButDarkTable: outlineOf(ground, [...light.keys()].filter(mayBeLitPaper)),
     paper: outlineOf(ground, paper),
     ink: [...outlineOf(ground, [...strokes, ...holes].flat()), ...text.flatMap(cornersOf)],
   };

@@ -94,7 +94,9 @@ function keptAt(picture: Size, layout: Layout, angle: number): Rect {
     right(ink) + margin(right(paper) - right(ink)),
     bottom(ink) + margin(bottom(paper) - bottom(ink)),
   );
-  return overlap(kept, canvasOf(picture, angle));
+  // A dark border costs faint print its contrast, in the readers that AP teams use.
+  const lit = levelBounds([...layout.outlines.allButDarkTable, ...layout.outlines.ink], angle);
+  return overlap(overlap(kept, lit), canvasOf(picture, angle));
 }
 
 function blankShareOf(picture: Size, rect: Rect, angle: number): number {
