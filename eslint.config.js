@@ -44,6 +44,8 @@ const TESTS = ['**/__tests__/**', 'e2e/**', 'test-kit/**'];
 module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results', 'db/migrations'] },
   expo,
+  // Parsing the packages would take half of ESLint's time, and `tsc` checks what is imported from them.
+  { settings: { 'import/ignore': ['node_modules'] } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {

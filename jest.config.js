@@ -32,6 +32,12 @@ const phone = (platform) => ({
   testMatch: ['**/__tests__/*.test.tsx', ...(platform === 'ios' ? ['!**/*.once.test.tsx'] : [])],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test-kit/short-stacks.js', '<rootDir>/test-kit/phone/setup.ts'],
+  transform: {
+    '/node_modules/.*\\.[jt]sx?$': [
+      '<rootDir>/test-kit/phone/compile-package.js',
+      { caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${SOURCE_PACKAGES})`],
 });
 
