@@ -23,7 +23,7 @@ test('two calls at once do not share a statement, and one that fails is not kept
   expect(await Promise.all([insert('b'), insert('c')])).toEqual([[['b']], [['c']]]);
   expect(device.openStatements.size).toBe(1);
 
-  await expect(insert('a')).rejects.toThrow('UNIQUE');
+  await expect(insert('a')).rejects.toMatchObject({ code: 'SQLITE_CONSTRAINT_UNIQUE' });
   expect(device.openStatements.size).toBe(0);
   expect(await insert('d')).toEqual([['d']]);
 });
