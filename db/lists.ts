@@ -213,16 +213,16 @@ export async function countMissingLists(tx: Tx, accountId: number): Promise<numb
   return wanted.filter((name) => !cached.some(({ list }) => list === name)).length;
 }
 
-/** A card's label ends in its last four digits. */
-export async function findCardsEndingIn(
+/** Null unless exactly one company card ends so. A card's label ends in its last four digits. */
+export async function findCardEndingIn(
   tx: Tx,
   accountId: number,
   lastFour: string,
-): Promise<string[]> {
-  const rows = await tx.values<[string]>(sql`
+): Promise<string | null> {
+  const [first, second] = await tx.values<[string]>(sql`
     select ${code} from ${listValues}
     where ${valuesOf(accountId, 'cards')} and ${label} glob ${`* •••• ${lastFour}`}`);
-  return rows.map(([cardId]) => cardId);
+  return first && !second ? first[0] : null;
 }
 
 export const countListValues = async (tx: Tx, accountId: number, list: ListName): Promise<number> =>

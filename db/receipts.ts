@@ -71,7 +71,12 @@ export const listKnownFiles = async (tx: Tx): Promise<string[]> =>
   fileNamesOf(await tx.select().from(knownFiles));
 
 /** What a row shows of an expense's receipts. */
-export type ReceiptGlance = { firstFile: string; count: number; fingerprints: string[] };
+export type ReceiptGlance = {
+  firstFile: string;
+  count: number;
+  fingerprints: string[];
+  cardLastFours: string[];
+};
 
 /** By expense id, for the saved receipts or for the drafts'. */
 export async function glanceAtReceipts(
@@ -79,14 +84,21 @@ export async function glanceAtReceipts(
   table: ReceiptTable,
 ): Promise<Map<string, ReceiptGlance>> {
   // Beside `min`, SQLite takes a bare column from the row that has the minimum.
-  const rows = await tx.values<[string, string, number, string | null]>(sql`
+  const rows = await tx.values<[string, string, number, string | null, string | null]>(sql`
     select ${table.expenseId}, ${table.fileName}, count(*),
-      group_concat(coalesce(${photos.fingerprint}, ${table.digest})), min(${table.position})
+      group_concat(coalesce(${photos.fingerprint}, ${table.digest})),
+      group_concat(iif(json_valid(${photos.scan}), ${photos.scan} ->> 'cardLastFour', null)),
+      min(${table.position})
     from ${table} left join ${photos} on ${photos.id} = ${table.photoId} group by ${table.expenseId}`);
   return new Map(
-    rows.map(([expenseId, firstFile, count, fingerprints]) => [
+    rows.map(([expenseId, firstFile, count, fingerprints, cardLastFours]) => [
       expenseId,
-      { firstFile, count, fingerprints: fingerprints?.split(',') ?? [] },
+      {
+        firstFile,
+        count,
+        fingerprints: fingerprints?.split(',') ?? [],
+        cardLastFours: cardLastFours?.split(',') ?? [],
+      },
     ]),
   );
 }

@@ -142,6 +142,8 @@ export const receipts = receiptTable('receipts', () => expenses.id);
 export const draftReceipts = receiptTable('draft_receipts', () => drafts.expenseId);
 
 const scanSchema = z.object({
+  /** It outlasts the lines, for an expense that was saved before it or the company's cards were in. */
+  cardLastFour: z.string().optional().catch(undefined),
   hasCrop: z.boolean().catch(false),
   isLegible: z.boolean().catch(true),
   lines: z

@@ -58,6 +58,21 @@ test('the editor shows what was read and from where, and what it is not sure of'
     await app.save();
   });
 
+  await test.step('claiming what the card paid is marked, on the row and in the editor', async () => {
+    const warning = app.text('The receipt shows a company card');
+    for (const [type, count] of [
+      ['Regular', 1],
+      ['Company card', 0],
+    ]) {
+      await app.rows().click();
+      await app.chooseType(type);
+      if (count === 0) await app.pick('Card', 'Fleet card');
+      await expect(warning).toHaveCount(count);
+      await app.save();
+      await expect(warning).toHaveCount(count);
+    }
+  });
+
   await test.step('a tip by hand leaves chips, and a chip can make a duplicate', async () => {
     await app.scan(await photoOf([...LUNCH, 'Tip|~6.00', '@signature']));
     await expect(app.field('Amount')).toHaveValue('');

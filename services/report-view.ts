@@ -3,7 +3,7 @@ import type { Tx } from '@/db/database';
 import { listDeliveries } from '@/db/deliveries';
 import { listDraftRows } from '@/db/drafts';
 import { listExpenseSummaries } from '@/db/expenses';
-import { countMissingLists, findClass } from '@/db/lists';
+import { countMissingLists, findCardEndingIn, findClass } from '@/db/lists';
 import { namePicks } from '@/db/picks';
 import { glanceAtReceipts, type ReceiptGlance } from '@/db/receipts';
 import { readReport } from '@/db/reports';
@@ -31,7 +31,12 @@ type Marked = { isDuplicate: boolean };
 
 export type ReportRow = ExpenseSummary &
   Pictured &
-  Marked & { customer: string | null; stalePicks: NamedPick[] };
+  Marked & {
+    customer: string | null;
+    stalePicks: NamedPick[];
+    /** Whether one of its receipts has the last four digits of a company card. */
+    showsCompanyCard: boolean;
+  };
 
 type Unfinished = Pictured & {
   type: ExpenseType;
@@ -67,12 +72,18 @@ async function listSaved(
   const picks = new Map(summaries.flatMap(picksOf).map((pick) => [keyOfPick(pick), pick]));
   const named = await namePicks(tx, accountId, [...picks.values()]);
   const byKey = new Map(named.map((pick) => [keyOfPick(pick), pick]));
+  const lastFoursOf = ({ id }: ExpenseSummary): string[] => glances.get(id)?.cardLastFours ?? [];
+  const companyLastFours = new Set<string>();
+  for (const lastFour of new Set(summaries.flatMap(lastFoursOf))) {
+    if (await findCardEndingIn(tx, accountId, lastFour)) companyLastFours.add(lastFour);
+  }
   return summaries.map((expense) => {
     const own = picksOf(expense).flatMap((pick) => byKey.get(keyOfPick(pick)) ?? []);
     return {
       ...expense,
       ...picturedBy(glances.get(expense.id)),
       customer: own.find(({ list }) => list === 'customers')?.label ?? null,
+      showsCompanyCard: lastFoursOf(expense).some((lastFour) => companyLastFours.has(lastFour)),
       // A locked expense cannot be corrected, so nothing in it is marked.
       stalePicks: own.filter(({ isStale }) => isStale && !isLocked(expense)),
     };

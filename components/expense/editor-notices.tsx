@@ -51,12 +51,12 @@ export function EditorNotices({
 
 /** Below the amount, which must not move as they come and go. */
 export function EditorWarnings({
-  editor: { draft, form, duplicate },
+  editor: { form, duplicate, showsCompanyCard },
 }: {
   editor: Editor;
 }): ReactElement {
   const claimsCardPayment =
-    !!draft.reading?.cardId && kindOf(form.type) === 'monetary' && !needsCard(form);
+    showsCompanyCard && kindOf(form.type) === 'monetary' && !needsCard(form);
   return (
     <>
       {claimsCardPayment && (

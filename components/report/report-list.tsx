@@ -13,7 +13,7 @@ import type { Day } from '@/libs/rules/model';
 import { formatAmount, sumTotals } from '@/libs/rules/money';
 
 import { DuplicateLine, ExpenseRow, UnfinishedExpenseRow } from './expense-row';
-import { SavedStatus, StalePicks } from './saved-status';
+import { CardDoubt, SavedStatus, StalePicks } from './saved-status';
 
 type Item =
   | { kind: 'pile'; id: string }
@@ -86,6 +86,7 @@ const SavedItem = memo(function SavedItem({ row, currency, onEdit }: ItemProps<R
     >
       <SavedStatus expense={row} />
       <StalePicks picks={row.stalePicks} className={row.className} />
+      <CardDoubt row={row} />
       {row.isDuplicate && <DuplicateLine />}
     </ExpenseRow>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { StatusLine } from '@/components/ui/status-line';
+import type { ReportRow } from '@/hooks/report/use-report';
 import { describeFailure } from '@/libs/rules/failure';
-import { isLocked, type ExpenseSummary } from '@/libs/rules/model';
+import { isLocked, kindOf, type ExpenseSummary } from '@/libs/rules/model';
 import { nameOf, type NamedPick } from '@/libs/rules/picks';
 
 /** How the last upload left an expense. Nothing for one that is simply not sent. */
@@ -19,6 +20,15 @@ export function SavedStatus({ expense }: { expense: ExpenseSummary }): ReactElem
   }
   if (!isLocked(expense)) return null;
   return <StatusLine icon="lock" colour="caution" status="Interrupted" reason="upload again" />;
+}
+
+/** The receipt may have been read after Save, when the editor could no longer say so. */
+export function CardDoubt({ row }: { row: ReportRow }): ReactElement | null {
+  const isClaimed = row.cardId === null && kindOf(row.type) === 'monetary';
+  if (!row.showsCompanyCard || !isClaimed || isLocked(row)) return null;
+  return (
+    <StatusLine icon="credit-card" colour="caution" status="The receipt shows a company card" />
+  );
 }
 
 export function StalePicks({

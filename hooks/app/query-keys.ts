@@ -1,6 +1,7 @@
 import type { ListName } from '@/libs/rules/lists';
 
 const account = (accountId: number) => ['account', accountId] as const;
+const drafts = (accountId: number) => [...account(accountId), 'draft'] as const;
 const list = (accountId: number, name: ListName) => [...account(accountId), 'list', name] as const;
 
 /** Every query's key. One that starts another stands for both when it is invalidated. */
@@ -22,7 +23,8 @@ export const keys = {
   report: (accountId: number) => [...account(accountId), 'report'] as const,
   defaults: (accountId: number) => [...account(accountId), 'defaults'] as const,
   formContext: (accountId: number) => [...account(accountId), 'formContext'] as const,
-  draft: (accountId: number, id: string) => [...account(accountId), 'draft', id] as const,
+  drafts,
+  draft: (accountId: number, id: string) => [...drafts(accountId), id] as const,
   recentClasses: (accountId: number) => [...account(accountId), 'recentClasses'] as const,
   list,
   version: (accountId: number, name: ListName) => [...list(accountId, name), 'version'] as const,

@@ -32,6 +32,7 @@ export type Editor = EditorActions &
     expenseClass: ExpenseClass | undefined;
     suggestedClasses: ExpenseClass[];
     duplicate: DuplicateCause | null;
+    showsCompanyCard: boolean;
     /** How many other expenses are waiting to be finished. */
     pileCount: number;
     isLocked: boolean;
@@ -104,6 +105,9 @@ export function useEditor(stored: Draft, context: EditorContext): Editor {
       amountCents: centsSoFar(form, checking),
       fingerprints,
     }),
+    showsCompanyCard: saved
+      ? !!report?.expenses.find((row) => row.id === id)?.showsCompanyCard
+      : !!stored.reading?.cardId,
     pileCount: report?.unfinished.filter((row) => row.id !== id).length ?? 0,
     isLocked: saved !== null && isLocked(saved),
     isScanning: photos.some((photo) => photo.isScanning),

@@ -12,6 +12,7 @@ import type { ListName, ListValue, RefreshOutcome } from '@/libs/rules/lists';
 import type { ExpenseClass } from '@/libs/rules/model';
 import type { ListPick, NamedPick } from '@/libs/rules/picks';
 
+import { refreshReadings } from '../receipts/reading';
 import type { Workspace } from '../workspace';
 
 export type { ListCursor, ListSearch, ListVersion } from '@/db/lists';
@@ -24,7 +25,7 @@ export async function refreshBetweenUploads(
   list: ListName,
   { signal, isUrgent }: { signal?: AbortSignal; isUrgent?: boolean } = {},
 ): Promise<RefreshOutcome> {
-  const { uploads } = workspace;
+  const { uploads, database, device, accountId } = workspace;
   for (;;) {
     await uploads.whenIdle();
     const controller = new AbortController();
@@ -33,7 +34,12 @@ export async function refreshBetweenUploads(
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
     try {
-      return await workspace.refreshList(workspace, list, { signal: controller.signal, isUrgent });
+      const options = { signal: controller.signal, isUrgent };
+      const outcome = await workspace.refreshList(workspace, list, options);
+      if (list === 'cards' && outcome === 'changed') {
+        await database.write((tx) => refreshReadings(tx, device, accountId));
+      }
+      return outcome;
     } catch (error) {
       if (signal?.aborted || !controller.signal.aborted) throw error;
     } finally {

@@ -1,8 +1,8 @@
 import type { Tx } from '@/db/database';
-import { findDraftRow, readDraftReceipts, updateDraft } from '@/db/drafts';
+import { findDraftRow, listDraftRows, readDraftReceipts, updateDraft } from '@/db/drafts';
 import { readAccount } from '@/db/accounts';
 import { findExpense } from '@/db/expenses';
-import { findCardsEndingIn } from '@/db/lists';
+import { findCardEndingIn } from '@/db/lists';
 import { readStoredPhotos } from '@/db/photos';
 import type { Device } from '@/libs/device/contracts';
 import { logFault } from '@/libs/log';
@@ -35,16 +35,22 @@ export async function refreshReading(tx: Tx, device: Device, expenseId: string):
     ...amount,
     photoId: pages[page]?.id ?? '',
   });
-  const cards = cardLastFour ? await findCardsEndingIn(tx, draft.accountId, cardLastFour) : [];
   // A page that could not be read may be the one with the real total.
   const isComplete = pages.every(({ scan }, page) => page === total?.page || scan?.isLegible);
   const reading = {
     ...rest,
     total: total && isComplete ? onPhoto(total) : null,
     likelyAmounts: (total && !isComplete ? [total] : likelyAmounts).map(onPhoto),
-    cardId: (cards.length === 1 && cards[0]) || null,
+    cardId: cardLastFour && (await findCardEndingIn(tx, draft.accountId, cardLastFour)),
   };
   await updateDraft(tx, expenseId, { reading });
+}
+
+/** For when something changes that a reading goes by: the currency, or the company's cards. */
+export async function refreshReadings(tx: Tx, device: Device, accountId: number): Promise<void> {
+  for (const { expenseId, reading } of await listDraftRows(tx, accountId)) {
+    if (reading) await refreshReading(tx, device, expenseId);
+  }
 }
 
 /** Reading only ever helps, so a fault in it must not undo the change that called for it. */

@@ -9,6 +9,8 @@ import { loggedAs } from '@/libs/log';
 import { MAX_RECEIPTS } from '@/libs/rules/limits';
 import type { Receipt } from '@/libs/rules/model';
 import { withPhotoReplaced } from '@/libs/rules/photo';
+import { cardLastFourOf } from '@/libs/scan/text/card';
+import { rowsOfPages } from '@/libs/scan/text/rows';
 import type { Crop, Scan, ScanOptions } from '@/libs/scan/types';
 
 import type { App } from '../workspace';
@@ -82,8 +84,10 @@ export class ScanJob {
   }
 
   private record({ crop, isLegible, lines }: Scan): Promise<void> {
+    const cardLastFour = cardLastFourOf(rowsOfPages([lines])) ?? undefined;
+    const scan = { hasCrop: crop !== null, isLegible, lines, cardLastFour };
     return this.app.database.write(async (tx) => {
-      await updatePhoto(tx, this.photo.id, { scan: { hasCrop: crop !== null, isLegible, lines } });
+      await updatePhoto(tx, this.photo.id, { scan });
       await refreshReading(tx, this.app.device, this.photo.expenseId);
     });
   }

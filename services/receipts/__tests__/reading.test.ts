@@ -142,6 +142,27 @@ describe('the last four digits', () => {
     });
   });
 
+  test('are matched when the cards come after the receipt', async () => {
+    const id = await scan(paidBy('0932'));
+    expect(await formOnScreen(id)).toMatchObject({ type: 'regular' });
+    await app.refresh('cards');
+    expect(await formOnScreen(id)).toMatchObject({ type: 'companyCard', cardId: 'card-2' });
+  });
+
+  test.each([
+    ['0932', true],
+    ['1111', false],
+  ])('%s, read after Save, change nothing and mark the row: %s', async (lastFour, isMarked) => {
+    const scanner = life.hold('scan');
+    await save(await shoot(paidBy(lastFour)), { amount: '28.70' });
+    scanner.release();
+    await scanned();
+    await app.refresh('cards');
+    expect((await app.report()).expenses).toMatchObject([
+      { type: 'regular', cardId: null, showsCompanyCard: isMarked },
+    ]);
+  });
+
   test('are not matched against another account’s cards', async () => {
     await app.refresh('cards');
     await app.signIn(app, 'colleague');
