@@ -45,6 +45,8 @@ module.exports = {
   // With a cold cache, a phone's first test waits for all of React Native to be compiled.
   testTimeout: 360_000,
   maxWorkers: '100%',
+  // A worker keeps much of each file that it has run.
+  workerIdleMemoryLimit: '2GB',
   globalSetup: '<rootDir>/test-kit/scratch-root.js',
   // Only `npm run check:proxy` makes a certificate.
   projects: process.env.PROXY_CERTIFICATE_FOLDER

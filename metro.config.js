@@ -12,6 +12,9 @@ config.resolver.assetExts.push('wasm'); // SQLite in the browser
 config.resolver.assetExts.push('onnx', 'txt'); // the scanner
 config.resolver.sourceExts.push('sql'); // migrations
 
+// Shortening names does nearly all the shrinking, in a third of the time. Hermes needs neither.
+config.transformer.minifierConfig.compress = false;
+
 // Metro's cache is shared by every checkout, and does not know what is compiled in: the app's config
 // in the browser build, and the full path of the scanner's page.
 const { name, extra } = getConfig(__dirname).exp;

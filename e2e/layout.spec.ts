@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import axe from 'axe-core';
 
 import { expect, test } from './support/fixtures';
 import { tourScreens } from './support/tour';
@@ -48,7 +48,7 @@ function findLayoutFaults() {
 
 const LOOKS = [
   { colorScheme: 'dark', width: 820, height: 1180, rules: ['color-contrast'] },
-  { colorScheme: 'light', width: 280, height: 653, rules: null },
+  { colorScheme: 'light', width: 280, height: 653, rules: undefined },
 ];
 
 test.describe(() => {
@@ -58,6 +58,7 @@ test.describe(() => {
     page,
     standIn,
   }) => {
+    await page.addInitScript(axe.source);
     await tourScreens(app, standIn, async (screen) => {
       for (const { colorScheme, rules, ...viewport } of LOOKS) {
         const name = `${screen}, ${colorScheme}, ${viewport.width} wide`;
@@ -77,8 +78,11 @@ test.describe(() => {
             )
             .toEqual([]);
         }
-        const axe = new AxeBuilder({ page }).setLegacyMode();
-        const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
+        const violations = await page.evaluate(
+          async (runOnly) =>
+            (await window.axe.run({ runOnly, resultTypes: ['violations'] })).violations,
+          rules,
+        );
         const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
         expect.soft(found, name).toEqual([]);
       }

@@ -18,8 +18,9 @@ const STAGES: Record<string, Stage> = {
       'eslint --max-warnings 0 --cache --cache-strategy content --cache-location .cache/eslint .',
   },
   tsc: { command: 'tsc --noEmit --incremental --tsBuildInfoFile .cache/tsc' },
+  // Tests poll while they wait, so more workers than cores would only add work.
   jest: {
-    command: `jest --json --outputFile ${RESULTS}/jest.json`,
+    command: `node scripts/install.mjs --with-sqlite && jest --maxWorkers 50% --json --outputFile ${RESULTS}/jest.json`,
     count(results) {
       const { numPassedTests, numFailedTests, numRuntimeErrorTestSuites } = JSON.parse(results);
       return { passed: numPassedTests, failed: numFailedTests + numRuntimeErrorTestSuites };

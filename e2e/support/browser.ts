@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, renameSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
@@ -29,7 +29,7 @@ const UNWANTED_FEATURES = [
   ...['OptimizationHints', 'PaintHolding', 'PreconnectToSearch', 'DestroyProfileOnBrowserClose'],
 ];
 
-/** Chromium plays the JPEG as its camera. Without one, it has no camera at all. */
+/** Chromium plays the feed as its camera. Without one, it has no camera at all. */
 export const launchOptionsFor = (feed: string | null): LaunchOptions => ({
   executablePath: requireChromium(),
   args: [
@@ -41,13 +41,28 @@ export const launchOptionsFor = (feed: string | null): LaunchOptions => ({
   ],
 });
 
-/** The path of a camera feed of this size, drawn on first use. */
-export async function feedOf(size: Size): Promise<string> {
-  const path = resolve(`.cache/feed-${size.width}x${size.height}.mjpeg`);
+async function drawnOnce(name: string, draw: () => Promise<Buffer>): Promise<string> {
+  const path = resolve('.cache', name);
   if (!existsSync(path)) {
     mkdirSync('.cache', { recursive: true });
-    await drawFrame(size).jpeg({ quality: 90 }).toFile(`${path}.${process.pid}`);
+    writeFileSync(`${path}.${process.pid}`, await draw());
     renameSync(`${path}.${process.pid}`, path);
   }
   return path;
 }
+
+/** The path of a JPEG of this size, which Chromium plays at 30 frames a second. */
+export const feedOf = (size: Size): Promise<string> =>
+  drawnOnce(`feed-${size.width}x${size.height}.mjpeg`, () =>
+    drawFrame(size).jpeg({ quality: 90 }).toBuffer(),
+  );
+
+/** The same picture in grey at 8 frames a second, which leaves the CPU to the tests. */
+export const slowFeedOf = ({ width, height }: Size): Promise<string> =>
+  drawnOnce(`feed-${width}x${height}.y4m`, async () =>
+    Buffer.concat([
+      Buffer.from(`YUV4MPEG2 W${width} H${height} F8:1 Ip A1:1 C420jpeg\nFRAME\n`),
+      await drawFrame({ width, height }).removeAlpha().greyscale().raw().toBuffer(),
+      Buffer.alloc((width * height) / 2, 128),
+    ]),
+  );

@@ -4,7 +4,7 @@ import { APP_FOLDER } from '@/scripts/build-web';
 import { startStandIn, type StandIn } from '@/stand-in/server';
 
 import { App } from './app';
-import { feedOf, launchOptionsFor, PHONE, USUAL_FRAME } from './browser';
+import { launchOptionsFor, PHONE, slowFeedOf, USUAL_FRAME } from './browser';
 import { WarmBrowser } from './warm-browser';
 
 type Fixtures = {
@@ -26,7 +26,7 @@ export const test = base.extend<Fixtures, { warmBrowser: WarmBrowser }>({
   },
   hasScanner: [false, { option: true }],
   launchOptions: [
-    async ({}, provide) => provide(launchOptionsFor(await feedOf(USUAL_FRAME))),
+    async ({}, provide) => provide(launchOptionsFor(await slowFeedOf(USUAL_FRAME))),
     { scope: 'worker' },
   ],
   warmBrowser: [

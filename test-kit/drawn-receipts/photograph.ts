@@ -15,18 +15,26 @@ export type Setting = {
   light?: number;
 };
 
-/** Paper on a grained table, in light that falls off to one side, with a sensor's noise. */
-export async function photograph(paper: Buffer | null, setting: Setting): Promise<Pixels> {
-  const { width, height } = setting.frame ?? { width: 1_200, height: 1_600 };
+const tables = new Map<string, Buffer>();
+
+function grainedTable(shade: Setting['table'], { width, height }: Size): Buffer {
   const table = Buffer.alloc(width * height * 4, 255);
   for (let at = 0; at < width * height; at++) {
     const x = (at % width) / width;
     const y = at / width / height;
     const grain = 5 * Math.sin(190 * x + 6 * Math.sin(9 * y)) + 3 * Math.sin(47 * x + 5 * y);
-    for (let colour = 0; colour < 3; colour++) {
-      table[at * 4 + colour] = TABLES[setting.table][colour]! + grain;
-    }
+    for (let colour = 0; colour < 3; colour++)
+      table[at * 4 + colour] = TABLES[shade][colour]! + grain;
   }
+  return table;
+}
+
+/** Paper on a grained table, in light that falls off to one side, with a sensor's noise. */
+export async function photograph(paper: Buffer | null, setting: Setting): Promise<Pixels> {
+  const { width, height } = setting.frame ?? { width: 1_200, height: 1_600 };
+  const name = `${setting.table} ${width} ${height}`;
+  const table = tables.get(name) ?? grainedTable(setting.table, { width, height });
+  tables.set(name, table);
 
   const raw = { width, height, channels: 4 } as const;
   const layers = paper ? [{ input: await laid(paper, setting, Math.max(width, height)) }] : [];
