@@ -77,7 +77,7 @@ test('a cut of a 12 MP photo is the same as turning all of it and cutting that',
         const picture = await twins.loadPicture(uri);
         const cut = await picture.cut(degrees, part).finally(picture.release);
         const saved = await cut.saveJpeg(cut, 0.7).finally(cut.release);
-        const bytes = [...new Uint8Array(await (await fetch(saved)).arrayBuffer())];
+        const bytes = await (await fetch(saved)).bytes();
         return { width: cut.width, height: cut.height, bytes };
       },
       [dataUri(photo), degrees, part],

@@ -30,7 +30,7 @@ test('the editor shows what was read and from where, and what it is not sure of'
 
   await test.step('a blurred photo is marked, and its retake is read', async () => {
     await app.scan(await photoOf(LUNCH, { blur: 9 }));
-    await expect(app.button('Receipt 1')).toContainText('Hard to read');
+    await expect(app.shown('thumbnail')).toHaveText('Hard to read');
     await expect(app.field('Amount')).toHaveValue('');
     await app.field('Note').fill('With the site manager');
     await app.tap('Retake');

@@ -1,10 +1,13 @@
 // Runs the stages side by side, and shows their output one after another. Name some to run only those.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, resolve } from 'node:path';
 
 import { concurrently, type CloseEvent } from 'concurrently';
 
 const RESULTS = '.cache/results';
+// Tests poll while they wait, so a worker for every core would only add work.
+const JEST_WORKERS = Math.max(2, Math.floor(availableParallelism() / 2));
 
 type Counts = { passed: number; failed: number };
 type Stage = { command: string; count?: (results: string) => Counts };
@@ -18,9 +21,8 @@ const STAGES: Record<string, Stage> = {
       'eslint --max-warnings 0 --cache --cache-strategy content --cache-location .cache/eslint .',
   },
   tsc: { command: 'tsc --noEmit --incremental --tsBuildInfoFile .cache/tsc' },
-  // Tests poll while they wait, so more workers than cores would only add work.
   jest: {
-    command: `node scripts/install.mjs --with-sqlite && jest --maxWorkers 50% --json --outputFile ${RESULTS}/jest.json`,
+    command: `node scripts/install.mjs --with-sqlite && jest --maxWorkers ${JEST_WORKERS} --json --outputFile ${RESULTS}/jest.json`,
     count(results) {
       const { numPassedTests, numFailedTests, numRuntimeErrorTestSuites } = JSON.parse(results);
       return { passed: numPassedTests, failed: numFailedTests + numRuntimeErrorTestSuites };

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -23,26 +24,30 @@ export function Thumbnail(props: Props): ReactElement {
   const image = useReceiptImage(props.receipt);
   const [state, colour] = stateOf(props, image);
   return (
-    <Touchable
-      aria-label={`Receipt ${props.number}`}
-      accessibilityHint={state}
-      onPress={props.onPress}
-      style={styles.thumbnail}
-    >
-      {typeof image === 'object' && <ReceiptPhoto uri={image.uri} fit="cover" />}
-      {colour === 'danger' && <Icon name="alert-circle" colour="danger" />}
+    <View testID="thumbnail" style={styles.thumbnail}>
+      <Touchable
+        aria-label={`Receipt ${props.number}`}
+        onPress={props.onPress}
+        style={StyleSheet.absoluteFill}
+      >
+        {typeof image === 'object' && <ReceiptPhoto uri={image.uri} fit="cover" />}
+      </Touchable>
+      {/* Outside the button, whose label would hide it from a screen reader. */}
       {state && (
-        <Text
-          variant="caption"
-          colour={colour}
-          centred
-          maxFontSizeMultiplier={1.2}
-          style={styles.state}
-        >
-          {state}
-        </Text>
+        <View style={styles.overlay}>
+          {colour === 'danger' && <Icon name="alert-circle" colour="danger" />}
+          <Text
+            variant="caption"
+            colour={colour}
+            centred
+            maxFontSizeMultiplier={1.2}
+            style={styles.state}
+          >
+            {state}
+          </Text>
+        </View>
       )}
-    </Touchable>
+    </View>
   );
 }
 
@@ -50,14 +55,13 @@ const useStyles = themedStyles((palette) => ({
   thumbnail: {
     width: 68,
     minHeight: 84,
-    alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: 12,
     overflow: 'hidden',
     borderRadius: 12,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.input,
   },
+  overlay: { alignItems: 'center', gap: 12, pointerEvents: 'none' },
   state: { alignSelf: 'stretch', paddingVertical: 3, backgroundColor: palette.input },
 }));
