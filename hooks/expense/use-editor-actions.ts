@@ -90,16 +90,12 @@ export function useEditorActions(
           return;
       }
       const next = await save(workspace, expenseId, form);
+      // The next one of a pile need not wait for a long report.
+      await reread(next ? keys.recentClasses : keys.report);
       haptics.success();
-      // Neither the sheet nor the next one of a pile waits for a long report.
-      if (next) {
-        await reread(keys.recentClasses);
-        showDraft(queries, workspace, next, { how: 'setParams' });
-        void reread(keys.report);
-      } else {
-        close();
-        void reread(keys.report, keys.recentClasses);
-      }
+      if (next) showDraft(queries, workspace, next, { how: 'setParams' });
+      else close();
+      void reread(next ? keys.report : keys.recentClasses);
     });
   }
 
