@@ -13,7 +13,7 @@ import { isLocked, type Defaults } from '@/libs/rules/model';
 import { codeIn, keyOfPick, picksOf, withPick, type ListPick } from '@/libs/rules/picks';
 import { Refusal } from '@/libs/rules/refusal';
 
-import { refreshReadings } from './receipts/reading';
+import { refreshReading } from './receipts/reading';
 import { editReport, type Workspace } from './workspace';
 
 export type DefaultsForm = Defaults & { currency: string };
@@ -135,6 +135,6 @@ async function changeCurrency(
       form: withCurrency(form, currency),
       openedForm: withCurrency(openedForm, currency),
     });
+    await refreshReading(tx, device, expenseId);
   }
-  await refreshReadings(tx, device, account.id);
 }

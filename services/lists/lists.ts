@@ -12,7 +12,7 @@ import type { ListName, ListValue, RefreshOutcome } from '@/libs/rules/lists';
 import type { ExpenseClass } from '@/libs/rules/model';
 import type { ListPick, NamedPick } from '@/libs/rules/picks';
 
-import { refreshReadings } from '../receipts/reading';
+import { matchCardsAgain } from '../receipts/reading';
 import type { Workspace } from '../workspace';
 
 export type { ListCursor, ListSearch, ListVersion } from '@/db/lists';
@@ -37,7 +37,7 @@ export async function refreshBetweenUploads(
       const options = { signal: controller.signal, isUrgent };
       const outcome = await workspace.refreshList(workspace, list, options);
       if (list === 'cards' && outcome === 'changed') {
-        await database.write((tx) => refreshReadings(tx, device, accountId));
+        await database.write((tx) => matchCardsAgain(tx, device, accountId));
       }
       return outcome;
     } catch (error) {

@@ -46,10 +46,10 @@ export async function refreshReading(tx: Tx, device: Device, expenseId: string):
   await updateDraft(tx, expenseId, { reading });
 }
 
-/** For when something changes that a reading goes by: the currency, or the company's cards. */
-export async function refreshReadings(tx: Tx, device: Device, accountId: number): Promise<void> {
+/** For new cards. One that was matched stays if it is withdrawn, since it has still paid. */
+export async function matchCardsAgain(tx: Tx, device: Device, accountId: number): Promise<void> {
   for (const { expenseId, reading } of await listDraftRows(tx, accountId)) {
-    if (reading) await refreshReading(tx, device, expenseId);
+    if (reading?.cardId === null) await refreshReading(tx, device, expenseId);
   }
 }
 

@@ -142,6 +142,14 @@ describe('the last four digits', () => {
     });
   });
 
+  test('keep their card when it is withdrawn, so that nothing becomes due', async () => {
+    await app.refresh('cards');
+    const id = await scan(paidBy('0932'));
+    standIn.company.cards = standIn.company.cards.filter((card) => card.id !== 'card-2');
+    expect(await app.refresh('cards')).toBe('changed');
+    expect(await formOnScreen(id)).toMatchObject({ type: 'companyCard', cardId: 'card-2' });
+  });
+
   test('are matched when the cards come after the receipt', async () => {
     const id = await scan(paidBy('0932'));
     expect(await formOnScreen(id)).toMatchObject({ type: 'regular' });
