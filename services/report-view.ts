@@ -3,7 +3,7 @@ import type { Tx } from '@/db/database';
 import { listDeliveries } from '@/db/deliveries';
 import { listDraftRows } from '@/db/drafts';
 import { listExpenseSummaries } from '@/db/expenses';
-import { countMissingLists, findCardEndingIn, findClass } from '@/db/lists';
+import { findCardEndingIn, findClass } from '@/db/lists';
 import { namePicks } from '@/db/picks';
 import { glanceAtReceipts, type ReceiptGlance } from '@/db/receipts';
 import { readReport } from '@/db/reports';
@@ -54,7 +54,6 @@ export type ReportView = Report &
     /** Oldest first. They count in no total. */
     unfinished: UnfinishedRow[];
     deliveries: Delivery[];
-    missingListCount: number;
   };
 
 const picturedBy = (glance?: ReceiptGlance): Pick<Pictured, 'firstFile' | 'fingerprints'> => ({
@@ -132,6 +131,5 @@ export const viewReport = ({ database, device, accountId }: Workspace): Promise<
       expenses: saved.map(marked),
       unfinished: unfinished.map(marked),
       deliveries: await listDeliveries(tx, accountId),
-      missingListCount: await countMissingLists(tx, accountId),
     };
   });

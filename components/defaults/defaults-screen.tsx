@@ -53,7 +53,7 @@ function DefaultsForm({ sheet }: { sheet: DefaultsView }): ReactElement {
     <FormSheet
       title="Defaults"
       failure={editor.failure}
-      onCancel={editor.cancel}
+      closing={editor.closing}
       onSave={editor.save}
     >
       <Text variant="callout" colour="quietInk">

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { ListField } from '@/components/picker/list-field';
 import { Chip, Chips } from '@/components/ui/chips';
 import type { Editor } from '@/hooks/expense/use-editor';
+import { useSuggestedClasses } from '@/hooks/expense/use-report-hints';
 import { withClass } from '@/libs/rules/expense-form';
 import { kindOf, type ExpenseClass } from '@/libs/rules/model';
 
 export function ClassField({ editor }: { editor: Editor }): ReactElement {
-  const { form, context, expenseClass, suggestedClasses, errors, isLocked, change } = editor;
+  const { form, context, expenseClass, errors, isLocked, change } = editor;
+  const suggestedClasses = useSuggestedClasses(editor);
   const pick = (picked: ExpenseClass): void => change((old) => withClass(old, picked, context));
   const isRarelyRepaid = expenseClass?.reimbursableDefault === false;
   const hasChoice = !isLocked && suggestedClasses.some(({ id }) => id !== form.classId);

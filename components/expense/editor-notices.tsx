@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import type { Editor } from '@/hooks/expense/use-editor';
+import { useDuplicateCause, useShowsCompanyCard } from '@/hooks/expense/use-report-hints';
 import type { Draft } from '@/libs/rules/draft';
 import type { DuplicateCause } from '@/libs/rules/duplicates';
 import { needsCard } from '@/libs/rules/expense-form';
@@ -50,13 +51,11 @@ export function EditorNotices({
 }
 
 /** Below the amount, which must not move as they come and go. */
-export function EditorWarnings({
-  editor: { form, duplicate, showsCompanyCard },
-}: {
-  editor: Editor;
-}): ReactElement {
+export function EditorWarnings({ editor }: { editor: Editor }): ReactElement {
+  const { draft, form } = editor;
+  const duplicate = useDuplicateCause(editor);
   const claimsCardPayment =
-    showsCompanyCard && kindOf(form.type) === 'monetary' && !needsCard(form);
+    useShowsCompanyCard(draft) && kindOf(form.type) === 'monetary' && !needsCard(form);
   return (
     <>
       {claimsCardPayment && (

@@ -8,7 +8,8 @@ import { FormSheet } from '@/components/ui/form-sheet';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { useRoutedDraft, type DraftSubject } from '@/hooks/expense/use-draft';
-import { useEditor, type Editor } from '@/hooks/expense/use-editor';
+import { useEditor } from '@/hooks/expense/use-editor';
+import { usePileCount } from '@/hooks/expense/use-report-hints';
 import { useEditorContext, type EditorContext } from '@/hooks/lists/use-lists';
 import { useSubject } from '@/hooks/navigation/use-subject';
 import type { Draft } from '@/libs/rules/draft';
@@ -27,7 +28,7 @@ export function EditorScreen(): ReactElement {
   return <EditorSheet key={draft.expenseId} stored={draft} context={context} />;
 }
 
-function titleOf({ draft, pileCount }: Editor): string {
+function titleOf(draft: Draft, pileCount: number): string {
   if (draft.isUnfinished) return pileCount > 0 ? `Unfinished, ${pileCount} more` : 'Unfinished';
   return draft.saved ? 'Expense' : 'New expense';
 }
@@ -38,10 +39,10 @@ function EditorSheet({ stored, context }: { stored: Draft; context: EditorContex
   const { draft, form, isLocked, change } = editor;
   return (
     <FormSheet
-      title={titleOf(editor)}
+      title={titleOf(draft, usePileCount(draft))}
       failure={editor.failure}
       refusedSaves={editor.refusedSaves}
-      onCancel={editor.cancel}
+      closing={editor.closing}
       onSave={editor.save}
     >
       <EditorNotices draft={draft} wasLedBack={ledBack !== undefined} />

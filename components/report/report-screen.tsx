@@ -5,10 +5,10 @@ import { FoundPhotosNotice } from '@/components/receipts/found-photos-screen';
 import { Button } from '@/components/ui/button';
 import { readableWidth, Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/hooks/app/use-action';
+import { useAction, useIsRunning } from '@/hooks/app/use-action';
 import { useOpenDefaults } from '@/hooks/defaults/use-defaults';
 import { useEditExpense } from '@/hooks/expense/use-draft';
-import { useEditorContext } from '@/hooks/lists/use-lists';
+import { useEditorContext, useMissingListCount } from '@/hooks/lists/use-lists';
 import { STARTING_NEW_REPORT, useOfferNewReport } from '@/hooks/report/use-new-report';
 import { useReport, type ReportView } from '@/hooks/report/use-report';
 import { useTripDescription } from '@/hooks/report/use-trip-description';
@@ -23,18 +23,23 @@ import { TripDescription } from './trip-description';
 
 export function ReportScreen(): ReactElement {
   const report = useReport();
+  const missingListCount = useMissingListCount();
   // Read ahead, so that the editor opens filled.
   useEditorContext();
-  return report ? <Report report={report} /> : <Screen />;
+  if (!report || missingListCount === undefined) return <Screen />;
+  return <Report report={report} missingListCount={missingListCount} />;
 }
 
-function Report({ report }: { report: ReportView }): ReactElement {
+type Props = { report: ReportView; missingListCount: number };
+
+function Report({ report, missingListCount }: Props): ReactElement {
   const action = useAction();
   const { run, error } = action;
   const openDefaults = useOpenDefaults(run);
   const edit = useEditExpense(run);
   const { offer } = useOfferNewReport();
   const { blocker, dropBlocker, ask } = useUpload(run);
+  const isUploadStarting = useIsRunning(action, STARTING_UPLOAD);
   const { flush, ...description } = useTripDescription(report);
 
   function describe(text: string): void {
@@ -67,7 +72,7 @@ function Report({ report }: { report: ReportView }): ReactElement {
         currency={report.currency}
       />
       <LastUpload report={report} />
-      <ListsStatus count={report.missingListCount} />
+      <ListsStatus count={missingListCount} />
     </View>
   );
 
@@ -78,7 +83,7 @@ function Report({ report }: { report: ReportView }): ReactElement {
         <ReportActions
           failure={error}
           blocker={blocker}
-          isUploadStarting={action.stage === STARTING_UPLOAD.stage}
+          isUploadStarting={isUploadStarting}
           onUpload={() => ask(flush)}
           onEdit={edit}
         />

@@ -2,6 +2,7 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { useBackAsCancel, type SheetClosing } from '@/hooks/navigation/use-leave';
 import { themedStyles } from '@/hooks/ui/use-palette';
 
 import { Button } from './button';
@@ -14,13 +15,14 @@ type Props = PropsWithChildren<{
   title: string;
   failure: string | null;
   refusedSaves?: number;
-  onCancel: () => void;
+  closing: SheetClosing;
   onSave: () => void;
 }>;
 
 /** Save and any failure stay at the top, where neither scrolling nor the keyboard hides them. */
-export function FormSheet({ title, failure, onCancel, onSave, ...form }: Props): ReactElement {
+export function FormSheet({ title, failure, closing, onSave, ...form }: Props): ReactElement {
   const styles = useStyles();
+  useBackAsCancel(closing);
   // A toast from the screen below would cover a field.
   useEffect(() => void toast.dismiss(), []);
   return (
@@ -28,7 +30,7 @@ export function FormSheet({ title, failure, onCancel, onSave, ...form }: Props):
       <View style={styles.header}>
         <TopBar
           title={title}
-          left={<Button label="Cancel" onPress={onCancel} />}
+          left={<Button label="Cancel" onPress={closing.cancel} />}
           right={<Button label="Save" look="strong" onPress={onSave} />}
         />
       </View>

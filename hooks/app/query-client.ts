@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { atom, useAtomValue } from 'jotai';
 
 import { logFault } from '@/libs/log';
@@ -6,6 +6,9 @@ import { Refusal } from '@/libs/rules/refusal';
 
 /** `stage` names the step in the log, and `failure` says to the user what did not happen. */
 export type Step = { stage: string; failure: string };
+
+// After a timer, which is the default, a frame could be painted with what was read before.
+notifyManager.setScheduler(queueMicrotask);
 
 // A refusal is no fault, and its words can quote what the user typed.
 function logUnlessRefusal(stage: unknown, error: unknown): void {

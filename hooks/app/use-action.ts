@@ -1,40 +1,47 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useId } from 'react';
+import { MutationObserver, useIsMutating, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useId, useState } from 'react';
 
 import { haptics } from '@/libs/device/haptics';
 import { explainFailure } from '@/libs/rules/refusal';
 
 import type { Step } from './query-client';
+import { keys } from './query-keys';
 
 export type ActionRunner = {
+  id: string;
   /** A tap while an action runs is ignored. */
   run: (step: Step, action: () => Promise<unknown>) => void;
-  isBusy: boolean;
-  /** Of the action that is running. */
-  stage: string | undefined;
   error: string | null;
 };
 
-/** A screen's actions as one mutation: one runs at a time, and the last failure is kept in words. */
+/** A screen's actions, each a mutation: one runs at a time, and the last failure is kept in words. */
 export function useAction(): ActionRunner {
   const queries = useQueryClient();
   const id = useId();
-  const { mutate, isPending, error, variables } = useMutation({
-    mutationKey: [id],
-    mutationFn: ({ action }: Step & { action: () => Promise<unknown> }) => action(),
-    onError: haptics.error,
-  });
+  const [error, setError] = useState<string | null>(null);
   const run = useCallback<ActionRunner['run']>(
-    (step, action) => {
-      // `isPending` would let a second tap in before the next render.
-      if (queries.isMutating({ mutationKey: [id] }) === 0) mutate({ ...step, action });
+    ({ stage, failure }, action) => {
+      if (queries.isMutating({ mutationKey: keys.action(id) }) > 0) return;
+      setError(null);
+      // `useMutation` would draw the whole screen again before the action could get on.
+      const mutation = new MutationObserver(queries, {
+        mutationKey: keys.action(id, stage),
+        mutationFn: action,
+        meta: { stage },
+      });
+      mutation
+        .mutate()
+        .catch((cause: unknown) => {
+          haptics.error();
+          setError(explainFailure(cause, failure));
+        })
+        .finally(mutation.reset);
     },
-    [queries, id, mutate],
+    [queries, id],
   );
-  return {
-    run,
-    isBusy: isPending,
-    stage: isPending ? variables.stage : undefined,
-    error: error && explainFailure(error, variables.failure),
-  };
+  return { id, run, error };
 }
+
+/** Whether that step runs now, or without one, any. */
+export const useIsRunning = ({ id }: ActionRunner, step?: Step): boolean =>
+  useIsMutating({ mutationKey: keys.action(id, step?.stage) }) > 0;

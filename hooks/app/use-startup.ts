@@ -23,7 +23,10 @@ export function useStartup(): Startup {
     queryKey: keys.app,
     async queryFn() {
       await claimStorage();
-      const refetchLists = (): void => void queries.invalidateQueries({ queryKey: keys.refreshes });
+      function refetchLists(): void {
+        void queries.invalidateQueries({ queryKey: keys.refreshes });
+        void queries.invalidateQueries({ queryKey: keys.missingLists() });
+      }
       return startApp(thisDevice, MIGRATIONS, refetchLists);
     },
     ...FOR_GOOD,

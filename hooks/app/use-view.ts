@@ -6,14 +6,16 @@ import { useWorkspace } from './use-workspace';
 
 type KeyOf = (accountId: number) => QueryKey;
 
-/** Reads what the account has stored. Undefined until the first read is in. */
-export function useView<Value>(
+/** Reads what the account has stored. `part` picks what the caller shows. Undefined until the first read is in. */
+export function useView<Value, Part = Value>(
   keyOf: KeyOf,
   view: (workspace: Workspace) => Promise<Value>,
-): Value | undefined {
+  part?: (value: Value) => Part,
+): Part | undefined {
   const workspace = useWorkspace();
   const queryKey = keyOf(workspace.accountId);
-  return useQuery({ queryKey, queryFn: () => view(workspace), throwOnError: true }).data;
+  return useQuery({ queryKey, queryFn: () => view(workspace), select: part, throwOnError: true })
+    .data;
 }
 
 /** Call after a write. Resolves once the screens hold the new values. */

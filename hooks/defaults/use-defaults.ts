@@ -9,7 +9,7 @@ import { useAction, type ActionRunner } from '@/hooks/app/use-action';
 import { useReread, useView } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
 import { refreshEveryList } from '@/hooks/lists/use-list-refresh';
-import { useSheetClosing } from '@/hooks/navigation/use-leave';
+import { useSheetClosing, type SheetClosing } from '@/hooks/navigation/use-leave';
 import { useSignOut } from '@/hooks/session/use-session';
 import { toDiscard, useConfirm, type Question } from '@/hooks/ui/use-confirmation';
 import { haptics } from '@/libs/device/haptics';
@@ -64,7 +64,7 @@ export type DefaultsEditor = {
   failure: string | null;
   change: (change: (form: DefaultsForm) => DefaultsForm) => void;
   save: () => void;
-  cancel: () => void;
+  closing: SheetClosing;
   signOut: () => void;
 };
 
@@ -81,7 +81,7 @@ export function useDefaultsEditor({ account, isAnythingSent }: DefaultsView): De
   const currency = isCurrencyFixed ? { value: account.currency } : parseCurrencyCode(form.currency);
 
   const hasChanges = !dequal(form, opened);
-  const { close, cancel } = useSheetClosing(hasChanges, async (closeSheet) => {
+  const closing = useSheetClosing(hasChanges, async (closeSheet) => {
     const question = toDiscard('Your defaults will stay as they were.');
     if (!hasChanges || (await confirm(question))) closeSheet();
   });
@@ -101,10 +101,10 @@ export function useDefaultsEditor({ account, isAnythingSent }: DefaultsView): De
         await reread(keys.report, keys.formContext);
         haptics.success();
         toast.success('Defaults saved');
-        close();
+        closing.close();
       });
     },
-    cancel,
+    closing,
     signOut: () =>
       run({ stage: 'session.signOut', failure: 'You were not signed out.' }, askToSignOut),
   };

@@ -6,7 +6,7 @@ import { keys } from '@/hooks/app/query-keys';
 import type { ActionRunner } from '@/hooks/app/use-action';
 import { useReread } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
-import { useSheetClosing } from '@/hooks/navigation/use-leave';
+import { useSheetClosing, type SheetClosing } from '@/hooks/navigation/use-leave';
 import { useOfferNewReport } from '@/hooks/report/use-new-report';
 import { toDelete, toDiscard, useConfirm } from '@/hooks/ui/use-confirmation';
 import { haptics } from '@/libs/device/haptics';
@@ -25,10 +25,9 @@ import {
 
 import { showDraft } from './use-draft';
 
-export type EditorActions = Record<
-  'save' | 'repeat' | 'finishLater' | 'cancel' | 'remove',
-  () => void
->;
+export type EditorActions = Record<'save' | 'repeat' | 'finishLater' | 'remove', () => void> & {
+  closing: SheetClosing;
+};
 
 const SAVING = { stage: 'drafts.save', failure: 'The expense was not saved.' };
 
@@ -57,7 +56,7 @@ export function useEditorActions(
     await discardDraft(workspace, expenseId);
     if (isUnfinished) await reread(keys.report);
   }
-  const { isClosed, close, cancel } = useSheetClosing(hasChanges(draft), (closeSheet) =>
+  const closing = useSheetClosing(hasChanges(draft), (closeSheet) =>
     run({ stage: 'drafts.discard', failure: 'The changes were not discarded.' }, async () => {
       const question = toDiscard(
         isUnfinished
@@ -69,13 +68,14 @@ export function useEditorActions(
       closeSheet();
     }),
   );
+  const { isClosed, close } = closing;
   useOnLeaving(() => {
-    if (!isClosed && !hasChanges(draft)) discard().catch(loggedAs('drafts.discard'));
+    if (!isClosed() && !hasChanges(draft)) discard().catch(loggedAs('drafts.discard'));
   });
 
   /** `save` returns the draft that takes this one's place, if any. */
   function saveBy(save: typeof saveDraft): void {
-    if (isClosed) return;
+    if (isClosed()) return;
     run(SAVING, async () => {
       if (isLongAgo(form.date, todayIn(region)) && form.date !== saved?.date) {
         const message = `${formatDay(form.date, region)} is more than a year ago.`;
@@ -100,7 +100,7 @@ export function useEditorActions(
   }
 
   return {
-    cancel,
+    closing,
     save: () => saveBy(saveDraft),
     repeat: () => saveBy(saveAndRepeat),
     finishLater: () =>

@@ -34,7 +34,7 @@ function useRefreshQuery(): (list: ListName, picker?: string) => UseQueryOptions
       const signal = isUrgent ? undefined : context.signal;
       const outcome = await refreshBetweenUploads(workspace, list, { signal, isUrgent });
       if (outcome === 'changed') {
-        await reread((id) => keys.list(id, list), keys.formContext, keys.report);
+        await reread((id) => keys.list(id, list), keys.missingLists, keys.formContext, keys.report);
         if (list === 'cards') await reread(keys.drafts);
       } else if (outcome === 'unchanged') await reread((id) => keys.version(id, list));
       const isThere = outcome === 'changed' || outcome === 'unchanged';

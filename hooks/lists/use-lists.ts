@@ -12,6 +12,7 @@ import {
   search,
   viewClasses,
   viewElements,
+  viewMissingCount,
   viewPick,
   viewRecentClassIds,
   viewVersion,
@@ -28,6 +29,9 @@ export function useEditorContext(): EditorContext | undefined {
 }
 
 export const useElements = (): string[] | undefined => useView(keys.elements, viewElements);
+
+export const useMissingListCount = (): number | undefined =>
+  useView(keys.missingLists, viewMissingCount);
 
 /** Null when the list has never been fetched. */
 export const useListVersion = (list: ListName): ListVersion | null | undefined =>

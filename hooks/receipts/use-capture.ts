@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { keys } from '@/hooks/app/query-keys';
-import { useAction } from '@/hooks/app/use-action';
+import { useAction, useIsRunning } from '@/hooks/app/use-action';
 import { useReread } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
 import { showDraft, useDraft } from '@/hooks/expense/use-draft';
@@ -40,7 +40,8 @@ export function useCapture(): Capture {
   const queries = useQueryClient();
   const reread = useReread();
   const action = useAction();
-  const { run, isBusy, error } = action;
+  const { run, error } = action;
+  const isBusy = useIsRunning(action);
   const [isSeveral, setSeveral] = useState(false);
   const [takenCount, setTakenCount] = useState(0);
   const [end, setEnd] = useState<{ opens: Draft | null } | null>(null);

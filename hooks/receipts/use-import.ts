@@ -1,5 +1,5 @@
 import { keys } from '@/hooks/app/query-keys';
-import type { ActionRunner } from '@/hooks/app/use-action';
+import { useIsRunning, type ActionRunner } from '@/hooks/app/use-action';
 import { useReread } from '@/hooks/app/use-view';
 import { useWorkspace } from '@/hooks/app/use-workspace';
 import { chooseFiles, choosePhotos } from '@/libs/device/chooser';
@@ -14,13 +14,13 @@ const IMPORTING = { stage: 'receipts.import', failure: 'Nothing was attached.' }
 
 /** Opens one of the system's pickers as one of the screen's actions. */
 export function useChoosers(
-  { run, stage }: ActionRunner,
+  action: ActionRunner,
   mostPhotos: number,
   take: (files: ChosenFile[]) => Promise<unknown>,
 ): Choosers {
   const { scanning } = useWorkspace();
   const choose = (pick: () => Promise<ChosenFile[]>): void =>
-    run(IMPORTING, async () => {
+    action.run(IMPORTING, async () => {
       const picking = pick();
       scanning.warmUp();
       const files = await picking;
@@ -29,7 +29,7 @@ export function useChoosers(
   return {
     choosePhoto: () => choose(() => choosePhotos(mostPhotos)),
     chooseFile: () => choose(chooseFiles),
-    isImporting: stage === IMPORTING.stage,
+    isImporting: useIsRunning(action, IMPORTING),
   };
 }
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { keys } from '@/hooks/app/query-keys';
-import { useAction } from '@/hooks/app/use-action';
+import { useAction, useIsRunning } from '@/hooks/app/use-action';
 import { useAccountId, useApp } from '@/hooks/app/use-workspace';
 import { openHelp } from '@/hooks/navigation/screens';
 import { useLeave } from '@/hooks/navigation/use-leave';
@@ -48,7 +48,7 @@ export function useSignInForm(last: LastSignIn): SignInForm {
   const confirm = useConfirm();
   const leave = useLeave();
   const accountId = useAccountId();
-  const { run, isBusy, error } = useAction();
+  const action = useAction();
   const earlierServerNotice = useEarlierServerNotice();
   const firstUrl = last.unsentCount > 0 ? last.serverUrl : (presetServerUrl ?? last.serverUrl);
   const [typed, setTyped] = useState({
@@ -87,14 +87,14 @@ export function useSignInForm(last: LastSignIn): SignInForm {
     typed,
     errors: wasSubmitted ? errors : {},
     warning: warning ?? earlierServerNotice,
-    failure: error,
-    isBusy,
+    failure: action.error,
+    isBusy: useIsRunning(action),
     change: (changes) => setTyped((old) => ({ ...old, ...changes })),
     help: () => openHelp(serverUrl.value),
     submit() {
       setSubmitted(true);
       if (serverUrl.error !== undefined || errors.username || errors.password) return;
-      run({ stage: 'session.signIn', failure: 'The sign-in could not be stored.' }, () =>
+      action.run({ stage: 'session.signIn', failure: 'The sign-in could not be stored.' }, () =>
         signInAndGoOn({ serverUrl: serverUrl.value, username, password: typed.password }),
       );
     },

@@ -1,4 +1,5 @@
 import {
+  countMissingLists,
   findCurrentVersion,
   findListValue,
   listClasses,
@@ -60,6 +61,9 @@ export const viewClasses = ({ database, accountId }: Workspace): Promise<Expense
 
 export const viewElements = ({ database, accountId }: Workspace): Promise<string[]> =>
   database.read((tx) => listElements(tx, accountId));
+
+export const viewMissingCount = ({ database, accountId }: Workspace): Promise<number> =>
+  database.read((tx) => countMissingLists(tx, accountId));
 
 /** Before anything is typed, the values that were picked last come first. */
 export const search = (
