@@ -9,6 +9,7 @@ import type {
 } from '@/libs/rules/model';
 
 import type { Tx } from './database';
+import { inOnePiece } from './in-one-piece';
 import { prunePhotos } from './photos';
 import { fileNamesOf, readReceipts, type DroppedFiles } from './receipts';
 import { expenses, receipts } from './schema';
@@ -27,11 +28,12 @@ export async function findExpense(tx: Tx, expenseId: string): Promise<ExpenseWit
 /** Newest first. */
 export function listExpenseSummaries(tx: Tx, reportId: string): Promise<ExpenseSummary[]> {
   const receiptCount = tx.$count(receipts, eq(receipts.expenseId, expenses.id));
-  return tx
+  const query = tx
     .select({ ...expenseColumns, receiptCount })
     .from(expenses)
     .where(eq(expenses.reportId, reportId))
     .orderBy(desc(expenses.date), desc(expenses.position));
+  return inOnePiece(tx, query.$dynamic());
 }
 
 /** In the order of entry, which is the order of sending. */

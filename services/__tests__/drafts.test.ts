@@ -37,6 +37,17 @@ test('saving three times at once saves one expense', async () => {
   expect(await app.expenses()).toMatchObject([{ amountCents: 4500 }]);
 });
 
+test('the report gives every expense exactly as stored, the latest day and entry first', async () => {
+  const notes = ['["a", 1]', 'null', '007', 'a\\b "c"\n\t\u2028🧾', ''];
+  for (const [index, day] of ['02', '03', '02', '01', '03'].entries()) {
+    const amount = index === 0 ? '0.01' : '999999.99';
+    await app.saveExpense({ ...CODED, amount, note: notes[index], date: `2026-03-${day}` });
+  }
+  const stored = (await app.expenses()).map(({ receipts: _, ...expense }) => expense);
+  expect(stored.map(({ note }) => note)).toEqual(notes);
+  expect((await app.report()).expenses).toMatchObject([4, 1, 2, 0, 3].map((at) => stored[at]));
+});
+
 test('a write that fails is undone, and takes no other write with it', async () => {
   const draft = await open();
   const failing = app.write(async (tx, id) => {
