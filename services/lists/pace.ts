@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { isCancel } from 'axios';
 
-const LONGEST_STRETCH_MS = 16;
+// Well under a frame, since a search needs the thread several times and waits for it each time.
+const LONGEST_STRETCH_MS = 4;
 
 export const abortError = (): Error =>
   Object.assign(new Error('The refresh was stopped.'), { name: 'AbortError' });
