@@ -109,3 +109,16 @@ test('forms have one column up to 600 wide and two above, and the types share a 
   await page.setViewportSize({ width: 600, height: 900 });
   await expect.poll(isSideBySide).toBe(false);
 });
+
+test('an open screen follows light and dark, and the camera is dark in both', async ({
+  app,
+  page,
+}) => {
+  const title = page.getByRole('heading', { name: 'Report' });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(title).toHaveCSS('color', 'rgb(255, 255, 255)');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expect(title).toHaveCSS('color', 'rgb(0, 0, 0)');
+  await app.tap('Scan receipt');
+  await expect(page.getByRole('main').last()).toHaveCSS('background-color', 'rgb(0, 0, 0)');
+});

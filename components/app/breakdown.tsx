@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
@@ -7,12 +6,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { PhotoList } from '@/components/receipts/photo-list';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useOwnQueryClient } from '@/hooks/app/query-client';
 import { useAllPhotos } from '@/hooks/receipts/use-found-photos';
 import { usePalette } from '@/hooks/ui/use-palette';
 import { restartApp } from '@/hooks/app/use-startup';
 import { appName } from '@/libs/device/build';
 import { logFault } from '@/libs/log';
+
+import { Providers } from './providers';
 
 /** Shown in place of the app when it cannot go on. */
 export function Breakdown({ message }: { message: string }): ReactElement {
@@ -49,8 +49,8 @@ export function Breakdown({ message }: { message: string }): ReactElement {
 export function ErrorBoundary({ error }: ErrorBoundaryProps): ReactElement {
   useEffect(() => logFault('screen', error), [error]);
   return (
-    <QueryClientProvider client={useOwnQueryClient()}>
+    <Providers>
       <Breakdown message="Something went wrong in the app." />
-    </QueryClientProvider>
+    </Providers>
   );
 }

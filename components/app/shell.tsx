@@ -1,5 +1,4 @@
 import Feather from '@expo/vector-icons/Feather';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -9,13 +8,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { Confirmation } from '@/components/ui/confirmation';
 import { Toasts } from '@/components/ui/toasts';
-import { useOwnQueryClient } from '@/hooks/app/query-client';
 import { useStartup } from '@/hooks/app/use-startup';
 import { RunningContext } from '@/hooks/app/use-workspace';
 import { ScannerHost } from '@/libs/device/scanner';
 
 import { Breakdown } from './breakdown';
 import { Navigator } from './navigator';
+import { Providers } from './providers';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -24,11 +23,11 @@ export function Shell(): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <QueryClientProvider client={useOwnQueryClient()}>
+        <Providers>
           <Started />
-        </QueryClientProvider>
-        <Confirmation />
-        <Toasts />
+          <Confirmation />
+          <Toasts />
+        </Providers>
         <ScannerHost />
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AlwaysDark, usePalette } from '@/hooks/ui/use-palette';
+import { DARK, PaletteContext, usePalette } from '@/hooks/ui/use-palette';
 
 export const GUTTER = 16;
 
@@ -43,12 +43,13 @@ export function Screen({ isSheet, children }: Props): ReactElement {
   );
 }
 
+/** The camera and the viewer are dark in either setting. */
 export function DarkScreen({ children }: PropsWithChildren): ReactElement {
   return (
-    <AlwaysDark value>
+    <PaletteContext value={DARK}>
       <StatusBar style="light" />
       <Screen>{children}</Screen>
-    </AlwaysDark>
+    </PaletteContext>
   );
 }
 

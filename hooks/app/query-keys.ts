@@ -14,7 +14,8 @@ export const keys = {
   lastSignIn: ['lastSignIn'],
   session: ['session'],
   reach: ['reach'],
-  missingLists: (accountId?: number) => ['missingLists', ...(accountId ? [accountId] : [])],
+  missingLists: (accountId?: number) =>
+    ['missingLists', ...(accountId ? [accountId] : [])] as const,
   refreshes: ['refresh'],
   /** A refresh that set off with an old token, or before its picker opened, is not good enough. */
   refresh: (token: string, name: ListName, picker?: string) =>
@@ -36,6 +37,7 @@ export const keys = {
   search: (accountId: number, name: ListName, search: object) =>
     [...list(accountId, name), 'search', search] as const,
 
-  action: (runnerId: string, stage?: string) => ['action', runnerId, ...(stage ? [stage] : [])],
+  action: (runnerId: string, stage?: string) =>
+    ['action', runnerId, ...(stage ? [stage] : [])] as const,
   receiptChanges: (expenseId: string) => ['receiptChange', expenseId] as const,
 };

@@ -1,19 +1,27 @@
 import { focusManager, useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 
 import { readRegion } from '@/libs/device/region';
 import type { Region } from '@/libs/rules/region';
 
 import { keys } from './query-keys';
 
-/** For showing things. What is stored goes by the device's region at that very moment. */
-export const useRegion = (): Region =>
+export const useDeviceRegion = (): Region =>
   useQuery({
     queryKey: keys.region,
     queryFn: readRegion,
     initialData: readRegion,
     refetchOnWindowFocus: 'always',
   }).data;
+
+export const RegionContext = createContext<Region | null>(null);
+
+/** For showing things. What is stored goes by the device's region at that very moment. */
+export function useRegion(): Region {
+  const region = use(RegionContext);
+  if (!region) throw new Error('The region has not been read.');
+  return region;
+}
 
 const isInFront = (): boolean => focusManager.isFocused();
 

@@ -1,6 +1,8 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
+import { madeOnce } from '@/libs/rules/made-once';
+
 const LIGHT = {
   page: '#FFFFFF',
   card: '#F2F2F7',
@@ -29,7 +31,7 @@ const LIGHT = {
 export type Palette = typeof LIGHT;
 export type Colour = keyof Palette;
 
-const DARK: Palette = {
+export const DARK: Palette = {
   page: '#000000',
   card: '#1C1C1E',
   sheet: '#000000',
@@ -53,21 +55,18 @@ const DARK: Palette = {
   shadow: 'rgba(0, 0, 0, 0.6)',
 };
 
-/** The camera and the viewer are dark in either setting. */
-export const AlwaysDark = createContext(false);
+export const useDevicePalette = (): Palette => (useColorScheme() === 'dark' ? DARK : LIGHT);
 
-export function usePalette(): Palette {
-  const isDark = useColorScheme() === 'dark';
-  return use(AlwaysDark) || isDark ? DARK : LIGHT;
-}
+export const PaletteContext = createContext(LIGHT);
 
-/** Builds a style sheet for each palette, and returns the hook that picks between them. */
+export const usePalette = (): Palette => use(PaletteContext);
+
+/** Returns the hook for a style sheet, which is built when a palette first needs it. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(build(LIGHT));
-  const dark = StyleSheet.create(build(DARK));
+  const stylesIn = madeOnce((palette: Palette) => StyleSheet.create(build(palette)));
   return function useStyles() {
-    return usePalette() === DARK ? dark : light;
+    return stylesIn(usePalette());
   };
 }

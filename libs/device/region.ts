@@ -1,7 +1,8 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import { logFault } from '@/libs/log';
-import { madeOnce, type Region } from '@/libs/rules/region';
+import { madeOnce } from '@/libs/rules/made-once';
+import type { Region } from '@/libs/rules/region';
 
 /** Intl refuses some of the names that a phone gives its zone. Its own is then the best there is. */
 const usableZone = madeOnce((timeZone) => {

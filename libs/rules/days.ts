@@ -1,8 +1,9 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
+import { madeOnce } from './made-once';
 import type { Day } from './model';
-import { madeOnce, type Region } from './region';
+import type { Region } from './region';
 
 // A phone's JavaScript keeps the time zone that it started in, so nothing here uses `Date`'s own.
 

@@ -1,3 +1,5 @@
+import { madeOnce } from './made-once';
+
 /** How the device writes numbers and dates, and where it is now. */
 export type Region = {
   locale: string;
@@ -6,15 +8,6 @@ export type Region = {
   timeZone: string;
   currency: string;
 };
-
-/** Intl's formats are slow to make, above all on a phone. */
-export function madeOnce<Format>(make: (key: string) => Format): (key: string) => Format {
-  const made = new Map<string, Format>();
-  return (key) => {
-    if (!made.has(key)) made.set(key, make(key));
-    return made.get(key) as Format;
-  };
-}
 
 const numberFormatOf = madeOnce((locale) => new Intl.NumberFormat(locale));
 
