@@ -20,7 +20,7 @@ export type RefreshList = (
   options?: { signal?: AbortSignal; isUrgent?: boolean },
 ) => Promise<RefreshOutcome>;
 
-const CHARACTERS_PER_DIGEST = 1_000_000;
+const CHARACTERS_PER_DIGEST = 100_000;
 const REFUSALS: RefreshOutcome[] = ['malformed', 'wrapped', 'paged', 'tooLong', 'tooLarge'];
 
 const findCached = ({ database, accountId, list }: ListTarget): Promise<ListVersion | undefined> =>
