@@ -1,2 +1,1 @@
-import '@/libs/device/back-button';
-import 'expo-router/entry';
+import '@/libs/device/entry';

@@ -3,7 +3,6 @@ import { reloadAppAsync } from 'expo';
 import { useMemo } from 'react';
 
 import { MIGRATIONS } from '@/db/bundled-migrations';
-import { claimStorage } from '@/libs/device/claim-storage';
 import { thisDevice } from '@/libs/device/this-device';
 import { explainFailure } from '@/libs/rules/refusal';
 import { restoreSession } from '@/services/session';
@@ -21,8 +20,7 @@ export function useStartup(): Startup {
   const queries = useQueryClient();
   const app = useQuery({
     queryKey: keys.app,
-    async queryFn() {
-      await claimStorage();
+    queryFn() {
       function refetchLists(): void {
         void queries.invalidateQueries({ queryKey: keys.refreshes });
         void queries.invalidateQueries({ queryKey: keys.missingLists() });

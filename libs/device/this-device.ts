@@ -3,18 +3,18 @@ import type { Device } from './contracts';
 import { digestOf, newId } from './crypto';
 import { keepAwake } from './keep-awake';
 import { logFile } from './log-file';
+import { openStorage } from './open-storage';
 import { loadPicture, loadTurnedPicture } from './picture';
 import { presence } from './presence';
 import { receiptFolder } from './receipt-folder';
 import { readRegion } from './region';
 import { scanner } from './scanner';
 import { secrets } from './secrets';
-import { connectToSqlite } from './sqlite';
 
 const SCREEN_CHANGE_MS = 500;
 
 export const thisDevice: Device = {
-  connectToSqlite,
+  connectToSqlite: openStorage,
   folder: receiptFolder,
   secrets,
   logFile,

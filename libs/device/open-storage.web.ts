@@ -1,11 +1,14 @@
 import { loggedAs } from '@/libs/log';
 import { Refusal } from '@/libs/rules/refusal';
 
+import type { SqlConnection } from './contracts';
+import { connectToSqlite } from './sqlite';
+
 // Long enough for the page before a reload to let go.
 const LOCK_WAIT_MS = 3_000;
 
 /** Only one tab can hold the database. Also asks the browser to keep the app and its data. */
-export async function claimStorage(): Promise<void> {
+async function claimStorage(): Promise<void> {
   if (!isSecureContext) throw new Refusal('In a browser, this app needs HTTPS or localhost.');
   void navigator.storage.persist();
   if (!__DEV__)
@@ -20,3 +23,11 @@ export async function claimStorage(): Promise<void> {
       .catch(() => reject(new Refusal('This app is open in another tab. Close that one first.')));
   });
 }
+
+export const storageClaim: Promise<void> = claimStorage();
+
+const opening = storageClaim.then(connectToSqlite);
+// It may fail before start-up has asked for it.
+opening.catch(loggedAs('start.storage'));
+
+export const openStorage = (): Promise<SqlConnection> => opening;
