@@ -1,31 +1,35 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { GUTTER, readableWidth, Screen } from '@/components/ui/screen';
 import { AS_TYPED, TextField } from '@/components/ui/text-field';
 import { TopBar } from '@/components/ui/top-bar';
-import { useListSearch, useListVersion } from '@/hooks/lists/use-lists';
-import { usePicker } from '@/hooks/lists/use-picker';
+import { useListSearch } from '@/hooks/lists/use-lists';
+import { usePicker, type Picker } from '@/hooks/lists/use-picker';
 import { useLeave } from '@/hooks/navigation/use-leave';
-import { showsCodes, type ListValue } from '@/libs/rules/lists';
 
-import { PickerRow } from './picker-row';
+import { PickerList, type PickerListRef } from './picker-list';
 import { RefreshStatus } from './refresh-status';
 
 export function PickerScreen(): ReactElement {
-  const { title, list, kind, picked, pick } = usePicker();
+  const picker = usePicker();
   const leave = useLeave();
-  const { bottom } = useSafeAreaInsets();
-  const rows = useRef<FlashListRef<ListValue>>(null);
+  return (
+    <Screen isSheet>
+      <TopBar title={picker.title} right={<Button label="Close" onPress={leave} />} />
+      <Search picker={picker}>
+        <RefreshStatus list={picker.list} />
+      </Search>
+    </Screen>
+  );
+}
+
+/** All that a keystroke draws again. Its children stand between the field and the list. */
+function Search({ picker, children }: PropsWithChildren<{ picker: Picker }>): ReactElement {
+  const rows = useRef<PickerListRef>(null);
   const [typed, setTyped] = useState('');
-  const found = useListSearch({ list, kind, typed });
-  const isCached = useListVersion(list) !== null;
-  const searched = found?.typed.trim();
-  const emptiness = searched && isCached ? `Nothing matches “${searched}”` : 'No values available';
+  const found = useListSearch({ list: picker.list, kind: picker.kind, typed });
 
   function type(text: string): void {
     setTyped(text);
@@ -33,8 +37,7 @@ export function PickerScreen(): ReactElement {
   }
 
   return (
-    <Screen isSheet>
-      <TopBar title={title} right={<Button label="Close" onPress={leave} />} />
+    <>
       <View style={[readableWidth, styles.search]}>
         <TextField
           label="Search"
@@ -45,35 +48,13 @@ export function PickerScreen(): ReactElement {
           value={typed}
           onChangeText={type}
         />
-        <RefreshStatus list={list} />
+        {children}
       </View>
-      <View style={[readableWidth, styles.fill]}>
-        <FlashList
-          ref={rows}
-          data={found?.values}
-          renderItem={({ item, index }) => (
-            <PickerRow
-              value={item}
-              showsCode={showsCodes(list)}
-              isRecent={index < (found?.recentCount ?? 0)}
-              isPicked={item.code === picked}
-              onPress={() => pick(item)}
-            />
-          )}
-          ListEmptyComponent={found && <EmptyState icon="search" message={emptiness} />}
-          onEndReached={found?.showMore}
-          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER }}
-          keyboardShouldPersistTaps="handled"
-          // Not keyboardDismissMode, which in a browser also acts on the scroll that typing causes.
-          onScrollBeginDrag={Keyboard.dismiss}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      </View>
-    </Screen>
+      <PickerList ref={rows} picker={picker} found={found} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   search: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 10 },
 });

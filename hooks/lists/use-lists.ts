@@ -56,7 +56,7 @@ export type Found = {
 
 export function useListSearch(wanted: Omit<ListSearch, 'cursor'>): Found | undefined {
   const workspace = useWorkspace();
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, fetchNextPage } = useInfiniteQuery({
     queryKey: keys.search(workspace.accountId, wanted.list, wanted),
     queryFn: async ({ pageParam: cursor }) => ({
       typed: wanted.typed,
@@ -68,17 +68,15 @@ export function useListSearch(wanted: Omit<ListSearch, 'cursor'>): Found | undef
     gcTime: 0,
     throwOnError: true,
   });
-  const values = useMemo(() => {
-    const inOrder = data?.pages.flatMap((page) => [...page.recent, ...page.values]);
-    return inOrder && [...new Map(inOrder.map((value) => [value.code, value])).values()];
-  }, [data]);
-  const showMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
-  return (
-    values && {
-      typed: data?.pages[0]?.typed ?? '',
-      values,
-      recentCount: data?.pages[0]?.recent.length ?? 0,
-      showMore,
-    }
-  );
+  return useMemo(() => {
+    if (!data) return undefined;
+    const { pages } = data;
+    const inOrder = pages.flatMap((page) => [...page.recent, ...page.values]);
+    return {
+      typed: pages[0]?.typed ?? '',
+      values: [...new Map(inOrder.map((value) => [value.code, value])).values()],
+      recentCount: pages[0]?.recent.length ?? 0,
+      showMore: () => void (pages.at(-1)?.nextCursor && fetchNextPage({ cancelRefetch: false })),
+    };
+  }, [data, fetchNextPage]);
 }

@@ -33,7 +33,9 @@ export function useOpenPicker(
   };
 }
 
-export function usePicker(): PickerRequest & { pick: (value: ListValue) => void } {
+export type Picker = PickerRequest & { pick: (value: ListValue) => void };
+
+export function usePicker(): Picker {
   const { field, ...request } = useSubject<PickerRequest & { field: string }>();
   const workspace = useWorkspace();
   const queries = useQueryClient();
