@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { Confirmation } from '@/components/ui/confirmation';
 import { Toasts } from '@/components/ui/toasts';
+import { RegionContext, useDeviceRegion } from '@/hooks/app/use-region';
 import { useStartup } from '@/hooks/app/use-startup';
 import { RunningContext } from '@/hooks/app/use-workspace';
 import { ScannerHost } from '@/libs/device/scanner';
@@ -36,6 +37,7 @@ export function Shell(): ReactElement {
 
 function Started(): ReactElement | null {
   const { running, failure } = useStartup();
+  const region = useDeviceRegion();
   useFonts(Feather.font);
   const isSettled = running !== null || failure !== null;
   useEffect(() => {
@@ -46,7 +48,9 @@ function Started(): ReactElement | null {
   return (
     running && (
       <RunningContext value={running}>
-        <Navigator />
+        <RegionContext value={region}>
+          <Navigator />
+        </RegionContext>
       </RunningContext>
     )
   );

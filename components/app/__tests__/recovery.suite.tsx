@@ -67,7 +67,7 @@ test('a keystroke just after Upload blocks no retry, and misses the next trip', 
   expect(trips).toEqual(['Denver', 'Paris']);
 });
 
-test('the photos can be shared from a database that cannot open, and from one cut to nothing', async () => {
+test('the photos can be shared after a crash, from a database that cannot open, and from one cut to nothing', async () => {
   await user.start();
   await user.fillExpense('45');
   await user.takePhoto(1);
@@ -83,6 +83,15 @@ test('the photos can be shared from a database that cannot open, and from one cu
     );
     await tap('Close');
   }
+
+  user.kill();
+  const unreadableRegion = jest.replaceProperty(device, 'locale', undefined);
+  const reactsReport = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  user.launch();
+  await see(/Something went wrong in the app/);
+  await expectToShare();
+  unreadableRegion.restore();
+  reactsReport.mockRestore();
 
   user.kill();
   writeFileSync(databasePath(), readFileSync(databasePath()).fill(7, 0, 16));
